@@ -1,0 +1,74 @@
+const expo = require('eslint-config-expo/flat');
+const prettier = require('eslint-config-prettier');
+const { defineConfig } = require('eslint/config');
+
+/** Top to bottom. A folder imports only from its own row and the rows below it. */
+const LAYERS = [
+  ['test', 'bench'],
+  ['dev'],
+  ['index.ts'],
+  ['platform'],
+  ['start.tsx'],
+  ['app'],
+  ['feature'],
+  ['components'],
+  ['hooks'],
+  ['store'],
+  ['services'],
+  ['db'],
+  ['formula', 'helpers'],
+  ['schemas'],
+  ['constants', 'locales', 'assets'],
+];
+const SHARED_WITH_SERVER = ['schemas', 'helpers', 'constants', 'locales'];
+const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'bench/**', 'server/test/**'];
+
+const zones = [
+  ...LAYERS.slice(1).map((row, above) => ({ target: row, from: LAYERS.slice(0, above + 1).flat() })),
+  { target: LAYERS.slice(2).flat(), from: 'server' },
+  { target: 'server', from: LAYERS.flat().filter((folder) => !SHARED_WITH_SERVER.includes(folder)) },
+];
+
+const message = 'Hermes, the engine on phones, lacks this.';
+const missingOnHermes = [
+  { property: 'toSorted', message },
+  { property: 'groupBy', object: 'Object', message },
+  { property: 'groupBy', object: 'Map', message },
+  ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter', 'supportedValuesOf'].map(
+    (property) => ({ object: 'Intl', property, message })
+  ),
+];
+
+module.exports = defineConfig([
+  { ignores: ['**/dist', '**/.expo', 'android', 'ios', 'db/migrations', 'test-results'] },
+  expo,
+  prettier,
+  {
+    settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      'import/no-restricted-paths': ['error', { zones }],
+      'no-restricted-properties': ['error', ...missingOnHermes],
+    },
+  },
+  {
+    files: ['{services,db,formula,helpers,schemas,constants,locales}/**/*.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^@?(react|expo)', message: 'This layer runs without React and Expo.' }] },
+      ],
+    },
+  },
+  {
+    files: ['locales/index.ts', 'tailwind.config.ts', 'test/phone/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+]);

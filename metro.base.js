@@ -1,0 +1,21 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+/** The Metro setup of both Expo projects: the phone app in the root and the preview in dev/. */
+module.exports = function metroConfigFor(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  config.watchFolders = [__dirname];
+  config.resolver.assetExts.push('wasm');
+  // A module is evaluated when first used, so editors, export and their libraries cost nothing at start.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+
+  return withNativeWind(config, {
+    input: path.join(__dirname, 'global.css'),
+    configPath: path.join(__dirname, 'tailwind.config.ts'),
+    disableTypeScriptGeneration: true,
+    inlineRem: 16,
+  });
+};
