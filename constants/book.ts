@@ -1,0 +1,13 @@
+/** A book has one profile. Its id is the same on every device, so that they all edit the same record. */
+export const PROFILE_ID = '00000000-0000-4000-8000-000000000001';
+
+export const PROFILE_PHOTO_SIZE = 512;
+
+export const CLIENT_SORTS = ['name', 'lastVisit'] as const;
+export type ClientSort = (typeof CLIENT_SORTS)[number];
+
+export const THEMES = ['light', 'dark', 'system'] as const;
+export type ThemePreference = (typeof THEMES)[number];
+
+/** The tables whose records belong to a client's card. */
+export const CARD_TABLES = ['visits', 'strandTests', 'planSteps', 'careAdvice'] as const;

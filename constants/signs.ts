@@ -1,0 +1,2 @@
+/** Stands for a value that was left empty, in every language. */
+export const NOTHING = '—';

@@ -1,0 +1,12 @@
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+/** The day that a moment falls on where the device is, as `YYYY-MM-DD`. */
+export function dayOf(moment: Date): string {
+  return formatISO(moment, { representation: 'date' });
+}
+
+/** Local noon of a day, for pickers and formatters. No time zone or clock change moves it to another day. */
+export function noonOf(day: string): Date {
+  return parseISO(`${day}T12:00`);
+}

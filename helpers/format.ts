@@ -1,0 +1,68 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { format } from 'date-fns/format';
+import type { TFunction } from 'i18next';
+import { pctToVol } from '@/constants/oxidant';
+import { isBuiltInProcedure, type OxidantScale, type Unit } from '@/constants/trade';
+import { LANGUAGES, type LocaleTag } from '@/locales';
+import { noonOf } from './calendarDay';
+import { decimalMarkOf } from './decimalMark';
+
+/** Values as the chosen language writes them. */
+export interface Format {
+  day(day: string): string;
+  /** Leaves the year out when it is this year. */
+  shortDay(day: string): string;
+  birthDate(date: string): string;
+  monthName(month: string): string;
+  ago(day: string): string;
+  /** A number or ratio as it is typed into a field: no thousands marks, and the language's decimal mark. */
+  typed(value: number | string): string;
+  amount(amount: number, unit: Unit): string;
+  oxidant(pct: number): string;
+  money(amount: number, currency: string): string;
+  procedure(procedure: string): string;
+}
+
+interface FormatSettings {
+  locale: LocaleTag;
+  oxidantScale: OxidantScale;
+  today: string;
+}
+
+export function createFormat(t: TFunction, { locale, oxidantScale, today }: FormatSettings): Format {
+  const language = LANGUAGES[locale];
+  const decimalMark = decimalMarkOf(locale);
+  const print = (day: string, pattern: string): string => format(noonOf(day), pattern, { locale: language.dates() });
+  const typed: Format['typed'] = (value) => String(value).replaceAll('.', decimalMark);
+
+  return {
+    typed,
+    day: (day) => print(day, 'PP'),
+    shortDay: (day) => print(day, day.startsWith(today.slice(0, 4)) ? language.dayAndMonth : 'PP'),
+    birthDate: (date) =>
+      date.startsWith('-') ? print(`2000${date.slice(1)}`, language.dayAndMonth) : print(date, 'PP'),
+    monthName: (month) => print(`2000-${month}-01`, 'LLLL'),
+    ago(day) {
+      const days = differenceInCalendarDays(noonOf(today), noonOf(day));
+      const months = differenceInMonths(noonOf(today), noonOf(day));
+      if (days < 2) return t(days < 1 ? 'ago.today' : 'ago.yesterday');
+      if (days < 14) return t('ago.days', { count: days });
+      if (months < 3) return t('ago.weeks', { count: Math.floor(days / 7) });
+      return months < 24 ? t('ago.months', { count: months }) : t('ago.years', { count: Math.floor(months / 12) });
+    },
+    amount: (amount, unit) => t('units.amount', { value: typed(amount), unit: t(`units.${unit}`) }),
+    oxidant(pct) {
+      const vol = oxidantScale === 'vol' ? pctToVol(pct) : undefined;
+      return vol === undefined ? t('units.pct', { value: typed(pct) }) : t('units.vol', { value: vol });
+    },
+    money: (amount, currency) =>
+      new Intl.NumberFormat(locale, {
+        style: 'currency',
+        currency,
+        minimumFractionDigits: Number.isInteger(amount) ? 0 : 2,
+        maximumFractionDigits: 3,
+      }).format(amount),
+    procedure: (procedure) => (isBuiltInProcedure(procedure) ? t(`procedures.${procedure}`) : procedure),
+  };
+}

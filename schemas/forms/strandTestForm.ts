@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { ZONES, type Zone } from '@/constants/trade';
+import { recordSchemas, strandZoneSchema, type Fields, type StrandTest } from '../records';
+import { field } from './field';
+import { linesForm, minutesForm, mixtureToForm, type EditorContext, type MixtureFormValues } from './mixtureForm';
+import { dayWithinAYearOf } from './visitForm';
+
+export interface StrandTestFormValues {
+  date: string;
+  zones: (MixtureFormValues & { zone: Zone; result: string })[];
+  notes: string;
+}
+
+export function strandTestForm(
+  context: EditorContext
+): z.ZodType<Omit<Fields<'strandTests'>, 'clientId'>, StrandTestFormValues> {
+  const zone = strandZoneSchema.extend({
+    minutes: minutesForm,
+    lines: linesForm(context.oxidantScale),
+    result: field(strandZoneSchema.shape.result),
+  });
+  return z.object({
+    date: dayWithinAYearOf(context.today),
+    zones: z.array(zone),
+    notes: field(recordSchemas.strandTests.shape.notes),
+  });
+}
+
+export function strandTestToForm(context: EditorContext, test?: StrandTest): StrandTestFormValues {
+  return {
+    date: test?.date ?? context.today,
+    zones: ZONES.map((zone, index) => ({
+      ...mixtureToForm(test?.zones[index], context),
+      zone,
+      result: test?.zones[index]?.result ?? '',
+    })),
+    notes: test?.notes ?? '',
+  };
+}

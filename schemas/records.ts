@@ -1,0 +1,112 @@
+import { z } from 'zod';
+import type { CARD_TABLES } from '@/constants/book';
+import { LIMITS } from '@/constants/limits';
+import { LEVELS, OXIDANT_SCALES, POROSITIES, UNITS, ZONES } from '@/constants/trade';
+import { amount, birthDate, day, email, oxidantPct, phone, price, ratio, requiredText, text, whole } from './values';
+
+const shortText = text(LIMITS.shortText);
+const longText = text(LIMITS.longText);
+const currency = z.string().regex(/^[A-Z]{3}$/);
+
+export const formulaLineSchema = z.object({
+  id: z.uuid(),
+  brand: shortText,
+  shade: shortText,
+  amount,
+  unit: z.enum(UNITS),
+  developerPct: oxidantPct.optional(),
+  ratio: ratio.optional(),
+  additive: z.literal(true).optional(),
+});
+
+const mixture = {
+  id: z.uuid(),
+  minutes: whole(LIMITS.minutes).optional(),
+  lines: z.array(formulaLineSchema).max(LIMITS.linesInBowl),
+};
+
+export const bowlSchema = z.object({ ...mixture, label: shortText.optional(), note: longText.optional() });
+
+export const strandZoneSchema = z.object({ ...mixture, zone: z.enum(ZONES), result: longText.optional() });
+
+export const diagnosticSchema = z.object({
+  naturalLevel: z.literal(LEVELS).optional(),
+  grayPct: whole(LIMITS.grayPct).optional(),
+  currentLevel: z.literal(LEVELS).optional(),
+  undertone: shortText.optional(),
+  porosity: z.enum(POROSITIES).optional(),
+});
+
+/** What the records of each table hold, apart from the id and stamps that the write path gives them. */
+export const recordSchemas = {
+  profile: z.object({
+    name: text(LIMITS.name).optional(),
+    email: email.optional(),
+    country: z.string().length(2).optional(),
+    city: shortText.optional(),
+    locale: shortText.optional(),
+    defaultUnit: z.enum(UNITS).optional(),
+    oxidantScale: z.enum(OXIDANT_SCALES).optional(),
+    currency: currency.optional(),
+  }),
+  clients: z.object({
+    ownerId: z.uuid(),
+    name: requiredText(LIMITS.name, 'name'),
+    phone: phone.optional(),
+    email: email.optional(),
+    birthDate: birthDate.optional(),
+    notes: longText.optional(),
+  }),
+  visits: z.object({
+    clientId: z.uuid(),
+    date: day,
+    procedures: z.array(shortText),
+    diagnostic: diagnosticSchema.optional(),
+    bowls: z.array(bowlSchema).max(LIMITS.bowls),
+    resultNotes: longText.optional(),
+    nextTime: longText.optional(),
+    price: price.optional(),
+    currency: currency.optional(),
+  }),
+  strandTests: z.object({
+    clientId: z.uuid(),
+    date: day,
+    zones: z.array(strandZoneSchema).refine((zones) => zones.map(({ zone }) => zone).join() === ZONES.join()),
+    notes: longText.optional(),
+  }),
+  planSteps: z.object({
+    clientId: z.uuid(),
+    text: requiredText(LIMITS.longText),
+    targetDate: day.optional(),
+    done: z.boolean(),
+    order: z.number(),
+  }),
+  careAdvice: z.object({
+    clientId: z.uuid(),
+    date: day,
+    product: shortText.optional(),
+    instructions: requiredText(LIMITS.longText),
+  }),
+};
+
+export type Table = keyof typeof recordSchemas;
+export type CardTable = (typeof CARD_TABLES)[number];
+export type Fields<T extends Table> = z.infer<(typeof recordSchemas)[T]>;
+
+export interface Stamps {
+  id: string;
+  createdAt: string;
+  updatedAt: string;
+  rev: string;
+}
+export type Stored<T extends Table> = Fields<T> & Stamps;
+
+export type FormulaLine = z.infer<typeof formulaLineSchema>;
+export type Bowl = z.infer<typeof bowlSchema>;
+export type StrandZone = z.infer<typeof strandZoneSchema>;
+export type Diagnostic = z.infer<typeof diagnosticSchema>;
+export type Client = Stored<'clients'>;
+export type Visit = Stored<'visits'>;
+export type StrandTest = Stored<'strandTests'>;
+export type PlanStep = Stored<'planSteps'>;
+export type CareAdvice = Stored<'careAdvice'>;
