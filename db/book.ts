@@ -1,0 +1,69 @@
+import { dayOf } from '@/helpers/calendarDay';
+import { moveIndexToDay, sortIndexIn } from './clientIndex';
+import { connect, type Work } from './connection';
+import type { SqlDriver } from './driver';
+import { migrate } from './migrate';
+import { purge } from './purge';
+import { Writer, type Stamper } from './writer';
+
+type CommitListener = (tables: ReadonlySet<string>) => void;
+
+/** The colorist's records on this device. */
+export interface Book extends Stamper {
+  today(): string;
+  read<Result>(work: Work<Result>): Promise<Result>;
+  /** Commits all of the work or none of it, then announces the tables that changed. */
+  write<Result>(work: (writer: Writer) => Promise<Result>): Promise<Result>;
+  onCommit(listener: CommitListener): () => void;
+  /** Makes the order of names that of an alphabet. It costs nothing when it already is. */
+  sortIn(alphabet: string): Promise<void>;
+  purge(): Promise<void>;
+}
+
+export async function openBook(driver: SqlDriver, { now, newId }: Stamper): Promise<Book> {
+  try {
+    // Without secure_delete, purged text would stay readable in the file's free pages.
+    await driver.execute('pragma secure_delete = on');
+    await migrate(driver);
+  } catch (error) {
+    await driver.close().catch(() => undefined);
+    throw error;
+  }
+
+  const connection = connect(driver);
+  const listeners = new Set<CommitListener>();
+  const today = (): string => dayOf(now());
+  const indexed: { day?: string; alphabet?: string } = {};
+
+  return {
+    now,
+    newId,
+    today,
+    read: (work) =>
+      connection.alone(async (db) => {
+        const day = today();
+        if (indexed.day !== day) await moveIndexToDay(db, day);
+        indexed.day = day;
+        return work(db);
+      }),
+    async write(work) {
+      const { result, tables } = await connection.transaction(async (db) => {
+        if (indexed.day !== today()) indexed.day = undefined;
+        const writer = new Writer(db, { now, newId });
+        return { result: await work(writer), tables: writer.changedTables };
+      });
+      if (tables.size > 0) listeners.forEach((listener) => listener(tables));
+      return result;
+    },
+    onCommit(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    async sortIn(alphabet) {
+      if (indexed.alphabet === alphabet) return;
+      await connection.transaction((db) => sortIndexIn(db, alphabet, today()));
+      indexed.alphabet = alphabet;
+    },
+    purge: () => connection.transaction((db) => purge(db, now())),
+  };
+}

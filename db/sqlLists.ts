@@ -1,0 +1,34 @@
+import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { Db } from './connection';
+
+// A list travels as one JSON parameter. The statement is then the same for any length, and is prepared only once.
+
+export function among(column: SQLWrapper, values: readonly string[]): SQL {
+  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+}
+
+/** Inserts rows, or overwrites those whose key is taken, in one statement. */
+export async function putAll<T extends SQLiteTable>(
+  db: Db,
+  table: T,
+  key: SQLiteColumn[],
+  rows: readonly T['$inferInsert'][]
+): Promise<void> {
+  if (rows.length === 0) return;
+  const columns: [string, SQLiteColumn][] = Object.entries(getTableColumns(table));
+  const tuples = rows.map((row: Record<string, unknown>) =>
+    columns.map(([name, column]) => row[name] ?? column.default)
+  );
+  const cells = sql.raw(columns.map((_, index) => `value ->> ${index}`).join());
+  const overwritten = columns.filter(([, column]) => !key.includes(column));
+  await db
+    .insert<SQLiteTable>(table)
+    .select(sql`select ${cells} from json_each(${JSON.stringify(tuples)}) where true`)
+    .onConflictDoUpdate({
+      target: key,
+      set: Object.fromEntries(
+        overwritten.map(([name, column]) => [name, sql`excluded.${sql.identifier(column.name)}`])
+      ),
+    });
+}

@@ -1,0 +1,74 @@
+import { sql } from 'drizzle-orm';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { Level } from '@/constants/trade';
+import type { Client } from '@/schemas/records';
+
+/**
+ * Every record of the book, in the envelope that sync sends. Content is JSON, so a visit and its bowls change as one,
+ * and fields or tables that this release does not know are stored like any other.
+ */
+export const records = sqliteTable(
+  'records',
+  {
+    table: text('table_name').notNull(),
+    id: text('id').notNull(),
+    updatedAt: text('updated_at').notNull(),
+    deletedAt: text('deleted_at'),
+    rev: text('rev').notNull(),
+    /** The revs that this one knowingly overwrites. */
+    replaces: text('replaces', { mode: 'json' }).$type<string[]>().notNull(),
+    /** Changed here and not yet accepted by a server. */
+    pending: integer('pending', { mode: 'boolean' }).notNull(),
+    // Copied out of `data` for the index.
+    clientId: text('client_id'),
+    date: text('date'),
+    createdAt: text('created_at'),
+    /** Null once purged. The row stays as a stub, so a device that was long offline cannot bring the record back. */
+    data: text('data'),
+  },
+  (row) => [
+    primaryKey({ columns: [row.table, row.id] }),
+    index('records_of_client').on(row.clientId, row.deletedAt, row.table, row.date, row.createdAt, row.id),
+    index('records_to_purge')
+      .on(row.deletedAt)
+      .where(sql`"deleted_at" is not null and "data" is not null`),
+  ]
+);
+
+/** One row for each live client, derived from `records`, so that the list and the card never read a history. */
+export const clientIndex = sqliteTable(
+  'client_index',
+  {
+    id: text('id').primaryKey(),
+    label: text('label', { mode: 'json' }).$type<Pick<Client, 'name' | 'phone'>>().notNull(),
+    sortKey: text('sort_key').notNull(),
+    phoneDigits: text('phone_digits').notNull(),
+    searchText: text('search_text').notNull(),
+    visitCount: integer('visit_count').notNull().default(0),
+    /** Empty for a client who has not been in yet, which sorts after every day. */
+    lastVisit: text('last_visit').notNull().default(''),
+    nextVisit: text('next_visit'),
+    level: integer('level').$type<Level>(),
+    lastVisitId: text('last_visit_id'),
+    formulaVisitId: text('formula_visit_id'),
+    diagnosticVisitId: text('diagnostic_visit_id'),
+  },
+  // Both sort orders carry the searched columns, so a search reads one index from end to end and nothing else.
+  (row) => [
+    index('clients_by_name').on(row.sortKey, row.id, row.phoneDigits, row.searchText),
+    index('clients_by_last_visit').on(sql`"last_visit" desc`, row.sortKey, row.id, row.phoneDigits, row.searchText),
+    index('clients_by_next_visit').on(row.nextVisit),
+  ]
+);
+
+/** Which entry of this device's address book a client is. It never syncs. */
+export const contactLinks = sqliteTable('contact_links', {
+  clientId: text('client_id').primaryKey(),
+  contactId: text('contact_id').notNull(),
+});
+
+/** Values that belong to this copy of the book and never sync. */
+export const deviceValues = sqliteTable('device_values', {
+  key: text('key').primaryKey(),
+  value: text('value', { mode: 'json' }).notNull(),
+});

@@ -1,0 +1,21 @@
+import type { Book } from '@/db/book';
+import { findLive, listOnCard, type Page } from '@/db/rows';
+import type { Edit } from '@/db/writer';
+import type { CardTable, Stored } from '@/schemas/records';
+
+/** The records on a client's card: visits, strand tests, plan steps and care advice. */
+export interface CardService {
+  page<T extends CardTable>(table: T, clientId: string, page: Page): Promise<Stored<T>[]>;
+  find<T extends CardTable>(table: T, id: string): Promise<Stored<T> | undefined>;
+  save<T extends CardTable>(table: T, edit: Edit<T>): Promise<Stored<T>>;
+  remove(table: CardTable, id: string): Promise<void>;
+}
+
+export function createCardService(book: Book): CardService {
+  return {
+    page: (table, clientId, page) => book.read((db) => listOnCard(db, table, clientId, page)),
+    find: (table, id) => book.read(async (db) => (await findLive(db, table, [id]))[0]),
+    save: (table, edit) => book.write((writer) => writer.save(table, edit)),
+    remove: (table, id) => book.write((writer) => writer.remove(table, id)),
+  };
+}

@@ -1,0 +1,89 @@
+import { and, count, eq } from 'drizzle-orm';
+import { PROFILE_ID } from '@/constants/book';
+import type { Book } from '@/db/book';
+import { summaryColumns, type VisitSummary } from '@/db/clientIndex';
+import { findLive, listOnCard, liveIn, liveOnCard, storedColumns, toStored } from '@/db/rows';
+import { clientIndex, contactLinks, records } from '@/db/tables';
+import type { Edit } from '@/db/writer';
+import type { CardTable, CareAdvice, Client, PlanStep, Visit } from '@/schemas/records';
+import { linkContact } from './contacts.service';
+import { readPlan } from './plan.service';
+
+/** All that the top of a client's card and its Overview show. */
+export interface ClientOverview extends VisitSummary {
+  client: Client;
+  /** The newest visits, up to today, that have a formula and a diagnostic. A haircut hides neither. */
+  formulaVisit?: Visit;
+  diagnosticVisit?: Visit;
+  /** From the last visit, and from the last formula if that was earlier. */
+  nextTimeNotes: string[];
+  openSteps: PlanStep[];
+  latestCare?: CareAdvice;
+}
+
+export interface ClientService {
+  find(id: string): Promise<Client | undefined>;
+  overview(id: string): Promise<ClientOverview | undefined>;
+  /** `contactId` is the contact that the details came from. The result says whether the client has one. */
+  save(edit: Edit<'clients'>, contactId?: string): Promise<{ client: Client; isLinked: boolean }>;
+  recordCounts(id: string): Promise<Partial<Record<CardTable, number>>>;
+  /** Deletes the client with every record of theirs that this device has. */
+  remove(id: string): Promise<void>;
+}
+
+export function createClientService(book: Book): ClientService {
+  return {
+    find: (id) => book.read(async (db) => (await findLive(db, 'clients', [id]))[0]),
+
+    overview: (id) =>
+      book.read(async (db) => {
+        const { lastVisitId: last, formulaVisitId: formula, diagnosticVisitId: diagnostic } = clientIndex;
+        const row = await db
+          .select({ client: storedColumns, summary: summaryColumns, last, formula, diagnostic })
+          .from(clientIndex)
+          .innerJoin(records, and(liveIn('clients'), eq(records.id, clientIndex.id)))
+          .where(eq(clientIndex.id, id))
+          .get();
+        if (!row) return undefined;
+
+        const visitIds = [row.last, row.formula, row.diagnostic].filter((visitId) => visitId !== null);
+        const visits = await findLive(db, 'visits', visitIds);
+        const visit = (visitId: string | null): Visit | undefined => visits.find((found) => found.id === visitId);
+        const steps = await readPlan(db, id);
+        const [latestCare] = await listOnCard(db, 'careAdvice', id, { offset: 0, limit: 1 });
+        return {
+          ...row.summary,
+          client: toStored<'clients'>(row.client),
+          formulaVisit: visit(row.formula),
+          diagnosticVisit: visit(row.diagnostic),
+          nextTimeNotes: [...new Set([row.last, row.formula].flatMap((visitId) => visit(visitId)?.nextTime ?? []))],
+          openSteps: steps.filter((step) => !step.done),
+          latestCare,
+        };
+      }),
+
+    save: (edit, contactId) =>
+      book.write(async (writer) => {
+        const client = await writer.save('clients', { ...edit, fields: { ownerId: PROFILE_ID, ...edit.fields } });
+        if (contactId) await linkContact(writer.db, client.id, contactId);
+        const link = await writer.db.select().from(contactLinks).where(eq(contactLinks.clientId, client.id)).get();
+        return { client, isLinked: link !== undefined };
+      }),
+
+    recordCounts: (id) =>
+      book.read(async (db) => {
+        const rows = await db
+          .select({ table: records.table, total: count() })
+          .from(records)
+          .where(liveOnCard(id))
+          .groupBy(records.table);
+        return Object.fromEntries(rows.map(({ table, total }) => [table, total]));
+      }),
+
+    remove: (id) =>
+      book.write(async (writer) => {
+        await writer.remove('clients', id);
+        await writer.removeWhere(liveOnCard(id));
+      }),
+  };
+}

@@ -1,0 +1,56 @@
+import { Zip, ZipDeflate } from 'fflate';
+import { decimalMarkOf } from '@/helpers/decimalMark';
+import { ROWS_OF, SHEETS, type Sheet } from './csvSheets';
+import { csvText, type Cell } from './csvText';
+import type { OpenExportWriter } from './exportWriter';
+
+/** Without this mark Excel reads a file in the computer's old code page, and garbles every other script. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
+/** A zip with one CSV file for each entity. */
+export const openCsvExport: OpenExportWriter = ({ profile }, write) => {
+  const decimalMark = decimalMarkOf(profile.locale);
+  const encoder = new TextEncoder();
+  const clientNames = new Map<string, string>();
+  const zip = new Zip((error, bytes) => {
+    if (error) throw error;
+    write(bytes);
+  });
+
+  const files = new Map(
+    Object.entries(SHEETS).map(([sheet, columns]) => {
+      const entry = new ZipDeflate(`${sheet}.csv`, { level: 1 });
+      zip.add(entry);
+      entry.push(encoder.encode(BYTE_ORDER_MARK));
+      return [sheet, { entry, rows: [columns] as Cell[][] }];
+    })
+  );
+
+  function addRow(sheet: Sheet, ...sources: object[]): void {
+    const cells = sources as Record<string, Cell>[];
+    files.get(sheet)?.rows.push(SHEETS[sheet].map((column) => cells.find((source) => column in source)?.[column]));
+  }
+
+  function flush(isLast: boolean): void {
+    for (const { entry, rows } of files.values()) {
+      if (rows.length > 0 || isLast) entry.push(encoder.encode(csvText(rows.splice(0), decimalMark)), isLast);
+    }
+  }
+
+  addRow('profile', profile);
+  return {
+    addPage(table, page) {
+      for (const record of page) {
+        const { id, name, clientId = '' }: { id: string; name?: string; clientId?: string } = record;
+        if (table === 'clients' && name) clientNames.set(id, name);
+        const client = { clientName: clientNames.get(clientId) };
+        ROWS_OF[table](record, (sheet, ...sources) => addRow(sheet, ...sources, client));
+      }
+      flush(false);
+    },
+    finish() {
+      flush(true);
+      zip.end();
+    },
+  };
+};

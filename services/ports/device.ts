@@ -1,0 +1,53 @@
+import type { SqlDriver } from '@/db/driver';
+
+export interface PickedContact {
+  id: string;
+  name: string;
+  phones: { number: string; label?: string }[];
+  email?: string;
+}
+
+export interface AddressBook {
+  /** Asks the user if the system still may, and says whether contacts can be used. */
+  requestAccess(): Promise<boolean>;
+  /** Shows the system's picker, and gives nothing when it is cancelled. */
+  pick(): Promise<PickedContact | undefined>;
+  /** Gives the id of the new contact. */
+  add(contact: { name: string; phone?: string; email?: string }): Promise<string>;
+}
+
+/** Photos in the app's own storage. Paths are relative, since iOS moves the app's folder on each update. */
+export interface Photos {
+  /** Lets the user choose a picture, keeps a square copy of it, and gives its path, or nothing when cancelled. */
+  pickSquare(size: number): Promise<string | undefined>;
+  uriOf(path: string): string;
+  remove(path: string): Promise<void>;
+}
+
+/** A file that is written in parts and then handed to the user. */
+export interface OutgoingFile {
+  write(bytes: Uint8Array): void;
+  share(): Promise<void>;
+}
+
+export interface Outbox {
+  create(name: string, mimeType: string): OutgoingFile;
+}
+
+export interface Links {
+  open(url: string): Promise<unknown>;
+  openAppSettings(): Promise<void>;
+}
+
+/** All that the services need of the device that they run on. */
+export interface Device {
+  openDatabase(): Promise<SqlDriver>;
+  now(): Date;
+  newId(): string;
+  /** The user's language tags in order of preference, and the region that the device is set to. */
+  locale(): { languageTags: string[]; region?: string };
+  addressBook: AddressBook;
+  photos: Photos;
+  outbox: Outbox;
+  links: Links;
+}

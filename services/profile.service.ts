@@ -1,0 +1,76 @@
+import { PROFILE_ID, PROFILE_PHOTO_SIZE } from '@/constants/book';
+import type { OxidantScale, Unit } from '@/constants/trade';
+import type { Book } from '@/db/book';
+import { readDeviceValue, writeDeviceValue } from '@/db/deviceValues';
+import { findLive } from '@/db/rows';
+import { currencyOfRegion } from '@/helpers/regions';
+import { closestLocale, type LocaleTag } from '@/locales';
+import type { Fields, Stamps } from '@/schemas/records';
+import type { Device } from './ports/device';
+
+export interface Preferences {
+  locale: LocaleTag;
+  defaultUnit: Unit;
+  oxidantScale: OxidantScale;
+  currency: string;
+}
+
+/** A profile that was never saved has no stamps. */
+export type Profile = Fields<'profile'> & Preferences & Partial<Stamps> & { photoPath?: string };
+
+export interface ProfileService {
+  get(): Promise<Profile>;
+  save(fields: Fields<'profile'>): Promise<void>;
+  pickPhoto(): Promise<void>;
+  removePhoto(): Promise<void>;
+}
+
+/** What holds until the colorist chooses otherwise. */
+export function devicePreferences(device: Pick<Device, 'locale'>): Preferences {
+  const { languageTags, region } = device.locale();
+  return {
+    locale: closestLocale(languageTags),
+    defaultUnit: 'g',
+    oxidantScale: 'pct',
+    currency: currencyOfRegion(region),
+  };
+}
+
+export function createProfileService(book: Book, device: Pick<Device, 'locale' | 'photos'>): ProfileService {
+  /** The old file goes only once the book no longer points at it. */
+  async function setPhoto(path: string | undefined): Promise<void> {
+    const oldPath = await book.write(async (writer) => {
+      const current = await readDeviceValue(writer.db, 'photoPath');
+      await writeDeviceValue(writer.db, 'photoPath', path);
+      writer.changedTables.add('profile');
+      return current;
+    });
+    if (oldPath) await device.photos.remove(oldPath);
+  }
+
+  return {
+    get: () =>
+      book.read(async (db) => {
+        const [saved] = await findLive(db, 'profile', [PROFILE_ID]);
+        const defaults = devicePreferences(device);
+        return {
+          id: PROFILE_ID,
+          ...defaults,
+          ...saved,
+          locale: closestLocale([saved?.locale ?? '', defaults.locale]),
+          photoPath: await readDeviceValue(db, 'photoPath'),
+        };
+      }),
+
+    async save(fields) {
+      await book.write((writer) => writer.save('profile', { id: PROFILE_ID, fields }));
+    },
+
+    async pickPhoto() {
+      const path = await device.photos.pickSquare(PROFILE_PHOTO_SIZE);
+      if (path) await setPhoto(path);
+    },
+
+    removePhoto: () => setPhoto(undefined),
+  };
+}
