@@ -1,2 +1,7 @@
 /// <reference types="expo/types" />
 /// <reference types="nativewind/types" />
+
+declare module '*.ttf' {
+  const asset: number;
+  export default asset;
+}

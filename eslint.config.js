@@ -67,8 +67,8 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['locales/index.ts', 'tailwind.config.ts', 'test/phone/**'],
+    files: ['dev/entry.tsx', 'locales/index.ts', 'tailwind.config.ts', 'test/phone/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
-  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly' } } },
 ]);

@@ -7,7 +7,10 @@ const variablesOf = (palette: Palette): Record<string, string> =>
   Object.fromEntries(Object.entries(palette).map(([token, color]) => [`--${token}`, color]));
 
 export default {
-  content: [path.join(__dirname, '{app,components,feature}/**/*.tsx'), path.join(__dirname, 'dev/{panel,browser}/*.tsx')],
+  content: [
+    path.join(__dirname, '{app,components,feature}/**/*.tsx'),
+    path.join(__dirname, 'dev/{panel,browser}/*.tsx'),
+  ],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   // Each weight of Inter is a family of its own, so `font-bold` picks a family and never a synthetic weight.
@@ -21,7 +24,9 @@ export default {
     fontFamily: FONTS,
   },
   plugins: [
-    plugin(({ addBase }) => addBase({ ':root': variablesOf(PALETTES.light), '.dark:root': variablesOf(PALETTES.dark) })),
+    plugin(({ addBase }) =>
+      addBase({ ':root': variablesOf(PALETTES.light), '.dark:root': variablesOf(PALETTES.dark) })
+    ),
   ],
   safelist: ['dark'],
 } satisfies Config;

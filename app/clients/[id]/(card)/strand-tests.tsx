@@ -1,0 +1,1 @@
+export { StrandTestsScreen as default } from '@/feature/strandTests/StrandTestsScreen';

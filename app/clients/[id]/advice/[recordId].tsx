@@ -1,0 +1,1 @@
+export { AdviceEditorScreen as default } from '@/feature/care/AdviceEditorScreen';

@@ -1,0 +1,1 @@
+export { StepEditorScreen as default } from '@/feature/plan/StepEditorScreen';

@@ -1,0 +1,1 @@
+export { StrandTestEditorScreen as default } from '@/feature/strandTests/StrandTestEditorScreen';

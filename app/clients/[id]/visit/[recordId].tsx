@@ -1,0 +1,1 @@
+export { VisitEditorScreen as default } from '@/feature/visits/VisitEditorScreen';

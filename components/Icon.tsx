@@ -1,0 +1,27 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { ColorToken } from '@/constants/palette';
+import { usePalette } from '@/hooks/usePalette';
+import { TINTS, type Tint } from './tints';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface Props {
+  name: IconName;
+  tone?: ColorToken;
+  size?: number;
+}
+
+/** Decoration only: the control or the text beside it carries the label. */
+export function Icon({ name, tone = 'muted', size = 20 }: Props): ReactNode {
+  return <Ionicons name={name} size={size} color={usePalette()[tone]} aria-hidden />;
+}
+
+export function IconDisc({ name, tint, square }: { name: IconName; tint: Tint; square?: boolean }): ReactNode {
+  return (
+    <View className={`h-14 w-14 items-center justify-center ${square ? 'rounded-2xl' : 'rounded-full'} ${TINTS[tint]}`}>
+      <Icon name={name} tone={tint} size={26} />
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useCallback, type ComponentType, type ReactNode, type Ref } from 'react';
+import { Column } from './layout/Column';
+import { useBottomClearance } from './layout/FloatingBar';
+import { Loaded } from './states/Loaded';
+
+interface Props<Item> {
+  query: UseInfiniteQueryResult<Item[]>;
+  Row: ComponentType<{ item: Item }>;
+  empty: ReactNode;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+const idOf = (item: { id: string }): string => item.id;
+
+/** By default the list would hold the old first row in place, and a record added above it would be out of sight. */
+const FOLLOW_THE_TOP = { disabled: true };
+
+/** A list of cards that reads more as it is scrolled, and ends clear of the floating buttons. */
+export function PagedList<Item extends { id: string }>({ query, Row, empty, ref }: Props<Item>): ReactNode {
+  const paddingBottom = useBottomClearance();
+  const renderItem = useCallback(
+    ({ item }: { item: Item }) => (
+      <Column className="px-4 pb-2">
+        <Row item={item} />
+      </Column>
+    ),
+    [Row]
+  );
+
+  return (
+    <Loaded query={query}>
+      {(items) =>
+        items.length === 0 ? (
+          empty
+        ) : (
+          <FlashList
+            ref={ref}
+            data={items}
+            keyExtractor={idOf}
+            renderItem={renderItem}
+            onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+            onEndReachedThreshold={0.5}
+            maintainVisibleContentPosition={FOLLOW_THE_TOP}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            contentContainerStyle={{ paddingTop: 12, paddingBottom }}
+          />
+        )
+      }
+    </Loaded>
+  );
+}

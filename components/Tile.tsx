@@ -1,0 +1,36 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from './Text';
+import { TINTS, type Tint } from './tints';
+
+interface Props extends PropsWithChildren {
+  label: string;
+  value: string;
+  tint?: Tint;
+}
+
+/** One figure over its label. Children take the figure's place on screen. */
+export function Tile({ label, value, tint = 'ink', children }: Props): ReactNode {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      className={`min-w-16 grow items-center justify-center rounded-2xl p-2 ${TINTS[tint]}`}>
+      <View className="min-h-8 justify-center">
+        {children ?? (
+          <Text variant={tint === 'ink' ? 'strong' : 'title'} tone={tint}>
+            {value}
+          </Text>
+        )}
+      </View>
+      <Text variant="tiny" tone={tint === 'ink' ? 'muted' : tint} className="mt-0.5">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function TileRow({ children }: PropsWithChildren): ReactNode {
+  return <View className="flex-row flex-wrap gap-2">{children}</View>;
+}

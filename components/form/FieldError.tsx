@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { get, useFormState, type FieldError } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
+import { readProblem } from '@/schemas/problem';
+import { Text } from '../Text';
+
+export function ErrorText({ message }: { message?: string }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (!message) return null;
+  const { key, values = {} } = readProblem(message);
+  const replace = Object.fromEntries(Object.entries(values).map(([name, value]) => [name, format.typed(value)]));
+  return (
+    <Text role="alert" variant="small" tone="danger" className="mt-1 px-1">
+      {t(`validation.${key}`, { replace })}
+    </Text>
+  );
+}
+
+/** The errors of a row of fields that are too narrow to hold their own. */
+export function RowErrors({ names }: { names: string[] }): ReactNode {
+  const { errors } = useFormState({ name: names });
+  return names.map((name) => <ErrorText key={name} message={(get(errors, name) as FieldError | undefined)?.message} />);
+}

@@ -1,0 +1,111 @@
+import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { goBack } from '@/hooks/goBack';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Screen } from '../layout/Screen';
+import { Notice } from '../Notice';
+import { askToDelete } from '../overlay/overlays';
+import { Text } from '../Text';
+import { FormBody } from './FormBody';
+import { useLeaveGuard } from './useLeaveGuard';
+
+export interface Removal {
+  label: string;
+  question: string;
+  remove(): Promise<void>;
+}
+
+interface Props<Typed extends FieldValues, Read, Saved> extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  form: UseFormReturn<Typed, unknown, Read>;
+  save(values: Read): Promise<Saved>;
+  /** Where to go once saved. Back, unless given. */
+  onSaved?(saved: Saved): void;
+  /** Offered at the end of the form when it edits a record. */
+  removal?: Removal;
+}
+
+/** A Cancel / title / Save bar over a form. It saves once however often Save is pressed, and keeps the form on failure. */
+export function FormScreen<Typed extends FieldValues, Read, Saved>(props: Props<Typed, Read, Saved>): ReactNode {
+  const { title, subtitle, form, save, onSaved = goBack, removal, children } = props;
+  const { t } = useTranslation();
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const liftGuard = useLeaveGuard(isDirty);
+  const isWriting = useRef(false);
+  const [failure, setFailure] = useState<string>();
+  const notice = Object.keys(errors).length > 0 ? t('form.checkFields') : failure;
+
+  async function writeAndLeave<Result>(
+    write: () => Promise<Result>,
+    leave: (result: Result) => void,
+    onFailure: string
+  ): Promise<void> {
+    if (isWriting.current) return;
+    isWriting.current = true;
+    setFailure(undefined);
+    try {
+      const result = await write();
+      liftGuard();
+      leave(result);
+    } catch {
+      isWriting.current = false;
+      setFailure(onFailure);
+    }
+  }
+
+  function submit(): Promise<unknown> {
+    return form.handleSubmit((values) => writeAndLeave(() => save(values), onSaved, t('form.saveFailed')))();
+  }
+
+  async function confirmRemoval({ question, remove }: Removal): Promise<void> {
+    if (await askToDelete(question)) await writeAndLeave(remove, goBack, t('faults.write'));
+  }
+
+  const header = (
+    <>
+      <View className="min-h-14 flex-row items-center px-1">
+        <Button kind="plain" compact label={t('common.cancel')} onPress={goBack} />
+        <View className="flex-1 py-1">
+          <Text role="heading" variant="title" className="text-center leading-6">
+            {title}
+          </Text>
+          {subtitle && (
+            <Text variant="tiny" tone="muted" numberOfLines={1} className="text-center">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        <Button kind="plain" compact label={t('common.save')} onPress={submit} className="min-w-[72px]" />
+      </View>
+      {notice && (
+        <View className="px-4 pb-3">
+          <Notice text={notice} />
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <Screen header={header}>
+        <FormBody>
+          {children}
+          {removal && (
+            <Card>
+              <Button
+                kind="danger"
+                icon="trash-outline"
+                label={removal.label}
+                onPress={() => confirmRemoval(removal)}
+              />
+            </Card>
+          )}
+        </FormBody>
+      </Screen>
+    </FormProvider>
+  );
+}

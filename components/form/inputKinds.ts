@@ -1,0 +1,8 @@
+// Autofill is off: it would offer the colorist's own details for a client's.
+export const NAME_INPUT = { autoCapitalize: 'words', autoCorrect: false, autoComplete: 'off' } as const;
+export const EMAIL_INPUT = {
+  inputMode: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  autoComplete: 'off',
+} as const;

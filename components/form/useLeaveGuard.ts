@@ -1,0 +1,30 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ask } from '../overlay/overlays';
+
+/** Asks before a changed form is left, by any way out. The function that it gives lifts the guard after a save. */
+export function useLeaveGuard(isChanged: boolean): () => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isLifted = useRef(false);
+
+  usePreventRemove(isChanged, async ({ data }) => {
+    const mayLeave =
+      isLifted.current ||
+      (await ask({
+        icon: 'warning-outline',
+        tint: 'danger',
+        title: t('form.discard.title'),
+        hint: t('form.discard.hint'),
+        yes: t('form.discard.yes'),
+        no: t('form.discard.no'),
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+
+  return () => {
+    isLifted.current = true;
+  };
+}

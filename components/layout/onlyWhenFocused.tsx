@@ -1,0 +1,12 @@
+import { useIsFocused } from 'expo-router';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+function TabScene({ children }: PropsWithChildren): ReactNode {
+  return <View className={useIsFocused() ? 'flex-1' : 'hidden'}>{children}</View>;
+}
+
+/** A layout for tabs. They stay mounted behind each other, where they would show through and take the focus. */
+export function onlyWhenFocused({ children }: PropsWithChildren): ReactElement {
+  return <TabScene>{children}</TabScene>;
+}

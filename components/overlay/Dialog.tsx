@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button } from '../Button';
+import { MessageCard } from '../states/Message';
+import type { Question } from './overlays';
+import { useBackButton } from './useBackButton';
+
+export function Dialog({ yes, no, answer, ...message }: Question & { answer(yes: boolean): void }): ReactNode {
+  useBackButton(() => answer(false));
+  return (
+    <View role="dialog" aria-modal aria-label={message.title} className="absolute inset-0 bg-scrim">
+      <ScrollView contentContainerClassName="grow items-center justify-center px-6 py-16">
+        <View className="w-full max-w-sm">
+          <MessageCard {...message}>
+            <Button label={yes} kind={message.tint === 'danger' ? 'danger' : 'primary'} onPress={() => answer(true)} />
+            <Button label={no} kind="neutral" onPress={() => answer(false)} />
+          </MessageCard>
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

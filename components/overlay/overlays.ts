@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { create } from 'zustand';
+import { i18n } from '@/store/i18n';
+import type { MessageProps } from '../states/Message';
+
+export interface Question extends MessageProps {
+  yes: string;
+  no: string;
+}
+
+export interface SheetRequest {
+  title: string;
+  /** A tall sheet holds a long list. Any other is as high as its content. */
+  tall?: boolean;
+  /** Dragging the content does not move the sheet, so a wheel in it can be turned. */
+  holdsStill?: boolean;
+  render(close: () => void): ReactNode;
+}
+
+interface Overlays {
+  dialog?: Question & { answer(yes: boolean): void };
+  sheet?: SheetRequest & { id: number };
+  toast?: { text: string; id: number };
+}
+
+/** What lies over the screens. `OverlayHost` draws it. */
+export const useOverlays = create<Overlays>(() => ({}));
+
+let lastId = 0;
+
+/** Asks in a dialog. Dismissing it is a no. */
+export function ask(question: Question): Promise<boolean> {
+  Keyboard.dismiss();
+  useOverlays.getState().dialog?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (yes: boolean): void => {
+      useOverlays.setState({ dialog: undefined });
+      resolve(yes);
+    };
+    useOverlays.setState({ dialog: { ...question, answer } });
+  });
+}
+
+export function askToDelete(title: string, hint?: string): Promise<boolean> {
+  return ask({
+    icon: 'trash-outline',
+    tint: 'danger',
+    title,
+    hint,
+    yes: i18n.t('common.delete'),
+    no: i18n.t('common.cancel'),
+  });
+}
+
+export function showSheet(sheet: SheetRequest): void {
+  Keyboard.dismiss();
+  useOverlays.setState({ sheet: { ...sheet, id: ++lastId } });
+}
+
+export function toast(text: string): void {
+  useOverlays.setState({ toast: { text, id: ++lastId } });
+}

@@ -1,0 +1,30 @@
+import { colorScheme } from 'nativewind';
+import { toast } from '@/components/overlay/overlays';
+import type { Adapters } from '@/hooks/useAdapters';
+import { basics } from '@/platform/basics';
+import { useSwitches } from '../switches';
+import { addressBook } from './addressBook';
+import { openInOneTab } from './database';
+import { DayPicker } from './DayPicker';
+import { outbox, photos } from './files';
+
+export const browserAdapters: Adapters = {
+  ...basics,
+  openDatabase: openInOneTab,
+  addressBook,
+  photos,
+  outbox,
+  DayPicker,
+  links: {
+    open: async (url) => void window.open(url, '_blank', 'noopener'),
+    async openAppSettings() {
+      useSwitches.setState({ denyContacts: false });
+      toast('A phone would open Settings here. Contacts are now allowed.');
+    },
+  },
+  // In a browser, NativeWind never sets its dark class for "system".
+  applyTheme(_, resolved) {
+    colorScheme.set(resolved);
+    document.documentElement.style.colorScheme = resolved;
+  },
+};

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section } from '@/components/Card';
+import { CardColumn } from '@/components/layout/Screen';
+import { AdviceText } from '@/feature/care/AdviceText';
+import { StepRow } from '@/feature/plan/StepRow';
+import { DiagnosticTiles } from '@/feature/visits/components/DiagnosticTiles';
+import { useFormat } from '@/hooks/useFormat';
+import { ClientDetails } from './components/ClientDetails';
+import { LastFormula } from './components/LastFormula';
+import { useOverview } from './useOverview';
+
+export function OverviewScreen(): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { diagnosticVisit, openSteps, latestCare } = useOverview();
+  return (
+    <CardColumn>
+      <LastFormula />
+      <ClientDetails />
+      {diagnosticVisit?.diagnostic && (
+        <Section title={t('diagnostic.title')} aside={format.day(diagnosticVisit.date)}>
+          <DiagnosticTiles diagnostic={diagnosticVisit.diagnostic} />
+        </Section>
+      )}
+      {openSteps.length > 0 && (
+        <Section title={t('card.plan')}>
+          {openSteps.map((step) => (
+            <StepRow key={step.id} step={step} />
+          ))}
+        </Section>
+      )}
+      {latestCare && (
+        <Section title={t('card.homeCare')} aside={format.day(latestCare.date)}>
+          <AdviceText advice={latestCare} />
+        </Section>
+      )}
+    </CardColumn>
+  );
+}

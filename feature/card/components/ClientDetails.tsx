@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, IconButton } from '@/components/Button';
+import { Section } from '@/components/Card';
+import { IconLine } from '@/components/IconLine';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { useOverview } from '../useOverview';
+import { useReach } from '../useReach';
+
+export function ClientDetails(): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const reach = useReach();
+  const { client, nextVisit } = useOverview();
+  const { id, phone, email, birthDate, notes } = client;
+  const tinted = { kind: 'tinted', compact: true, className: 'grow' } as const;
+
+  const edit = (
+    <IconButton
+      icon="create-outline"
+      tone="accent"
+      label={t('card.editDetails')}
+      onPress={() => router.navigate(`/clients/${id}/edit`)}
+      className="-m-2.5"
+    />
+  );
+  return (
+    <Section title={t('card.details')} aside={edit}>
+      {nextVisit && (
+        <IconLine icon="calendar-outline" tone="accent" text={t('card.upcoming', { day: format.day(nextVisit) })} />
+      )}
+      {phone && <IconLine icon="call-outline" text={phone} />}
+      {email && <IconLine icon="mail-outline" text={email} />}
+      {birthDate && <IconLine icon="gift-outline" text={t('card.born', { day: format.birthDate(birthDate) })} />}
+      {notes && <IconLine icon="document-text-outline" text={notes} />}
+      {phone || email ? (
+        <View className="flex-row flex-wrap gap-2">
+          {phone && (
+            <Button {...tinted} icon="call-outline" label={t('card.call')} onPress={() => reach('tel', phone)} />
+          )}
+          {phone && (
+            <Button
+              {...tinted}
+              icon="chatbubble-outline"
+              label={t('card.message')}
+              onPress={() => reach('sms', phone)}
+            />
+          )}
+          {email && (
+            <Button {...tinted} icon="mail-outline" label={t('card.email')} onPress={() => reach('mailto', email)} />
+          )}
+        </View>
+      ) : (
+        <Text variant="small" tone="muted">
+          {t('card.noContact')}
+        </Text>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import { toast } from '@/components/overlay/overlays';
+import { contactUrl, type Channel } from '@/helpers/contactUrl';
+import { useAdapters } from '@/hooks/useAdapters';
+
+/** Opens the phone's own app for a call, a message or an email. */
+export function useReach(): (channel: Channel, address: string) => void {
+  const { t } = useTranslation();
+  const { links } = useAdapters();
+  return (channel, address) => {
+    links.open(contactUrl(channel, address)).catch(() => toast(t('card.noApp')));
+  };
+}

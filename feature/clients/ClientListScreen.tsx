@@ -1,0 +1,116 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { FloatingBar } from '@/components/layout/FloatingBar';
+import { Screen } from '@/components/layout/Screen';
+import { TitleBar } from '@/components/layout/TitleBar';
+import { offerChoices } from '@/components/overlay/choices';
+import { PagedList } from '@/components/PagedList';
+import { SearchField } from '@/components/SearchField';
+import { Message } from '@/components/states/Message';
+import { CLIENT_SORTS } from '@/constants/book';
+import { useBookPages, useBookQuery } from '@/hooks/useBookQuery';
+import { useDebounced } from '@/hooks/useDebounced';
+import { useServices } from '@/hooks/useServices';
+import { LANGUAGES } from '@/locales';
+import type { ListedClient } from '@/services/clientList.service';
+import { usePreferences } from '@/store/preferences';
+import { ClientRow } from './components/ClientRow';
+import { useContacts } from './useContacts';
+
+const ROWS_ON_A_SCREEN = 16;
+
+const Header = memo(function Header({ onSearch }: { onSearch(text: string): void }): ReactNode {
+  const { t } = useTranslation();
+  const sort = usePreferences((state) => state.clientSort);
+  const label = t(`clients.sorts.${sort}`);
+  const chooseSort = (): void =>
+    offerChoices({
+      title: t('clients.sortBy'),
+      choices: CLIENT_SORTS.map((value) => ({ value, label: t(`clients.sorts.${value}`) })),
+      selected: sort,
+      onChoose: (clientSort) => usePreferences.setState({ clientSort }),
+    });
+  return (
+    <>
+      <TitleBar title={t('clients.title')}>
+        <Button
+          kind="neutral"
+          compact
+          icon="swap-vertical"
+          label={label}
+          aria-label={`${t('clients.sortBy')}: ${label}`}
+          onPress={chooseSort}
+        />
+      </TitleBar>
+      <View className="px-4 pb-3">
+        <SearchField placeholder={t('clients.searchHint')} onChange={(text) => onSearch(text.trim())} />
+      </View>
+    </>
+  );
+});
+
+const AddButtons = memo(function AddButtons({ afloat }: { afloat?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { addFromContacts } = useContacts();
+  const buttons = [
+    <Button
+      key="new"
+      afloat={afloat}
+      icon="add"
+      label={t('clients.add')}
+      onPress={() => router.navigate('/clients/new')}
+    />,
+    <Button
+      key="contacts"
+      afloat={afloat}
+      kind={afloat ? 'raised' : 'tinted'}
+      icon="book-outline"
+      label={t('clients.fromContacts')}
+      onPress={addFromContacts}
+    />,
+  ];
+  return afloat ? <FloatingBar aboveTabs>{buttons.reverse()}</FloatingBar> : buttons;
+});
+
+function Results({ search }: { search: string }): ReactNode {
+  const { t } = useTranslation();
+  const { clientList } = useServices();
+  const sort = usePreferences((state) => state.clientSort);
+  const alphabet = usePreferences((state) => LANGUAGES[state.locale].alphabet);
+  const list = useRef<FlashListRef<ListedClient>>(null);
+  const isEmpty = useBookQuery([['clients'], 'isEmpty'], clientList.isEmpty).data;
+  const query = useBookPages([['clients', 'visits'], search, sort, alphabet], ROWS_ON_A_SCREEN, (page) =>
+    clientList.page({ search, sort, alphabet, ...page })
+  );
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search, sort]);
+
+  if (isEmpty) {
+    return (
+      <Message icon="people-outline" title={t('clients.empty')} hint={t('clients.emptyHint')}>
+        <AddButtons />
+      </Message>
+    );
+  }
+  const noMatch = search !== '' && (
+    <Message icon="search-outline" title={t('clients.noMatch')} hint={t('clients.noMatchHint')} />
+  );
+  return (
+    <>
+      <PagedList ref={list} query={query} Row={ClientRow} empty={noMatch} />
+      {!query.isPending && <AddButtons afloat />}
+    </>
+  );
+}
+
+export function ClientListScreen(): ReactNode {
+  const [search, setSearch] = useDebounced('');
+  return (
+    <Screen header={<Header onSearch={setSearch} />}>
+      <Results search={search} />
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useEffect, type ReactNode } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Section } from '@/components/Card';
+import { RowErrors } from '@/components/form/FieldError';
+import { PickerField } from '@/components/form/PickerField';
+import { TextField } from '@/components/form/TextField';
+import { NOTHING } from '@/constants/signs';
+import { useFormat } from '@/hooks/useFormat';
+import { LANGUAGES } from '@/locales';
+import type { ClientFormValues } from '@/schemas/forms/clientForm';
+import { usePreferences } from '@/store/preferences';
+
+const MONTHS = Array.from({ length: 12 }, (_, index) => String(index + 1).padStart(2, '0'));
+
+/** Three fields and no calendar, because many clients give the day and keep the year to themselves. */
+export function BirthDateField(): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { control, getFieldState, trigger } = useFormContext<ClientFormValues>();
+  const isMonthFirst = usePreferences((state) => LANGUAGES[state.locale].dayAndMonth.startsWith('M'));
+
+  // The error belongs to the three fields together, so a change to any of them checks it again.
+  const typed = useWatch({ control, name: 'birthDate', compute: (parts) => Object.values(parts).join() });
+  useEffect(() => {
+    if (getFieldState('birthDate').invalid) void trigger('birthDate');
+  }, [typed, getFieldState, trigger]);
+
+  const dayAndMonth = [
+    <TextField
+      key="day"
+      narrow
+      control={control}
+      name="birthDate.day"
+      label={t('clientForm.day')}
+      inputMode="numeric"
+      className="flex-[3]"
+    />,
+    <PickerField
+      key="month"
+      control={control}
+      name="birthDate.month"
+      label={t('clientForm.month')}
+      choices={[{ value: '', label: NOTHING }, ...MONTHS.map((value) => ({ value, label: format.monthName(value) }))]}
+      className="flex-[7]"
+    />,
+  ];
+  return (
+    <Section title={t('clientForm.birthDate')} aside={t('clientForm.yearOptional')}>
+      <View className="flex-row gap-2">
+        {isMonthFirst ? dayAndMonth.reverse() : dayAndMonth}
+        <TextField
+          narrow
+          control={control}
+          name="birthDate.year"
+          label={t('clientForm.year')}
+          inputMode="numeric"
+          className="flex-[4]"
+        />
+      </View>
+      <RowErrors names={['birthDate']} />
+    </Section>
+  );
+}

@@ -1,0 +1,32 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/Notice';
+import { LOCAL } from '@/hooks/useBookQuery';
+import { useDebounced } from '@/hooks/useDebounced';
+import { useServices } from '@/hooks/useServices';
+import { LANGUAGES } from '@/locales';
+import type { ClientFormValues } from '@/schemas/forms/clientForm';
+import { usePreferences } from '@/store/preferences';
+
+/** Points out a client who may be the same person. It blocks nothing, since relatives share phones and names. */
+export function DuplicateNotice({ clientId }: { clientId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { clientList } = useServices();
+  const alphabet = usePreferences((state) => LANGUAGES[state.locale].alphabet);
+  const { control } = useFormContext<ClientFormValues>();
+  const [name, phone] = useWatch({ control, name: ['name', 'phone'] });
+  const [typed, setTyped] = useDebounced({ name, phone });
+  useEffect(() => void setTyped({ name, phone }), [setTyped, name, phone]);
+
+  const { data: other } = useQuery({
+    ...LOCAL,
+    queryKey: [['clients'], 'duplicate', clientId, typed],
+    queryFn: async () => (await clientList.likelyDuplicate({ id: clientId, ...typed }, alphabet)) ?? null,
+    placeholderData: keepPreviousData,
+  });
+  if (!other) return null;
+  const client = [other.name, other.phone].filter(Boolean).join(', ');
+  return <Notice tint="amber" icon="people-outline" text={t('clientForm.duplicate', { client })} />;
+}

@@ -1,0 +1,48 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { CardColumn, Screen } from '@/components/layout/Screen';
+import { BackBar } from '@/components/layout/TitleBar';
+import { Notice } from '@/components/Notice';
+import { MessageCard } from '@/components/states/Message';
+import { useServices } from '@/hooks/useServices';
+import type { ExportFormat } from '@/services/export.service';
+
+const FORMATS = [
+  { format: 'json', icon: 'archive-outline', tint: 'accent' },
+  { format: 'csv', icon: 'grid-outline', tint: 'blue' },
+] as const;
+
+export function ExportScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { exports } = useServices();
+  const [percent, setPercent] = useState(0);
+  const run = useMutation({
+    onMutate: () => setPercent(0),
+    mutationFn: (format: ExportFormat) => exports.share(format, (progress) => setPercent(Math.round(progress * 100))),
+  });
+
+  return (
+    <Screen header={<BackBar title={t('export.title')} />}>
+      <CardColumn>
+        {FORMATS.map(({ format, ...look }) => {
+          const isThis = run.variables === format;
+          const isRunning = isThis && run.isPending;
+          return (
+            <MessageCard key={format} {...look} title={t(`export.${format}.title`)} hint={t(`export.${format}.hint`)}>
+              {isThis && run.isError && <Notice text={t('export.failed')} />}
+              <Button
+                icon="share-outline"
+                label={isRunning ? t('export.progress', { percent }) : t(`export.${format}.button`)}
+                busy={isRunning}
+                disabled={run.isPending && !isThis}
+                onPress={() => run.mutate(format)}
+              />
+            </MessageCard>
+          );
+        })}
+      </CardColumn>
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { NOTHING } from '@/constants/signs';
+import { developerPortions } from '@/formula/mixture';
+import { useFormat } from '@/hooks/useFormat';
+import type { Bowl } from '@/schemas/records';
+
+function Part({ code, name, amount }: { code: string; name: string; amount?: string }): ReactNode {
+  return (
+    <View className="flex-row gap-2">
+      <Text variant="label" className="min-w-12 max-w-[45%]">
+        {code}
+      </Text>
+      <Text variant="small" tone="muted" className="flex-1">
+        {name}
+      </Text>
+      <Text variant="label">{amount}</Text>
+    </View>
+  );
+}
+
+interface Props extends Pick<Bowl, 'lines' | 'minutes' | 'note'> {
+  title: string;
+}
+
+/** A bowl or a strand zone, as it is weighed out: each shade, then the developer. */
+export function MixtureSummary({ title, lines, minutes, note }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <View role="group" aria-label={title} className="gap-1 rounded-2xl bg-tile p-3">
+      <View className="flex-row items-center gap-1">
+        <Text variant="caption" tone="muted" className="flex-1">
+          {title}
+        </Text>
+        {minutes !== undefined && (
+          <>
+            <Icon name="time-outline" size={14} />
+            <Text variant="tiny" tone="muted">
+              {t('units.minutes', { value: minutes })}
+            </Text>
+          </>
+        )}
+      </View>
+      {lines.map(({ id, shade, brand, additive, amount, unit }) => (
+        <Part
+          key={id}
+          code={shade || NOTHING}
+          name={additive ? t('formula.asAdditive', { brand }).trim() : brand}
+          amount={format.amount(amount, unit)}
+        />
+      ))}
+      {developerPortions(lines).map(({ developerPct, ratio = '', amount, unit }, index) => (
+        <Part
+          key={index}
+          code={developerPct ? format.oxidant(developerPct) : NOTHING}
+          name={`${t('formula.developer')} ${format.typed(ratio)}`}
+          amount={amount === undefined ? undefined : format.amount(amount, unit)}
+        />
+      ))}
+      {(note !== undefined || lines.length === 0) && <Text variant="small">{note ?? NOTHING}</Text>}
+    </View>
+  );
+}
+
+export function BowlSummaries({ bowls }: { bowls: Bowl[] }): ReactNode {
+  const { t } = useTranslation();
+  return bowls.map(({ id, label, ...bowl }, index) => (
+    <MixtureSummary key={id} title={label ?? t('formula.bowl', { number: index + 1 })} {...bowl} />
+  ));
+}

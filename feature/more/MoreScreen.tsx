@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/Card';
+import { CardColumn, Screen } from '@/components/layout/Screen';
+import { TitleBar } from '@/components/layout/TitleBar';
+import { ProfileCard } from './components/ProfileCard';
+import { SettingTiles } from './components/SettingTiles';
+import { GridTile, TileGroup } from './components/TileGroup';
+
+export function MoreScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<TitleBar title={t('more.title')} />}>
+      <CardColumn>
+        <ProfileCard />
+        <Card>
+          <SettingTiles />
+          <TileGroup title={t('more.yourData')}>
+            <GridTile
+              tint="accent"
+              icon="share-outline"
+              label={t('export.title')}
+              onPress={() => router.navigate('/export')}
+            />
+          </TileGroup>
+        </Card>
+      </CardColumn>
+    </Screen>
+  );
+}

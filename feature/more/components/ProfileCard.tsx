@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { ProfilePhoto } from '@/feature/profile/ProfilePhoto';
+import { useProfile } from '@/feature/profile/useProfile';
+import { countryName } from '@/helpers/regions';
+
+export function ProfileCard(): ReactNode {
+  const { t } = useTranslation();
+  const { data: profile } = useProfile();
+  const place = [profile?.city, profile?.country && countryName(profile.country, profile.locale)]
+    .filter(Boolean)
+    .join(', ');
+  return (
+    <Card onPress={() => router.navigate('/profile')} className="flex-row items-center gap-3 p-4">
+      <ProfilePhoto profile={profile} size={56} />
+      <View className="flex-1">
+        <Text variant="title" numberOfLines={2}>
+          {profile?.name ?? t('profile.title')}
+        </Text>
+        <Text variant="small" tone="muted" numberOfLines={2}>
+          {place || (profile?.email ?? t('profile.hint'))}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={18} />
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { IconDisc, type IconName } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import type { Tint } from '@/components/tints';
+import { Touchable } from '@/components/Touchable';
+
+export function TileGroup({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
+  return (
+    <View>
+      <Text role="heading" aria-level={2} variant="caption" tone="muted">
+        {title}
+      </Text>
+      <View className="-mx-2 flex-row flex-wrap">{children}</View>
+    </View>
+  );
+}
+
+export interface GridTileProps {
+  label: string;
+  /** What the setting is now. */
+  value?: string;
+  icon: IconName;
+  tint: Tint;
+  onPress(): unknown;
+}
+
+export function GridTile({ label, value, icon, tint, onPress }: GridTileProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const columns = Math.max(2, Math.min(5, Math.floor(width / fontScale / 96)));
+  return (
+    <Touchable onPress={onPress} className="items-center pb-1 pt-3" style={{ width: `${99.9 / columns}%` }}>
+      <IconDisc square name={icon} tint={tint} />
+      <Text variant="tinyLabel" className="mt-1.5 text-center">
+        {label}
+      </Text>
+      {value && (
+        <Text variant="tiny" tone="muted" className="text-center">
+          {value}
+        </Text>
+      )}
+    </Touchable>
+  );
+}

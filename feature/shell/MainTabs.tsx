@@ -1,0 +1,37 @@
+import { Tabs, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '@/components/Icon';
+import { onlyWhenFocused } from '@/components/layout/onlyWhenFocused';
+import { FONTS } from '@/constants/palette';
+import { usePalette } from '@/hooks/usePalette';
+
+function tab(title: string, icon: IconName, restingIcon: IconName): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused }) => (
+      <Icon name={focused ? icon : restingIcon} tone={focused ? 'accent' : 'muted'} size={24} />
+    ),
+  };
+}
+
+export function MainTabs(): ReactNode {
+  const { t } = useTranslation();
+  const { muted } = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenLayout={onlyWhenFocused}
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: muted,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { fontFamily: FONTS.semibold, fontWeight: 'normal', fontSize: 12, lineHeight: 16 },
+        tabBarStyle: { height: 58 + bottom },
+      }}>
+      <Tabs.Screen name="index" options={tab(t('clients.title'), 'people', 'people-outline')} />
+      <Tabs.Screen name="more" options={tab(t('more.title'), 'ellipsis-horizontal', 'ellipsis-horizontal-outline')} />
+    </Tabs>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Section } from '@/components/Card';
+import { DayField } from '@/components/form/DayField';
+import { FormScreen } from '@/components/form/FormScreen';
+import { TextField } from '@/components/form/TextField';
+import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { ZONES } from '@/constants/trade';
+import { RecordEditor, type EditorProps } from '@/feature/card/RecordEditor';
+import { MixtureEditor } from '@/feature/formula/MixtureEditor';
+import { useEditorContext } from '@/feature/formula/useEditorContext';
+import { useServices } from '@/hooks/useServices';
+import { strandTestForm, strandTestToForm } from '@/schemas/forms/strandTestForm';
+
+function StrandTestEditor({ record, editOf, ...frame }: EditorProps<'strandTests'>): ReactNode {
+  const { t } = useTranslation();
+  const { card } = useServices();
+  const context = useEditorContext();
+  const form = useSchemaForm(() => [strandTestForm(context), strandTestToForm(context, record)]);
+  const { control } = form;
+
+  return (
+    <FormScreen {...frame} form={form} save={(fields) => card.save('strandTests', editOf(fields))}>
+      <Card>
+        <DayField control={control} name="date" label={t('form.date')} />
+      </Card>
+      {ZONES.map((zone, index) => (
+        <Section key={zone} title={t(`zones.${zone}`)}>
+          <MixtureEditor
+            path={`zones.${index}`}
+            copy={index > 0 ? { from: `zones.${index - 1}`, label: t('strandTest.sameAsAbove') } : undefined}
+          />
+          <TextField
+            control={control}
+            name={`zones.${index}.minutes`}
+            label={t('formula.minutes')}
+            inputMode="numeric"
+          />
+          <TextField multiline control={control} name={`zones.${index}.result`} label={t('strandTest.result')} />
+        </Section>
+      ))}
+      <Section title={t('strandTest.wholeTest')}>
+        <TextField multiline control={control} name="notes" label={t('form.notes')} />
+      </Section>
+    </FormScreen>
+  );
+}
+
+export function StrandTestEditorScreen(): ReactNode {
+  return <RecordEditor table="strandTests" Editor={StrandTestEditor} />;
+}

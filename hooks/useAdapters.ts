@@ -1,0 +1,27 @@
+import { createContext, use, type ComponentType, type ReactNode } from 'react';
+import type { ThemePreference } from '@/constants/book';
+import type { Scheme } from '@/constants/palette';
+import type { Device } from '@/services/ports/device';
+
+export interface DayPickerProps {
+  label: string;
+  /** `YYYY-MM-DD`, or empty. */
+  value: string;
+  onChange(day: string): void;
+  /** The field's face, which opens the picker when pressed. */
+  children: ReactNode;
+}
+
+/** What an entry point hands to the app. Nothing else chooses an implementation. */
+export interface Adapters extends Device {
+  DayPicker: ComponentType<DayPickerProps>;
+  applyTheme(preference: ThemePreference, resolved: Scheme): void;
+}
+
+export const AdaptersContext = createContext<Adapters | null>(null);
+
+export function useAdapters(): Adapters {
+  const adapters = use(AdaptersContext);
+  if (!adapters) throw new Error('The app was not mounted by start().');
+  return adapters;
+}

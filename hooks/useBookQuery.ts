@@ -1,0 +1,59 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type QueryClient,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useId } from 'react';
+import type { Page } from '@/db/rows';
+import type { Table } from '@/schemas/records';
+
+/** A key starts with the tables that the answer depends on, which is how a commit finds the queries to refresh. */
+export type BookKey = readonly [tables: readonly Table[], ...rest: unknown[]];
+
+/** The book is on the device: it needs no network, and is fresh until a commit says otherwise. */
+export const LOCAL = { networkMode: 'always', staleTime: Infinity, retry: false } as const;
+
+/** Refreshes what is on screen and forgets the rest, so that no editor ever opens on an old copy. */
+export function refreshBookQueries(queries: QueryClient, tables: ReadonlySet<string>): void {
+  const predicate = ({ queryKey: [used] }: { queryKey: readonly unknown[] }): boolean =>
+    Array.isArray(used) && used.some((table) => tables.has(table));
+  queries.removeQueries({ predicate, type: 'inactive' });
+  void queries.invalidateQueries({ predicate });
+}
+
+/** The data is null when there is no such record. */
+export function useBookQuery<Data>(
+  queryKey: BookKey,
+  read: () => Promise<Data | undefined>
+): UseQueryResult<Data | null> {
+  return useQuery({ ...LOCAL, queryKey, queryFn: async () => (await read()) ?? null });
+}
+
+/** Reads once for the life of a screen. An editor starts from it, and later commits do not disturb what is typed. */
+export function useSnapshot<Data>(key: unknown[], read: () => Promise<Data | undefined>): UseQueryResult<Data | null> {
+  return useBookQuery([[], useId(), ...key], read);
+}
+
+const flatten = <Item>({ pages }: InfiniteData<Item[]>): Item[] => pages.flat();
+
+/** The first page is as short as a screenful, and later ones are longer to keep ahead of a fast scroll. */
+export function useBookPages<Item>(
+  queryKey: BookKey,
+  screenful: number,
+  read: (page: Page) => Promise<Item[]>
+): UseInfiniteQueryResult<Item[]> {
+  return useInfiniteQuery({
+    ...LOCAL,
+    queryKey,
+    queryFn: ({ pageParam }) => read(pageParam),
+    initialPageParam: { offset: 0, limit: screenful },
+    getNextPageParam: (items, _, { offset, limit }) =>
+      items.length < limit ? undefined : { offset: offset + limit, limit: screenful * 4 },
+    placeholderData: keepPreviousData,
+    select: flatten,
+  });
+}

@@ -1,0 +1,11 @@
+import debounce from 'lodash.debounce';
+import { useEffect, useMemo, useState } from 'react';
+import { SEARCH_DEBOUNCE_MS } from '@/constants/limits';
+
+/** State that takes a new value only once typing has paused. */
+export function useDebounced<Value>(initial: Value): [Value, (value: Value) => void] {
+  const [value, setValue] = useState(initial);
+  const setLater = useMemo(() => debounce(setValue, SEARCH_DEBOUNCE_MS), []);
+  useEffect(() => setLater.cancel, [setLater]);
+  return [value, setLater];
+}

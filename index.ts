@@ -1,0 +1,4 @@
+import { phoneAdapters } from './platform';
+import { start } from './start';
+
+start(phoneAdapters);

@@ -1,0 +1,17 @@
+import { colorScheme } from 'nativewind';
+import type { Adapters } from '@/hooks/useAdapters';
+import { addressBook } from './addressBook';
+import { basics } from './basics';
+import { DayPicker } from './DayPicker';
+import { outbox } from './outbox';
+import { photos } from './photos';
+
+export const phoneAdapters: Adapters = {
+  ...basics,
+  addressBook,
+  photos,
+  outbox,
+  DayPicker,
+  // Given the preference, the system also themes its own dialogs and keyboard, and reports each change of its mode.
+  applyTheme: (preference) => colorScheme.set(preference),
+};

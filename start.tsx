@@ -1,0 +1,24 @@
+import './global.css';
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+import { AppShell } from '@/feature/shell/AppShell';
+import { AdaptersContext, type Adapters } from '@/hooks/useAdapters';
+
+const routes = require.context('./app', true, /\.tsx$/);
+
+/** Mounts the app on the adapters that an entry point hands in. `companion` is drawn over the screens. */
+export function start(adapters: Adapters, companion?: ReactNode): void {
+  void preventAutoHideAsync();
+  registerRootComponent(function Tintkeep(): ReactNode {
+    return (
+      <AdaptersContext value={adapters}>
+        <AppShell>
+          <ExpoRoot context={routes} />
+          {companion}
+        </AppShell>
+      </AdaptersContext>
+    );
+  });
+}
