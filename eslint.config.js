@@ -8,7 +8,7 @@ const LAYERS = [
   ['dev'],
   ['index.ts'],
   ['platform'],
-  ['start.tsx'],
+  ['start.tsx', 'routes.ts'],
   ['app'],
   ['feature'],
   ['components'],

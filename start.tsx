@@ -5,8 +5,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { AppShell } from '@/feature/shell/AppShell';
 import { AdaptersContext, type Adapters } from '@/hooks/useAdapters';
-
-const routes = require.context('./app', true, /\.tsx$/);
+import { routes } from './routes';
 
 /** Mounts the app on the adapters that an entry point hands in. `companion` is drawn over the screens. */
 export function start(adapters: Adapters, companion?: ReactNode): void {

@@ -8,7 +8,7 @@ const variablesOf = (palette: Palette): Record<string, string> =>
 
 export default {
   content: [
-    path.join(__dirname, '{app,components,feature}/**/*.tsx'),
+    path.join(__dirname, '{app,components,feature}/**/*.{ts,tsx}'),
     path.join(__dirname, 'dev/{panel,browser}/*.tsx'),
   ],
   presets: [require('nativewind/preset')],

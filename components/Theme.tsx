@@ -1,5 +1,4 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { DefaultTheme, ThemeProvider, type Theme as NavigationTheme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
@@ -43,29 +42,20 @@ function paperTheme(scheme: Scheme): MD3Theme {
   };
 }
 
-function navigationTheme(scheme: Scheme): NavigationTheme {
-  const { accent, card, ink, hairline, danger } = PALETTES[scheme];
-  return {
-    ...DefaultTheme,
-    dark: scheme === 'dark',
-    colors: { primary: accent, background: card, card, text: ink, border: hairline, notification: danger },
-  };
-}
-
-/** Gives one light or dark scheme to Tailwind, Paper, the navigators and the status bar. */
+/** Gives one light or dark scheme to Tailwind, Paper and the status bar. */
 export function Theme({ children }: PropsWithChildren): ReactNode {
   const { applyTheme } = useAdapters();
   const preference = usePreferences((state) => state.theme);
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = preference === 'system' ? system : preference;
-  const themes = useMemo(() => ({ paper: paperTheme(scheme), navigation: navigationTheme(scheme) }), [scheme]);
+  const theme = useMemo(() => paperTheme(scheme), [scheme]);
   useLayoutEffect(() => applyTheme(preference, scheme), [applyTheme, preference, scheme]);
 
   return (
     <SchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <PaperProvider theme={themes.paper} settings={PAPER_SETTINGS}>
-        <ThemeProvider value={themes.navigation}>{children}</ThemeProvider>
+      <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+        {children}
       </PaperProvider>
     </SchemeContext>
   );

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from './Text';
 import { TINTS, type Tint } from './tints';
 
@@ -16,7 +16,8 @@ export function Tile({ label, value, tint = 'ink', children }: Props): ReactNode
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      className={`min-w-16 grow items-center justify-center rounded-2xl p-2 ${TINTS[tint]}`}>
+      className={`grow items-center justify-center rounded-2xl py-2 ${TINTS[tint]}`}
+      style={{ flexBasis: 74 * useWindowDimensions().fontScale }}>
       <View className="min-h-8 justify-center">
         {children ?? (
           <Text variant={tint === 'ink' ? 'strong' : 'title'} tone={tint}>
@@ -24,7 +25,7 @@ export function Tile({ label, value, tint = 'ink', children }: Props): ReactNode
           </Text>
         )}
       </View>
-      <Text variant="tiny" tone={tint === 'ink' ? 'muted' : tint} className="mt-0.5">
+      <Text variant="tiny" tone={tint === 'ink' ? 'muted' : tint} className="mt-0.5 text-center">
         {label}
       </Text>
     </View>

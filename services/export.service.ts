@@ -57,7 +57,7 @@ export function createExportService(book: Book, profiles: ProfileService, outbox
           }
         }
       });
-      writer.finish();
+      await writer.finish();
       await file.share();
     },
   };

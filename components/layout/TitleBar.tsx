@@ -8,7 +8,7 @@ import { Text } from '../Text';
 /** The header of a bottom tab, with a control opposite the title. */
 export function TitleBar({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
   return (
-    <View className="min-h-16 flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-2">
+    <View className="min-h-16 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-4 py-2">
       <Text role="heading" variant="screenTitle">
         {title}
       </Text>

@@ -50,7 +50,7 @@ export function DevPanel(): ReactNode {
     <Touchable
       aria-label="Dev panel"
       onPress={openPanel}
-      className="absolute left-0 top-1/2 h-14 w-3.5 items-center justify-center rounded-r-lg bg-amber">
+      className="absolute left-0 top-1/2 h-14 w-3.5 items-center justify-center rounded-r-lg bg-muted">
       <Icon name="construct" tone="card" size={10} />
     </Touchable>
   );

@@ -50,7 +50,7 @@ export const LineEditor = memo(function LineEditor({ control, path, index, onRem
 
   const narrow = { control, narrow: true, autoCorrect: false };
   return (
-    <View role="group" aria-label={title} className={`gap-1 ${index > 0 ? 'border-t border-hairline pt-2' : ''}`}>
+    <View role="group" aria-label={title} className={`gap-1.5 ${index > 0 ? 'border-t border-hairline pt-2' : ''}`}>
       <View className="flex-row items-end gap-2">
         <TextField
           {...narrow}
@@ -80,7 +80,7 @@ export const LineEditor = memo(function LineEditor({ control, path, index, onRem
         />
       </View>
       <RowErrors names={[`${line}.brand`, `${line}.shade`]} />
-      <View className="flex-row flex-wrap gap-x-2 gap-y-1">
+      <View className="flex-row flex-wrap gap-x-2 gap-y-1.5">
         <View className="max-w-full grow flex-row gap-2" style={{ flexBasis: 132 * fontScale }}>
           <TextField
             {...narrow}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { toast } from '@/components/overlay/overlays';
 import { LIMITS } from '@/constants/limits';
 import { USUAL_OXIDANTS_PCT, USUAL_RATIOS } from '@/constants/trade';
-import { blankLine, hasFormula } from '@/schemas/forms/mixtureForm';
+import { blankLine, hasFormula, withoutLine } from '@/schemas/forms/mixtureForm';
 import { readOxidant, readRatio } from '@/schemas/forms/typedText';
 import { LineEditor } from './LineEditor';
 import { LiveTotals } from './LiveTotals';
@@ -25,12 +25,17 @@ export function MixtureEditor({ path, copy }: Props): ReactNode {
   const { t } = useTranslation();
   const { newId, defaultUnit, oxidantScale, print } = useEditorContext();
   const { control, getValues } = useFormContext<MixtureHost>();
-  const { fields, append, remove, replace } = useFieldArray({ control, name: `${path}.lines` });
+  const { fields, append, replace } = useFieldArray({ control, name: `${path}.lines` });
   const canCopy = useWatch({
     control,
     name: [`${path}.lines`, `${copy?.from ?? path}.lines`],
     compute: ([own, other]) => !own.some(hasFormula) && other.some(hasFormula),
   });
+
+  const removeLine = useCallback(
+    (index: number) => replace(withoutLine(getValues(`${path}.lines`), index)),
+    [replace, getValues, path]
+  );
 
   function addLine(): void {
     if (fields.length >= LIMITS.linesInBowl) return toast(t('formula.tooManyLines', { max: LIMITS.linesInBowl }));
@@ -41,7 +46,7 @@ export function MixtureEditor({ path, copy }: Props): ReactNode {
   return (
     <>
       {fields.map(({ id }, index) => (
-        <LineEditor key={id} control={control} path={path} index={index} onRemove={remove} />
+        <LineEditor key={id} control={control} path={path} index={index} onRemove={removeLine} />
       ))}
       <View className="-mx-2 -my-2 flex-row flex-wrap justify-between">
         <Button kind="plain" compact icon="add" label={t('formula.addLine')} onPress={addLine} />

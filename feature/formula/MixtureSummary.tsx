@@ -11,7 +11,7 @@ import type { Bowl } from '@/schemas/records';
 function Part({ code, name, amount }: { code: string; name: string; amount?: string }): ReactNode {
   return (
     <View className="flex-row gap-2">
-      <Text variant="label" className="min-w-12 max-w-[45%]">
+      <Text variant="label" className="min-w-14 max-w-[45%]">
         {code}
       </Text>
       <Text variant="small" tone="muted" className="flex-1">

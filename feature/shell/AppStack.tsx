@@ -1,10 +1,23 @@
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider, type Theme } from 'expo-router';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { PALETTES, type Scheme } from '@/constants/palette';
+import { useScheme } from '@/hooks/usePalette';
 import { CrashScreen } from './FaultScreens';
 
 /** Every screen draws its own header. */
 const OPTIONS = { headerShown: false };
+
+function themeOf(scheme: Scheme): Theme {
+  const { accent, card, ink, hairline, danger } = PALETTES[scheme];
+  return {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { primary: accent, background: card, card, text: ink, border: hairline, notification: danger },
+  };
+}
+
+const THEMES = { light: themeOf('light'), dark: themeOf('dark') };
 
 function guarded({ children }: PropsWithChildren): ReactElement {
   return (
@@ -18,5 +31,9 @@ function guarded({ children }: PropsWithChildren): ReactElement {
 }
 
 export function AppStack(): ReactNode {
-  return <Stack screenOptions={OPTIONS} screenLayout={guarded} />;
+  return (
+    <ThemeProvider value={THEMES[useScheme()]}>
+      <Stack screenOptions={OPTIONS} screenLayout={guarded} />
+    </ThemeProvider>
+  );
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Section } from '@/components/Card';
@@ -20,7 +21,11 @@ function StrandTestEditor({ record, editOf, ...frame }: EditorProps<'strandTests
   const { control } = form;
 
   return (
-    <FormScreen {...frame} form={form} save={(fields) => card.save('strandTests', editOf(fields))}>
+    <FormScreen
+      {...frame}
+      form={form}
+      save={(fields) => card.save('strandTests', editOf(fields))}
+      onSaved={({ clientId }) => router.dismissTo(`/clients/${clientId}/strand-tests`)}>
       <Card>
         <DayField control={control} name="date" label={t('form.date')} />
       </Card>

@@ -94,3 +94,18 @@ export function measureTyped(lines: LineFormValues[]): Pick<FormulaLine, 'amount
     additive: line.additive || undefined,
   }));
 }
+
+/** The lines without one. An oxidant or ratio that the others took from it passes to the next, so their mix stays. */
+export function withoutLine(lines: LineFormValues[], index: number): LineFormValues[] {
+  const gone = lines[index];
+  const rest = lines.filter((line) => line !== gone).map((line) => ({ ...line }));
+  const sameUnit = rest.filter((line) => line.unit === gone?.unit);
+  for (const key of ['developerPct', 'ratio'] as const) {
+    if (!gone || lines.find((line) => line.unit === gone.unit && line[key]) !== gone) continue;
+    const heirs = sameUnit.filter((line) => !line[key] && hasFormula(line));
+    for (const heir of heirs) {
+      if (sameUnit.find((line) => line[key])?.[key] !== gone[key]) heir[key] = gone[key];
+    }
+  }
+  return rest;
+}

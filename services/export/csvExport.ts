@@ -12,9 +12,18 @@ export const openCsvExport: OpenExportWriter = ({ profile }, write) => {
   const decimalMark = decimalMarkOf(profile.locale);
   const encoder = new TextEncoder();
   const clientNames = new Map<string, string>();
-  const zip = new Zip((error, bytes) => {
-    if (error) throw error;
-    write(bytes);
+  const zip = new Zip();
+  // The zip hands its later files over after `end()` has returned, where a thrown error would reach nobody.
+  const outcome = new Promise<{ error?: unknown }>((settle) => {
+    zip.ondata = (zipError, bytes, isLast) => {
+      try {
+        if (zipError) throw zipError;
+        write(bytes);
+        if (isLast) settle({});
+      } catch (error) {
+        settle({ error });
+      }
+    };
   });
 
   const files = new Map(
@@ -48,9 +57,11 @@ export const openCsvExport: OpenExportWriter = ({ profile }, write) => {
       }
       flush(false);
     },
-    finish() {
+    async finish() {
       flush(true);
       zip.end();
+      const { error } = await outcome;
+      if (error) throw error;
     },
   };
 };

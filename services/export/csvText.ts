@@ -5,7 +5,7 @@ export type Cell = string | number | boolean | undefined;
 /** What a spreadsheet would run, also behind spaces or in full-width form, and the mark that stops it. */
 const RUNS = /^(\s*[=+\-@＝＋－＠]|[\t\r'])/;
 /** What it would turn into a number, date or time: the shades 7/1, 7.10 and 09, the ratio 1:2, a long phone. */
-const CONVERTS = /^\(?[.,]?\d[\d\s.,:/%)-]*(e[+-]?\d+|[ap]m?)?$/i;
+const CONVERTS = /^(\([\d\s.,]+\)|[.,]?\d[\d\s.,:/%-]*(e[+-]?\d+|[ap]m?)?)$/i;
 const STAYS = /^[1-9]\d{0,8}$/;
 
 function asText(text: string): string {

@@ -14,7 +14,7 @@ export interface ExportHeader {
 export interface ExportWriter {
   startTable?(table: ExportedTable): void;
   addPage<T extends ExportedTable>(table: T, page: Stored<T>[]): void;
-  finish(): void;
+  finish(): Promise<void>;
 }
 
 export type OpenExportWriter = (header: ExportHeader, write: (bytes: Uint8Array) => void) => ExportWriter;

@@ -20,6 +20,6 @@ export const openJsonExport: OpenExportWriter = (header, write) => {
       append(separator + page.map((record) => JSON.stringify(record)).join(',\n'));
       separator = ',\n';
     },
-    finish: () => append(`${closeTable}}\n`),
+    finish: async () => append(`${closeTable}}\n`),
   };
 };

@@ -1,0 +1,24 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+
+/** The shipped entry point with its real adapters, as each phone's bundler would resolve it. */
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/phone/*.test.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/test/phone/nativeModules.ts'],
+  moduleNameMapper: { '\\.css$': '<rootDir>/test/phone/stylesheet.ts', ...moduleNameMapper },
+  transformIgnorePatterns: ['/node_modules/(?!(@?react-native|@?expo|@gorhom|@shopify|standard-navigation))'],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testMatch: ['<rootDir>/{constants,db,dev/book,formula,helpers,locales,schemas,services}/**/*.test.ts'],
+      moduleNameMapper,
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

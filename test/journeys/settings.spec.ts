@@ -1,0 +1,76 @@
+import { expect, test } from '../support/app';
+
+test('acceptance 11: the theme follows Dark, then System, at once', async ({ app, page }) => {
+  const title = app.find('heading', 'More');
+  const [onLight, onDark] = ['rgb(15, 23, 42)', 'rgb(248, 250, 252)'];
+  await app.tab('More');
+  await app.setting('Theme', 'Dark');
+  await expect(title).toHaveCSS('color', onDark);
+  await page.reload();
+  await expect(title).toHaveCSS('color', onDark);
+  await app.setting('Theme', 'System');
+  await expect(title).toHaveCSS('color', onLight);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(title).toHaveCSS('color', onDark);
+});
+
+test('Russian changes words, plurals, numbers and units, and is remembered', async ({ app, page }) => {
+  await app.loadSampleBook();
+  await app.tab('More');
+  await app.setting('Language', 'Русский');
+  await app.tab('Клиенты');
+  await page.reload();
+  await expect(app.find('button', /555/).first()).toContainText('Мира');
+  await app.press(/Elena/);
+  await app.see('6 визитов · 6 недель назад');
+  await expect(app.group('Toner')).toContainText('1,9%Оксид 1:260 г');
+});
+
+test('the unit, oxidant scale and currency apply to new visits, and rewrite no old one', async ({ app }) => {
+  await app.loadSampleBook();
+  await app.tab('More');
+  await app.setting('Units', 'Ounces');
+  await app.setting('Oxidant', 'Volume');
+  await app.press(/^Currency/);
+  await app.search('euro');
+  await app.choose(/^EUR/);
+  await app.tab('Clients');
+  await app.press(/Elena/);
+  await expect(app.group('Roots')).toContainText('20 volDeveloper 1:145 g');
+
+  await app.press('New visit');
+  await app.fill({ Oxidant: '30', Amount: '1.5', 'Price, EUR': '80' });
+  await expect(app.field('Oxidant')).toHaveValue('30 vol');
+  await app.press('Save');
+  await app.tab('History');
+  for (const text of ['1.5 oz', '€80', '$120']) await app.see(text);
+});
+
+test('the profile keeps its details, and its photo is picked, changed and removed', async ({ app, page }) => {
+  const photo = app.find('img', 'Profile photo');
+  async function pick(button, file) {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.press(button)]);
+    await chooser.setFiles(file);
+  }
+  await app.tab('More');
+  await app.press(/Profile/);
+  await app.fill({ Name: 'Sam Rivera', Email: 'sam@example.com', City: 'Porto' });
+  await pick('Choose photo', 'assets/icon.png');
+  await expect(photo).toHaveJSProperty('naturalWidth', 512);
+  await pick('Change photo', { name: 'broken.png', mimeType: 'image/png', buffer: Buffer.from('no picture') });
+  await app.see(/^That picture couldn’t be used/);
+  await pick('Change photo', 'assets/favicon.png');
+  await expect(photo).toHaveJSProperty('naturalWidth', 96);
+  await app.press('Country');
+  await app.search('portu');
+  await app.choose('Portugal');
+  await app.press('Save');
+  await app.see('Porto, Portugal');
+
+  await page.reload();
+  await app.press(/Sam Rivera/);
+  await expect(app.field('Email')).toHaveValue('sam@example.com');
+  await app.press('Remove photo');
+  await app.press('Delete');
+  await expect(app.find('button', 'Choose photo')).toBeVisible();
+});

@@ -1,0 +1,122 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Contact, requestPermissionsAsync } from 'expo-contacts';
+import { presentContactPickerAsync } from 'expo-contacts/legacy';
+import { Directory, File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { shareAsync } from 'expo-sharing';
+import { Appearance, Linking, Platform } from 'react-native';
+import { launch, press, see, type } from './phone';
+
+beforeEach(async () => {
+  requestPermissionsAsync.mockResolvedValue({ granted: true });
+  await launch();
+});
+
+async function pickDay(date) {
+  if (Platform.OS === 'android') {
+    jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(({ onValueChange }) => onValueChange({}, date));
+    return press('Date');
+  }
+  await press('Date');
+  act(() => screen.UNSAFE_getByProps({ display: 'inline' }).props.onValueChange({}, date));
+  await press('Done');
+}
+
+async function pickUnit(unit) {
+  if (Platform.OS === 'ios') await press('Unit');
+  fireEvent(screen.UNSAFE_getByProps({ selectedValue: 'g' }), 'valueChange', unit);
+  if (Platform.OS === 'ios') await press('Done');
+}
+
+test('a client and a visit are saved, offered to the contacts and shared as a file', async () => {
+  Contact.create.mockResolvedValue({ id: '7' });
+  await press('New');
+  await type('Name', 'Mira Test');
+  await type('Phone', '555 0100');
+  await press('Save');
+  await press('Add to contacts');
+  await see('Added to your contacts');
+  expect(Contact.create).toHaveBeenCalledWith({
+    givenName: 'Mira',
+    familyName: 'Test',
+    phones: [{ label: 'mobile', number: '555 0100' }],
+    emails: [],
+  });
+
+  await press('New visit');
+  await type('Shade', '7/1');
+  await type('Amount', '22,5');
+  await press('1:2', 'radio');
+  await pickUnit('ml');
+  await pickDay(new Date(2026, 2, 1, 0, 0));
+  await press('Save');
+  await see('Developer 1:2');
+
+  await press('Back');
+  fireEvent.press(await see('More'));
+  await press('Export');
+  await press('Export JSON');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const { visits } = JSON.parse(await new File(shareAsync.mock.lastCall[0]).text());
+  expect(visits).toMatchObject([
+    { date: '2026-03-01', bowls: [{ lines: [{ shade: '7/1', amount: 22.5, unit: 'ml', ratio: '1:2' }] }] },
+  ]);
+});
+
+test('a picked contact offers each of its numbers once', async () => {
+  const phoneNumbers = ['555 0100', '555-0100', '555 0199'].map((number) => ({ number, label: 'mobile' }));
+  presentContactPickerAsync.mockResolvedValue({ id: '1', firstName: 'Nora', lastName: 'Lind', phoneNumbers });
+  await press('From contacts');
+  await see('Choose a number');
+  expect(screen.getAllByRole('radio')).toHaveLength(2);
+  await press(/555 0199/, 'radio');
+  expect(await screen.findByLabelText('Phone')).toHaveDisplayValue('555 0199');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Nora Lind');
+});
+
+test('denied contacts lead to the system settings', async () => {
+  requestPermissionsAsync.mockResolvedValue({ granted: false });
+  await press('From contacts');
+  await press('Open settings');
+  await waitFor(() => expect(Linking.openSettings).toHaveBeenCalled());
+});
+
+test('the profile photo is cropped, kept in the app’s folder, and leaves no file behind', async () => {
+  const saveAsync = async () => {
+    const file = new File(Paths.cache, 'resized.jpg');
+    file.create();
+    return { uri: file.uri };
+  };
+  const context = {
+    crop: jest.fn(() => context),
+    resize: jest.fn(() => context),
+    renderAsync: async () => ({ width: 4000, height: 3000, saveAsync }),
+  };
+  ImageManipulator.manipulate.mockReturnValue(context);
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///picked.heic' }] });
+  const kept = () => new Directory(Paths.document, 'photos').list();
+
+  fireEvent.press(await see('More'));
+  await press(/Profile/);
+  await press('Choose photo');
+  await see('Change photo');
+  expect(context.crop).toHaveBeenCalledWith({ originX: 500, originY: 0, width: 3000, height: 3000 });
+  expect(kept()).toHaveLength(1);
+
+  await press('Remove photo');
+  await press('Delete');
+  await see('Choose photo');
+  expect(kept()).toHaveLength(0);
+});
+
+test('the dark theme reaches the native styles and the system’s own dialogs', async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  fireEvent.press(await see('More'));
+  expect(await see('Profile')).toHaveStyle({ color: '#0f172a', fontFamily: 'Inter-SemiBold', fontSize: 18 });
+  await press(/Theme/);
+  await press('Dark', 'radio');
+  expect(await see('Profile')).toHaveStyle({ color: '#f8fafc' });
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+});

@@ -1,0 +1,48 @@
+// Only what needs a device is replaced here: the app, its adapters and the libraries' JavaScript run as shipped.
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+);
+jest.mock('@/routes', () => ({
+  routes: require('expo-router/internal/testing').requireContext(require('node:path').resolve('app')),
+}));
+
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-contacts', () => ({ requestPermissionsAsync: jest.fn(), Contact: { create: jest.fn() } }));
+jest.mock('expo-contacts/legacy', () => ({ presentContactPickerAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () => {
+  const { sqliteDriver } = require('../support/sqlite');
+  class NativeDatabase {
+    driver = sqliteDriver();
+    initAsync = async () => {};
+    execAsync = this.driver.execute;
+    closeAsync = this.driver.close;
+    prepareAsync = async (statement, source) => Object.assign(statement, { source });
+  }
+  class NativeStatement {
+    async runAsync(database, params) {
+      const [firstRowValues = [], ...rest] = await database.driver.query(this.source, Object.values(params));
+      this.getAllAsync = async () => rest;
+      return { firstRowValues };
+    }
+    finalizeAsync = async () => {};
+  }
+  return {
+    NativeDatabase,
+    NativeStatement,
+    defaultDatabaseDirectory: '/',
+    ensureDatabasePathExistsAsync: async () => {},
+  };
+});

@@ -1,0 +1,72 @@
+import { readFile } from 'node:fs/promises';
+import { test as base, expect, type Page } from '@playwright/test';
+
+/** The app as a colorist uses it: by the roles and labels on screen. */
+export function appOn(page: Page) {
+  const find = (role, name, scope = page) => scope.getByRole(role, { name, exact: true });
+  const app = {
+    find,
+    group: (name, scope?) => find('group', name, scope),
+    field: (name, scope?) => find('textbox', name, scope),
+    press: (name, scope?) => find('button', name, scope).click(),
+    choose: (name, scope?) => find('radio', name, scope).click(),
+    tab: (name) => find('tab', name).click(),
+    text: (text) => page.getByText(text, { exact: true }).filter({ visible: true }),
+    see: (text) => expect(app.text(text).first()).toBeVisible(),
+    search: (text) => page.getByRole('searchbox').fill(text),
+
+    async fill(values, scope?) {
+      for (const [name, value] of Object.entries(values)) await app.field(name, scope).fill(value);
+    },
+    async menu(button, item, scope?) {
+      await app.press(button, scope);
+      await find('menuitem', item).click();
+    },
+    /** Leaves the new client's card open. */
+    async addClient(name, more = {}) {
+      await app.press('New');
+      await app.fill({ Name: name, ...more });
+      await app.press('Save');
+      await app.press('Not now');
+    },
+    async setting(name, value) {
+      await app.press(new RegExp(`^${name}`));
+      await app.choose(new RegExp(`^${value}`));
+    },
+    async download(button) {
+      const [download] = await Promise.all([page.waitForEvent('download'), app.press(button)]);
+      return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+    },
+    async loadSampleBook() {
+      await app.press('Dev panel');
+      await app.press('Load the sample book');
+      await expect(page.getByRole('dialog')).toBeHidden();
+    },
+    async flip(name) {
+      await app.press('Dev panel');
+      await find('checkbox', name).click();
+      await app.press('Close');
+    },
+    async moveClock(step) {
+      await app.press('Dev panel');
+      await Promise.all([page.waitForEvent('load'), app.press(step)]);
+    },
+  };
+  return app;
+}
+
+/** Opens a fresh install. A console error fails the test, unless it is one that the test expects. */
+export const test = base.extend({
+  expectedErrors: [/$^/, { option: true }],
+  async app({ page, expectedErrors }, run) {
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+    await page.goto('/');
+    await run(appOn(page));
+    expect(errors.filter((error) => !expectedErrors.test(error))).toEqual([]);
+  },
+});
+
+export const RATIO = 'Ratio, color to developer';
+export { expect };

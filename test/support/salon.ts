@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import { LANGUAGES } from '@/locales';
+import { openServices } from '@/services';
+import { sqliteDriver } from './sqlite';
+
+export const line = (fields = {}) => ({
+  id: randomUUID(),
+  brand: 'Koleston',
+  shade: '7/0',
+  amount: 30,
+  unit: 'g',
+  ...fields,
+});
+export const bowl = (...lines) => ({ id: randomUUID(), lines });
+
+/** The shipped services on real SQLite, with a clock that the test moves. It starts on 7 January 2027. */
+export async function openSalon({ driver = sqliteDriver(), ...overrides } = {}) {
+  const clock = { now: new Date('2027-01-07T12:00') };
+  const shared: Record<string, Buffer> = {};
+  const services = await openServices({
+    openDatabase: async () => driver,
+    now: () => clock.now,
+    newId: randomUUID,
+    locale: () => ({ languageTags: ['en-US'], region: 'US' }),
+    outbox: {
+      create(name) {
+        const parts = [];
+        return {
+          write: (bytes) => parts.push(Buffer.from(bytes)),
+          share: async () => void (shared[name] = Buffer.concat(parts)),
+        };
+      },
+    },
+    ...overrides,
+  });
+
+  return {
+    ...services,
+    driver,
+    shared,
+    setClock: (localTime) => void (clock.now = new Date(localTime)),
+    row: (id) => driver.database.prepare('select * from records where id = ?').get(id),
+    addClient: async (name, fields = {}) =>
+      (await services.clients.save({ id: randomUUID(), fields: { name, ...fields } })).client,
+    add: (table, client, fields) =>
+      services.card.save(table, { id: randomUUID(), fields: { clientId: client.id, ...fields } }),
+    addVisit(client, date, fields = {}) {
+      return this.add('visits', client, { date, procedures: [], bowls: [], ...fields });
+    },
+    async names(request = {}) {
+      const defaults = { search: '', sort: 'name', alphabet: LANGUAGES['en-US'].alphabet, offset: 0, limit: 100 };
+      return (await services.clientList.page({ ...defaults, ...request })).map((client) => client.name);
+    },
+  };
+}
