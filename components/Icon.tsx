@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorToken } from '@/constants/palette';
 import { usePalette } from '@/hooks/usePalette';
@@ -14,9 +14,9 @@ interface Props {
 }
 
 /** Decoration only: the control or the text beside it carries the label. */
-export function Icon({ name, tone = 'muted', size = 20 }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, tone = 'muted', size = 20 }: Props): ReactNode {
   return <Ionicons name={name} size={size} color={usePalette()[tone]} aria-hidden />;
-}
+});
 
 export function IconDisc({ name, tint, square }: { name: IconName; tint: Tint; square?: boolean }): ReactNode {
   return (

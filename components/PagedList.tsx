@@ -41,6 +41,7 @@ export function PagedList<Item extends { id: string }>({ query, Row, empty, ref 
             keyExtractor={idOf}
             renderItem={renderItem}
             onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+            drawDistance={150}
             onEndReachedThreshold={0.5}
             maintainVisibleContentPosition={FOLLOW_THE_TOP}
             keyboardShouldPersistTaps="handled"

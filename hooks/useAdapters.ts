@@ -16,6 +16,8 @@ export interface DayPickerProps {
 export interface Adapters extends Device {
   DayPicker: ComponentType<DayPickerProps>;
   applyTheme(preference: ThemePreference, resolved: Scheme): void;
+  /** For a host with ways out of a screen that the router does not see. Gives the function that ends the guard. */
+  guardExits?(): () => void;
 }
 
 export const AdaptersContext = createContext<Adapters | null>(null);

@@ -22,7 +22,10 @@ export function refreshBookQueries(queries: QueryClient, tables: ReadonlySet<str
   const predicate = ({ queryKey: [used] }: { queryKey: readonly unknown[] }): boolean =>
     Array.isArray(used) && used.some((table) => tables.has(table));
   queries.removeQueries({ predicate, type: 'inactive' });
-  void queries.invalidateQueries({ predicate });
+  // Reads take turns, so the newest, which belong to the screen in front, go first.
+  for (const { queryKey } of queries.getQueryCache().findAll({ predicate }).reverse()) {
+    void queries.invalidateQueries({ queryKey, exact: true });
+  }
 }
 
 /** The data is null when there is no such record. */

@@ -1,7 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAdapters } from '@/hooks/useAdapters';
 import { ask } from '../overlay/overlays';
 
 /** Asks before a changed form is left, by any way out. The function that it gives lifts the guard after a save. */
@@ -9,6 +10,8 @@ export function useLeaveGuard(isChanged: boolean): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLifted = useRef(false);
+  const { guardExits } = useAdapters();
+  useEffect(() => (isChanged ? guardExits?.() : undefined), [guardExits, isChanged]);
 
   usePreventRemove(isChanged, async ({ data }) => {
     const mayLeave =

@@ -7,6 +7,7 @@ import { addressBook } from './addressBook';
 import { openInOneTab } from './database';
 import { DayPicker } from './DayPicker';
 import { outbox, photos } from './files';
+import { guardExits } from './guardExits';
 
 export const browserAdapters: Adapters = {
   ...basics,
@@ -15,6 +16,7 @@ export const browserAdapters: Adapters = {
   photos,
   outbox,
   DayPicker,
+  guardExits,
   links: {
     open: async (url) => void window.open(url, '_blank', 'noopener'),
     async openAppSettings() {

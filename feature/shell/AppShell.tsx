@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useCallback, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -12,6 +12,21 @@ import { ServicesContext } from '@/hooks/useServices';
 import type { Services } from '@/services';
 import { BookFaultScreen } from './FaultScreens';
 import { launch } from './launch';
+import { useFollowBook } from './useFollowBook';
+
+// By default an answer waits for a timer before it is drawn, which costs a frame.
+notifyManager.setScheduler(queueMicrotask);
+
+function OpenBook({ services, children }: PropsWithChildren<{ services: Services }>): ReactNode {
+  useFollowBook(services);
+  return (
+    <ServicesContext value={services}>
+      <FormatProvider>
+        <OverlayHost>{children}</OverlayHost>
+      </FormatProvider>
+    </ServicesContext>
+  );
+}
 
 /** Opens the book behind the splash screen, then gives its children all that screens rely on. */
 export function AppShell({ children }: PropsWithChildren): ReactNode {
@@ -20,12 +35,13 @@ export function AppShell({ children }: PropsWithChildren): ReactNode {
   const [outcome, setOutcome] = useState<{ services: Services } | { error: Error }>();
 
   const open = useCallback(() => {
-    launch(adapters, queries).then(
+    launch(adapters).then(
       (services) => setOutcome({ services }),
       (error: Error) => setOutcome({ error })
     );
-  }, [adapters, queries]);
+  }, [adapters]);
   useEffect(open, [open]);
+  useEffect(() => () => queries.clear(), [queries]);
   useEffect(() => {
     if (outcome) hideSplashScreen();
   }, [outcome]);
@@ -45,11 +61,7 @@ export function AppShell({ children }: PropsWithChildren): ReactNode {
               <BookFaultScreen error={outcome.error} retry={retry} />
             ) : (
               <QueryClientProvider client={queries}>
-                <ServicesContext value={outcome.services}>
-                  <FormatProvider>
-                    <OverlayHost>{children}</OverlayHost>
-                  </FormatProvider>
-                </ServicesContext>
+                <OpenBook services={outcome.services}>{children}</OpenBook>
               </QueryClientProvider>
             )}
           </Theme>

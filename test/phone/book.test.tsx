@@ -1,4 +1,3 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Contact, requestPermissionsAsync } from 'expo-contacts';
 import { presentContactPickerAsync } from 'expo-contacts/legacy';
@@ -6,7 +5,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
-import { Appearance, Linking, Platform } from 'react-native';
+import { Appearance, Linking, NativeModules, Platform } from 'react-native';
 import { launch, press, see, type } from './phone';
 
 beforeEach(async () => {
@@ -16,7 +15,11 @@ beforeEach(async () => {
 
 async function pickDay(date) {
   if (Platform.OS === 'android') {
-    jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(({ onValueChange }) => onValueChange({}, date));
+    NativeModules.RNCDatePicker.open.mockResolvedValue({
+      action: 'dateSetAction',
+      timestamp: date.getTime(),
+      utcOffset: 0,
+    });
     return press('Date');
   }
   await press('Date');

@@ -1,5 +1,9 @@
 // Only what needs a device is replaced here: the app, its adapters and the libraries' JavaScript run as shipped.
 import 'react-native-gesture-handler/jestSetup';
+import { NativeModules } from 'react-native';
+
+for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker'])
+  NativeModules[name] = { open: jest.fn() };
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
@@ -12,6 +16,12 @@ jest.mock('@/routes', () => ({
   routes: require('expo-router/internal/testing').requireContext(require('node:path').resolve('app')),
 }));
 
+jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: async () => ({ addMessageListener: jest.fn() }) }));
+jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  return { ...actual, __esModule: true, default: { executionEnvironment: 'bare', expoConfig: { scheme: 'tintkeep' } } };
+});
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-contacts', () => ({ requestPermissionsAsync: jest.fn(), Contact: { create: jest.fn() } }));
@@ -37,6 +47,7 @@ jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () => {
       this.getAllAsync = async () => rest;
       return { firstRowValues };
     }
+    getColumnNamesAsync = async () => [];
     finalizeAsync = async () => {};
   }
   return {

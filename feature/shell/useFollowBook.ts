@@ -1,0 +1,34 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { asTimePasses } from '@/hooks/asTimePasses';
+import { refreshBookQueries } from '@/hooks/useBookQuery';
+import type { Services } from '@/services';
+import { mirrorProfile } from '@/store/preferences';
+import { useToday } from '@/store/today';
+
+/** What fails here is made up by the next commit or the next day. */
+const ignore = (): void => undefined;
+
+/** Keeps the screens in step with the book's commits and with the calendar, and purges at start and each new day. */
+export function useFollowBook({ book, profile }: Services): void {
+  const queries = useQueryClient();
+
+  useEffect(
+    () =>
+      book.onCommit((tables) => {
+        refreshBookQueries(queries, tables);
+        if (tables.has('profile')) profile.get().then(mirrorProfile, ignore);
+      }),
+    [book, profile, queries]
+  );
+
+  useEffect(() => {
+    book.purge().catch(ignore);
+    return asTimePasses(() => {
+      if (useToday.getState() === book.today()) return;
+      useToday.setState(book.today(), true);
+      refreshBookQueries(queries, new Set(['visits']));
+      book.purge().catch(ignore);
+    });
+  }, [book, queries]);
+}
