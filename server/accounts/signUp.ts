@@ -1,0 +1,32 @@
+import { hash } from '@node-rs/argon2';
+import type { EmailAndPassword, Session } from '@/schemas/api/accounts';
+import { ApiError } from '../apiError';
+import type { Context } from '../context';
+import { transaction } from '../db/database';
+import { accounts } from '../db/tables';
+import { sendCode } from './mailedCodes';
+import { openSession } from './tokens';
+
+export async function signUp(
+  context: Context,
+  { email, password }: EmailAndPassword,
+  language: string,
+  installHash?: string
+): Promise<Session> {
+  const passwordHash = await hash(password);
+  const session = await transaction(context.db, async (tx) => {
+    const [account] = await tx
+      .insert(accounts)
+      .values({ email, passwordHash, confirmed: false })
+      .onConflictDoNothing()
+      .returning();
+    if (!account) throw new ApiError('email_taken');
+    return openSession(tx, account.id, installHash);
+  });
+
+  // The account stands without the mail, and its holder can ask for the code again.
+  await sendCode(context, { accountId: session.userId, purpose: 'confirm', address: email }, language).catch(
+    (err: unknown) => context.log.error({ err }, 'confirmation code not sent')
+  );
+  return session;
+}

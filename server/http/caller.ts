@@ -1,0 +1,38 @@
+import type { Request, RequestHandler } from 'express';
+import { IPv6, isValid, process as parseAddress } from 'ipaddr.js';
+import { INSTALL_SECRET_HEADER } from '@/constants/api';
+import { installSecret } from '@/schemas/api/entitlements';
+import { type Bearer, findBearer } from '../accounts/tokens';
+import { ApiError, parse } from '../apiError';
+import type { Context } from '../context';
+import { sha256 } from '../sha256';
+import { DEFAULT_LANGUAGE, LANGUAGES } from '../texts';
+
+export async function bearerOf({ db }: Context, request: Request): Promise<Bearer> {
+  const [, token] = /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '') ?? [];
+  if (!token) throw new ApiError('unauthorized');
+  return findBearer(db, sha256(token));
+}
+
+export function installHashOf(request: Request): string | undefined {
+  const secret = parse(installSecret.optional(), request.get(INSTALL_SECRET_HEADER));
+  return secret && sha256(secret);
+}
+
+export function languageOf(request: Request): string {
+  return request.acceptsLanguages(LANGUAGES) || DEFAULT_LANGUAGE;
+}
+
+/** An IPv4 address, or the /64 of an IPv6 one, all of which a single subscriber holds. */
+export function networkOf({ ip = '' }: Request): string {
+  if (!isValid(ip)) return 'unknown';
+  const address = parseAddress(ip);
+  return address instanceof IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+}
+
+export function limitNetwork({ limits }: Context): RequestHandler {
+  return async (request, _response, next) => {
+    await limits.requestsPerNetwork.spend(networkOf(request));
+    next();
+  };
+}
