@@ -1,4 +1,5 @@
-import { and, eq, lte, ne, not, type SQL } from 'drizzle-orm';
+import { and, eq, ne, not, notBetween, type SQL } from 'drizzle-orm';
+import { API_TIMEOUT_MS } from '@/constants/api';
 import type { Entitlement, StoreName, StoreReceipt } from '@/schemas/api/entitlements';
 import { ApiError } from '../apiError';
 import type { Context } from '../context';
@@ -21,7 +22,14 @@ function isPurchase({ issuer, reference }: StoreAnswer): SQL | undefined {
 
 /** Notes a store's answer about a known purchase. A slow answer never overwrites one that was asked for later. */
 async function noteAnswer(db: Queries, answer: StoreAnswer): Promise<void> {
-  const open = and(not(entitlements.retired), lte(entitlements.checkedAt, answer.checkedAt));
+  const asked = answer.checkedAt.getTime();
+  // A stamp further ahead than a store may take to answer came from a wrong clock, and must not freeze the row.
+  const newest = notBetween(
+    entitlements.checkedAt,
+    new Date(asked + 1),
+    new Date(asked + API_TIMEOUT_MS.outsideService)
+  );
+  const open = and(not(entitlements.retired), newest);
   await db
     .update(entitlements)
     .set(answer)
@@ -90,7 +98,7 @@ export async function checkEntitlements(context: Context, holder: Holder): Promi
   const now = context.now();
   const held = await heldBy(context.db, holder);
   const checks = held
-    .filter(({ retired, checkedAt }) => !retired && now.getTime() - checkedAt.getTime() >= RECHECK_AFTER_MS)
+    .filter(({ retired, checkedAt }) => !retired && Math.abs(now.getTime() - checkedAt.getTime()) >= RECHECK_AFTER_MS)
     .flatMap((row) => (row.issuer === 'promo' ? [] : recheck(context, row.issuer, row)));
   await Promise.all(checks);
   return (checks.length > 0 ? await heldBy(context.db, holder) : held).map((row) => toEntitlement(row, now));

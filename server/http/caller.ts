@@ -1,5 +1,5 @@
 import type { Request, RequestHandler } from 'express';
-import { IPv6, isValid, process as parseAddress } from 'ipaddr.js';
+import * as ipaddr from 'ipaddr.js';
 import { INSTALL_SECRET_HEADER } from '@/constants/api';
 import { installSecret } from '@/schemas/api/entitlements';
 import { type Bearer, findBearer } from '../accounts/tokens';
@@ -25,9 +25,9 @@ export function languageOf(request: Request): string {
 
 /** An IPv4 address, or the /64 of an IPv6 one, all of which a single subscriber holds. */
 export function networkOf({ ip = '' }: Request): string {
-  if (!isValid(ip)) return 'unknown';
-  const address = parseAddress(ip);
-  return address instanceof IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+  if (!ipaddr.isValid(ip)) return 'unknown';
+  const address = ipaddr.process(ip);
+  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }
 
 export function limitNetwork({ limits }: Context): RequestHandler {

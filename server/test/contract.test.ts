@@ -1,0 +1,30 @@
+import { before, describe } from 'node:test';
+import { memoryBackend } from '@/dev/backend/memoryBackend';
+import { seed } from '@/dev/server/seed';
+import { accountContract } from './contract/account';
+import { entitlementContract } from './contract/entitlements';
+import { photoContract } from './contract/photo';
+import { providerContract } from './contract/providers';
+import { signInContract } from './contract/signIn';
+import { peopleOf, testClock } from './support/people';
+import { serverForTests } from './support/server';
+
+function contract(world) {
+  describe('signing in', () => signInContract(world));
+  describe('the account', () => accountContract(world));
+  describe('providers', () => providerContract(world));
+  describe('entitlements', () => entitlementContract(world));
+  describe('the profile photo', () => photoContract(world));
+}
+
+describe('the server, through the HTTP client', () => {
+  const world = serverForTests();
+  before(() => seed(world.context));
+  contract(world);
+});
+
+describe('the in-memory backend', () => {
+  const clock = testClock();
+  const backend = memoryBackend({ now: clock.now });
+  contract({ ...backend, ...peopleOf(backend.connect, backend.mailbox), clock });
+});

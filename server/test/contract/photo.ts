@@ -1,0 +1,45 @@
+import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
+import { it } from 'node:test';
+import { API_LIMITS } from '@/constants/api';
+import { PNG, refused } from '../support/people';
+
+const jpegOf = (length) => new Uint8Array(Buffer.concat([Buffer.from('ffd8ffe0', 'hex'), randomBytes(length - 4)]));
+
+export function photoContract(world) {
+  it('puts, replaces and removes the photo, for its owner alone', async () => {
+    const [phone, other] = [await world.confirmed(), await world.confirmed()];
+    const tablet = await world.signedIn(phone.login);
+    const first = await phone.putProfilePhoto(PNG);
+    assert.equal(await other.getProfilePhoto(), null);
+    await other.removeProfilePhoto();
+    assert.deepEqual(await tablet.getProfilePhoto(), { bytes: PNG, type: 'image/png' });
+
+    const bytes = jpegOf(200_000);
+    assert.notEqual((await tablet.putProfilePhoto(bytes)).photoRemoteKey, first.photoRemoteKey);
+    assert.deepEqual(await phone.getProfilePhoto(), { bytes, type: 'image/jpeg' });
+
+    await phone.removeProfilePhoto();
+    assert.equal(await tablet.getProfilePhoto(), null);
+  });
+
+  it('sends only the bytes of a view into a larger buffer', async () => {
+    const mira = await world.confirmed();
+    await mira.putProfilePhoto(Uint8Array.of(1, 2, ...PNG, 3).subarray(2, -1));
+    assert.deepEqual((await mira.getProfilePhoto()).bytes, PNG);
+  });
+
+  it('takes a photo at the size limit, and keeps it when the next is too large or no image', async () => {
+    const mira = await world.confirmed();
+    await mira.putProfilePhoto(jpegOf(API_LIMITS.photoBytes));
+    await refused(mira.putProfilePhoto(jpegOf(API_LIMITS.photoBytes + 1)), 'too_large');
+    for (const content of ['', '<svg onload="alert(1)"/>', 'RIFF0000WAVEfmt ']) {
+      await refused(mira.putProfilePhoto(Buffer.from(content)), 'not_an_image');
+    }
+    assert.equal((await mira.getProfilePhoto()).bytes.length, API_LIMITS.photoBytes);
+  });
+
+  it('takes nothing while the address is unconfirmed', async () => {
+    await refused((await world.signedUp()).putProfilePhoto(PNG), 'email_unconfirmed');
+  });
+}

@@ -1,0 +1,58 @@
+import { after, before } from 'node:test';
+import { standInServices } from '@/dev/server/standIns';
+import { httpBackend } from '@/platform/httpBackend';
+import { createPromoCode } from '../../entitlements/promoCodes';
+import { createLog } from '../../log';
+import { smtpMailer } from '../../mail/mailer';
+import { startServer } from '../../start';
+import { createTestDatabase } from './database';
+import { peopleOf, testClock, times } from './people';
+import { startSmtp } from './smtp';
+
+/** All of a file's tests call from one address. */
+const ONE_NETWORK = { requestsPerNetwork: { points: 100_000, duration: 600 } };
+
+/**
+ * Runs the server for the enclosing tests, on a new database and a real SMTP listener. The object is filled in before
+ * they start, and has the members of the first of its `instances` as its own.
+ */
+export function serverForTests({
+  instances = 1,
+  adapters = standInServices,
+  rateLimits = ONE_NETWORK,
+  proxies = 0,
+} = {}) {
+  const world = { clock: testClock(), logged: [] };
+
+  async function startInstance() {
+    const server = await startServer({
+      settings: { DATABASE_URL: world.database.url, HOST: '127.0.0.1', PORT: 0, TRUSTED_PROXIES: proxies },
+      adapters: {
+        mailer: smtpMailer(world.smtp.url, 'Tintkeep <hello@tintkeep.test>'),
+        now: world.clock.now,
+        ...(await adapters()),
+      },
+      log: createLog({ write: (line) => world.logged.push(JSON.parse(line)) }),
+      rateLimits,
+    });
+    return {
+      ...server,
+      ...peopleOf(httpBackend(server.url), () => world.smtp.mails),
+      createPromoCode: (days) => createPromoCode(server.context.db, { days, expiresAt: null }),
+    };
+  }
+
+  before(async () => {
+    world.database = await createTestDatabase();
+    world.smtp = await startSmtp();
+    world.instances = await Promise.all(times(instances, startInstance));
+    Object.assign(world, world.instances[0]);
+  });
+
+  after(async () => {
+    await Promise.all([...(world.instances ?? []), world.smtp].map((running) => running?.stop()));
+    await world.database?.drop();
+  });
+
+  return world;
+}
