@@ -14,24 +14,36 @@ type CodeRow = typeof mailedCodes.$inferSelect;
 /** Whose code it is, what it is for and where it goes. */
 export type CodeSlot = Pick<CodeRow, 'accountId' | 'purpose' | 'address'>;
 
+interface DrawnCode {
+  digits: string;
+  hash: string;
+}
+
 function inSlot({ accountId, purpose, address }: CodeSlot): SQL | undefined {
   return and(eq(mailedCodes.accountId, accountId), eq(mailedCodes.purpose, purpose), eq(mailedCodes.address, address));
 }
 
+export async function drawCode(): Promise<DrawnCode> {
+  const digits = String(randomInt(10 ** MAILED_CODE.digits)).padStart(MAILED_CODE.digits, '0');
+  // Argon2, because a fast hash of six digits would be undone in a moment.
+  return { digits, hash: await hash(digits) };
+}
+
 /**
- * Mails a new code, which works once `saveCode` has stored it. In this order a mail that fails changes nothing, and
- * no lock is held while the mail server answers.
+ * Mails a code, which works once `saveCode` has stored it. In this order a mail that fails changes nothing, and no
+ * lock is held while the mail server answers.
  */
-export async function mailCode(context: Context, slot: CodeSlot, language: string): Promise<CodeRow> {
+export async function mailCode(
+  context: Context,
+  slot: CodeSlot,
+  language: string,
+  drawn?: DrawnCode
+): Promise<CodeRow> {
   await context.limits.mailsPerAddress.spend(slot.address);
-  const code = String(randomInt(10 ** MAILED_CODE.digits)).padStart(MAILED_CODE.digits, '0');
-  const [hashed] = await Promise.all([
-    // A fast hash of six digits would be undone in a moment.
-    hash(code),
-    answerOf(context.mailer.send(codeMail(slot.address, slot.purpose, code, language)), 'mail_unavailable'),
-  ]);
+  const code = drawn ?? (await drawCode());
+  await answerOf(context.mailer.send(codeMail(slot.address, slot.purpose, code.digits, language)), 'mail_unavailable');
   const expiresAt = new Date(context.now().getTime() + MAILED_CODE.minutes * 60_000);
-  return { ...slot, hash: hashed, attempts: 0, expiresAt };
+  return { ...slot, hash: code.hash, attempts: 0, expiresAt };
 }
 
 export async function saveCode(tx: Queries, code: CodeRow): Promise<void> {
@@ -39,8 +51,8 @@ export async function saveCode(tx: Queries, code: CodeRow): Promise<void> {
   await tx.insert(mailedCodes).values(code).onConflictDoUpdate({ target, set: code });
 }
 
-export async function sendCode(context: Context, slot: CodeSlot, language: string): Promise<void> {
-  const code = await mailCode(context, slot, language);
+export async function sendCode(context: Context, slot: CodeSlot, language: string, drawn?: DrawnCode): Promise<void> {
+  const code = await mailCode(context, slot, language, drawn);
   await transaction(context.db, async (tx) => {
     if (await lockAccount(tx, slot.accountId)) await saveCode(tx, code);
   });

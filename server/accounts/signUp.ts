@@ -4,7 +4,7 @@ import { ApiError } from '../apiError';
 import type { Context } from '../context';
 import { transaction } from '../db/database';
 import { accounts } from '../db/tables';
-import { sendCode } from './mailedCodes';
+import { drawCode, sendCode } from './mailedCodes';
 import { openSession } from './tokens';
 
 export async function signUp(
@@ -13,7 +13,8 @@ export async function signUp(
   language: string,
   installHash?: string
 ): Promise<Session> {
-  const passwordHash = await hash(password);
+  // The two hashes are most of a sign-up's time, so they run side by side.
+  const [passwordHash, code] = await Promise.all([hash(password), drawCode()]);
   const session = await transaction(context.db, async (tx) => {
     const [account] = await tx
       .insert(accounts)
@@ -25,7 +26,7 @@ export async function signUp(
   });
 
   // The account stands without the mail, and its holder can ask for the code again.
-  await sendCode(context, { accountId: session.userId, purpose: 'confirm', address: email }, language).catch(
+  await sendCode(context, { accountId: session.userId, purpose: 'confirm', address: email }, language, code).catch(
     (err: unknown) => context.log.error({ err }, 'confirmation code not sent')
   );
   return session;
