@@ -11,10 +11,15 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
+const THIS_MACHINE = ['localhost', '127.0.0.1', '[::1]'];
+
 export function smtpMailer(url: string, from: string): Mailer {
+  const { password, hostname } = new URL(url);
   const timeout = API_TIMEOUT_MS.outsideService;
   const transport = createTransport({
     url,
+    // Otherwise the password crosses the network in the clear whenever the offer of STARTTLS is missing.
+    requireTLS: password !== '' && !THIS_MACHINE.includes(hostname),
     connectionTimeout: timeout,
     greetingTimeout: timeout,
     socketTimeout: timeout,
