@@ -102,7 +102,7 @@ export function appStore({ onlineChecks = true, Client = AppStoreServerAPIClient
 
   return {
     lookUp,
-    // A signed transaction stays valid after it expires or is refunded, so it only says which subscription to ask about.
+    // A signed transaction stays valid after expiry or a refund, so it only names the subscription to ask about.
     async verify(receipt) {
       const purchase = await decode(receipt);
       proProductOf(purchase);
