@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { developerPortions, mixtureTotals } from './mixture';
 
 const g = (amount, rest = {}) => ({ amount, unit: 'g', ...rest });

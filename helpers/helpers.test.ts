@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createInstance } from 'i18next';
 import { LANGUAGES } from '@/locales';
 import { contactUrl } from './contactUrl';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { unzipSync } from 'fflate';
 import { parse } from 'papaparse';
 import { addPeople } from '@/dev/book/addPeople';
