@@ -23,6 +23,7 @@ const WRONG_GUESSES: ApiErrorCode[] = ['wrong_credentials', 'wrong_password', 'w
 
 export interface Limiter {
   spend(key: string): Promise<void>;
+  refund(key: string): Promise<void>;
   /** Counts only wrong guesses. Each pays first and is refunded, so that many sent at once cannot outrun the count. */
   guard<T>(key: string, guess: () => Promise<T>): Promise<T>;
   forget(key: string): Promise<void>;
@@ -46,8 +47,13 @@ function createLimiter(pool: Pool, name: string, limit: RateLimits[keyof RateLim
     });
   }
 
+  async function refund(key: string): Promise<void> {
+    await counters.reward(sha256(key));
+  }
+
   return {
     spend,
+    refund,
     async guard(key, guess) {
       let wrong = false;
       try {
@@ -57,7 +63,7 @@ function createLimiter(pool: Pool, name: string, limit: RateLimits[keyof RateLim
         wrong = error instanceof ApiError && WRONG_GUESSES.includes(error.code);
         throw error;
       } finally {
-        if (!wrong) await counters.reward(sha256(key));
+        if (!wrong) await refund(key);
       }
     },
     async forget(key) {

@@ -39,9 +39,16 @@ export async function mailCode(
   language: string,
   drawn?: DrawnCode
 ): Promise<CodeRow> {
-  await context.limits.mailsPerAddress.spend(slot.address);
+  const { mailsPerAddress } = context.limits;
+  await mailsPerAddress.spend(slot.address);
   const code = drawn ?? (await drawCode());
-  await answerOf(context.mailer.send(codeMail(slot.address, slot.purpose, code.digits, language)), 'mail_unavailable');
+  const mail = codeMail(slot.address, slot.purpose, code.digits, language);
+  // Only the mailer's own failure is refunded: a mail that is merely late may still arrive.
+  const sending = context.mailer.send(mail).catch(async (error: unknown) => {
+    await mailsPerAddress.refund(slot.address);
+    throw error;
+  });
+  await answerOf(sending, 'mail_unavailable');
   const expiresAt = new Date(context.now().getTime() + MAILED_CODE.minutes * 60_000);
   return { ...slot, hash: code.hash, attempts: 0, expiresAt };
 }

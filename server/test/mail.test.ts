@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { RATE_LIMITS } from '../rateLimits';
 import { newEmail, PASSWORD, refused } from './support/people';
 import { serverForTests } from './support/server';
 
@@ -40,6 +41,17 @@ describe('mail', () => {
     await refused(mira.changeEmail({ email: newEmail(), password: PASSWORD }), 'mail_unavailable');
     await refused(world.mailedCode(mira.email, 'reset'), 'mail_unavailable');
     assert.equal((await mira.confirmEmail(world.codeFor(mira.email))).email, mira.email);
+  });
+
+  it('that cannot be sent does not use up the mails that an address may get', async (t) => {
+    const { email } = await world.confirmed();
+    world.smtp.refusing = true;
+    t.after(() => (world.smtp.refusing = false));
+    for (let attempt = 0; attempt < RATE_LIMITS.mailsPerAddress.points; attempt++) {
+      await refused(world.mailedCode(email, 'signIn'), 'mail_unavailable');
+    }
+    world.smtp.refusing = false;
+    assert.ok((await world.device().signInWithCode(await world.mailedCode(email, 'signIn'))).token);
   });
 
   it('that cannot be sent does not fail a sign-up', async () => {
