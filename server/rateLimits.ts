@@ -16,6 +16,7 @@ export const RATE_LIMITS = {
   wrongPasswordsPerAccount: { points: 10, duration: 15 * MINUTE },
   wrongCodesPerAddress: { points: 30, duration: 24 * HOUR },
   mailsPerAddress: { points: 10, duration: HOUR },
+  rechecksPerPurchase: { points: 10, duration: MINUTE },
 };
 export type RateLimits = typeof RATE_LIMITS;
 

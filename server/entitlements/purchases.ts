@@ -9,7 +9,7 @@ import { answerOf, configured } from '../outsideService';
 import { asHolder } from './asHolder';
 import { addToInstall, heldBy, type Holder, toEntitlement } from './entitlementRows';
 
-/** A store is asked about one subscription at most this often, however often the app is opened. */
+/** A store's answer serves for this long, however often the app is opened. */
 const RECHECK_AFTER_MS = 60_000;
 const PURCHASE_KEY = [entitlements.issuer, entitlements.reference];
 
@@ -78,9 +78,11 @@ export async function verifyReceipt(
   });
 }
 
-async function recheck(context: Context, issuer: StoreName, { reference }: EntitlementRow): Promise<void> {
+async function recheck(context: Context, issuer: StoreName, { id, reference }: EntitlementRow): Promise<void> {
   const checkedAt = context.now();
   try {
+    // The store's quota is shared by all subscribers, and a failing store leaves no answer to serve.
+    await context.limits.rechecksPerPurchase.spend(id);
     const asked = configured(context.stores[issuer]).lookUp(reference, checkedAt);
     const { source, productId, status, expiresAt, autoRenew } = await answerOf(asked, 'store_unavailable');
     await noteAnswer(context.db, { issuer, reference, checkedAt, source, productId, status, expiresAt, autoRenew });

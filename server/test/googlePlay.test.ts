@@ -5,7 +5,7 @@ import { auth } from '@googleapis/androidpublisher';
 import express from 'express';
 import { googlePlay } from '../stores/googlePlay';
 import { serveOnLoopback } from './support/loopback';
-import { DAY, refused } from './support/people';
+import { DAY, refused, times } from './support/people';
 import { serverForTests } from './support/server';
 
 const PURCHASES = '/androidpublisher/v3/applications/app.tintkeep/purchases';
@@ -144,5 +144,16 @@ describe('Google Play purchase tokens', () => {
       assert.deepEqual(await statusesOn(phone), [status], JSON.stringify(change));
     }
     assert.ok(!JSON.stringify(world.logged).includes(token));
+  });
+
+  it("cannot use up the publisher's quota by being re-checked while Google fails", async () => {
+    const [phone, { purchase, receipt }] = [world.device(), buy()];
+    await phone.verifyReceipt(receipt);
+    purchase.failure = 403;
+    world.clock.advance(DAY);
+    const before = requests;
+    const answers = await Promise.all(times(30, () => statusesOn(phone)));
+    assert.deepEqual(answers.flat(), Array(30).fill('active'));
+    assert.equal(requests - before, 10);
   });
 });
