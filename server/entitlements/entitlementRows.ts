@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, exists, inArray, isNull, type SQL } from 'drizzle-orm';
 import { promoEntitlement } from '@/helpers/entitlements';
 import type { Entitlement } from '@/schemas/api/entitlements';
 import type { Queries } from '../db/database';
@@ -31,9 +31,13 @@ export async function joinAccount(tx: Queries, installHash: string, accountId: s
     .where(and(isNull(entitlements.accountId), onInstall(tx, installHash)));
 }
 
-/** Leaves an account's entitlements to the installs that obtained them. */
+/** Leaves an account's entitlements to the installs that obtained them. One that no install holds stays. */
 export async function leaveAccount(tx: Queries, accountId: string): Promise<void> {
-  await tx.update(entitlements).set({ accountId: null }).where(eq(entitlements.accountId, accountId));
+  const installs = tx.select().from(entitlementInstalls).where(eq(entitlementInstalls.entitlementId, entitlements.id));
+  await tx
+    .update(entitlements)
+    .set({ accountId: null })
+    .where(and(eq(entitlements.accountId, accountId), exists(installs)));
 }
 
 export function toEntitlement(row: EntitlementRow, now: Date): Entitlement {

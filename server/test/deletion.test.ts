@@ -70,6 +70,16 @@ describe('deleting an account', () => {
     assert.deepEqual(await accountRows(), others);
   });
 
+  it('on the page leaves nothing of an unconfirmed account whose Pro no install holds', async () => {
+    const others = await accountRows();
+    const { email, credentials, redeemPromoCode } = await world.signedUp();
+    credentials.installSecret = undefined;
+    await redeemPromoCode(await world.createPromoCode(30));
+    await page({ email });
+    await page({ email, code: world.codeFor(email) });
+    assert.deepEqual(await accountRows(), others);
+  });
+
   it('on the page does not tell whether an address has an account', async () => {
     const shown = async (email) => (await page({ email })).html.replaceAll(email, '');
     assert.equal(await shown((await world.signedUp()).email), await shown(newEmail()));
