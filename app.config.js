@@ -11,6 +11,21 @@ const prompts = promptsOf(LANGUAGES['en-US']);
 const asset = (name) => path.join(__dirname, 'assets', name);
 const splash = (scheme) => ({ image: asset('splash-icon.png'), backgroundColor: PALETTES[scheme].card });
 
+const notifeeLibraries = path.join(require.resolve('@notifee/react-native/package.json'), '../android/libs');
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const googleIosId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+if (apiUrl && !apiUrl.startsWith('https://')) throw new Error('EXPO_PUBLIC_API_URL must start with https://');
+if (!googleIosId !== !process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID) {
+  throw new Error('Set both EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID and EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID, or neither.');
+}
+
+// Google's sign-in library is linked into every build and needs these. Its plugin adds them only given a client id.
+const googlePods = ['AppCheckCore', 'GoogleUtilities', 'RecaptchaInterop'].map((name) => ({
+  name,
+  modular_headers: true,
+}));
+
 module.exports = {
   name: 'Tintkeep',
   slug: 'tintkeep',
@@ -20,7 +35,12 @@ module.exports = {
   userInterfaceStyle: 'automatic',
   primaryColor: PALETTES.light.accent,
   icon: asset('icon.png'),
-  ios: { bundleIdentifier: 'app.tintkeep', supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: 'app.tintkeep',
+    supportsTablet: true,
+    usesAppleSignIn: Boolean(apiUrl),
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: 'app.tintkeep',
     adaptiveIcon: {
@@ -28,9 +48,12 @@ module.exports = {
       monochromeImage: asset('adaptive-icon.png'),
       backgroundColor: PALETTES.light['accent-tint'],
     },
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
-      (name) => `android.permission.${name}`
-    ),
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'SCHEDULE_EXACT_ALARM',
+    ].map((name) => `android.permission.${name}`),
   },
   web: { favicon: asset('favicon.png'), output: 'single' },
   locales: Object.fromEntries(
@@ -46,5 +69,14 @@ module.exports = {
     ['expo-image-picker', { photosPermission: prompts.photos, cameraPermission: false, microphonePermission: false }],
     'expo-localization',
     'expo-sqlite',
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    require.resolve('./platform/withAndroidBackup'),
+    [
+      'expo-build-properties',
+      { android: { extraMavenRepos: [notifeeLibraries] }, ios: { extraPods: googleIosId ? [] : googlePods } },
+    ],
+    ...(googleIosId
+      ? [['react-native-nitro-google-signin', { iosUrlScheme: googleIosId.split('.').reverse().join('.') }]]
+      : []),
   ],
 };

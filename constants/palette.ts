@@ -51,6 +51,9 @@ const dark: Palette = {
 /** The one palette. Tailwind, Paper and the navigation theme all read it. */
 export const PALETTES: Record<Scheme, Palette> = { light, dark };
 
+/** Slices of a pie, the largest first. The legend names each, so none relies on its color. */
+export const CHART_COLORS = ['#00897B', '#FF5C93', '#F59E0B', '#6C8CFF', '#A78BFA', '#84CC16', '#C2703D', '#94A3B8'];
+
 const LEVEL_COLORS = [
   '#14100F',
   '#241915',

@@ -46,8 +46,9 @@ async function sumUpVisits(db: Db, clients: SQL | undefined, today: string): Pro
 async function indexNames(db: Db, clients: Client[]): Promise<void> {
   if (clients.length === 0) return;
   const alphabet = (await readDeviceValue(db, 'alphabet')) ?? '';
-  const rows = clients.map(({ id, name, phone, notes = '' }) => ({
+  const rows = clients.map(({ id, name, phone, notes = '', createdAt }) => ({
     id,
+    addedAt: createdAt,
     label: { name, phone },
     sortKey: nameSortKey(name, alphabet),
     phoneDigits: digitsOf(phone ?? ''),

@@ -1,4 +1,5 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { inTurns } from '@/helpers/inTurns';
 import type { SqlDriver } from './driver';
 
 export type Db = Pick<SqliteRemoteDatabase, 'select' | 'insert' | 'update' | 'delete'>;
@@ -29,12 +30,7 @@ export function connect(driver: SqlDriver): Connection {
     const rows = await driver.query(statement, params);
     return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
   });
-  let queue: Promise<unknown> = Promise.resolve();
-
-  const alone: Connection['alone'] = (work) => {
-    const turn = queue.then(() => work(db));
-    queue = turn.catch(() => undefined);
-    return turn;
-  };
+  const inTurn = inTurns();
+  const alone: Connection['alone'] = (work) => inTurn(() => work(db));
   return { alone, transaction: (work) => alone(() => inTransaction(driver, () => work(db))) };
 }

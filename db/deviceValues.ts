@@ -1,12 +1,25 @@
 import { eq } from 'drizzle-orm';
+import type { Account } from '@/schemas/api/accounts';
+import type { Entitlement, StoreReceipt } from '@/schemas/api/entitlements';
 import type { Db } from './connection';
 import { deviceValues } from './tables';
 
+export interface KeptMembership {
+  account?: Account;
+  entitlements: Entitlement[];
+  unsentReceipts: StoreReceipt[];
+  /** The entitlements may be out of date, because the user signed in or out or was granted one. */
+  owesCheck?: boolean;
+}
+
 interface DeviceValues {
+  membership: KeptMembership;
   /** The alphabet that the client index is sorted in. */
   alphabet: string;
   /** The profile photo, relative to the app's own folder. */
   photoPath: string;
+  /** The photo, or the lack of one, that an account no longer needs to be sent. */
+  photoSettled: { userId: string; path?: string };
 }
 
 export async function readDeviceValue<Key extends keyof DeviceValues>(

@@ -8,12 +8,13 @@ export function among(column: SQLWrapper, values: readonly string[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 
-/** Inserts rows, or overwrites those whose key is taken, in one statement. */
+/** Inserts rows, in one statement. Where a key is taken the row is overwritten, unless `whenTaken` says otherwise. */
 export async function putAll<T extends SQLiteTable>(
   db: Db,
   table: T,
   key: SQLiteColumn[],
-  rows: readonly T['$inferInsert'][]
+  rows: readonly T['$inferInsert'][],
+  whenTaken?: Record<string, SQL>
 ): Promise<void> {
   if (rows.length === 0) return;
   const columns: [string, SQLiteColumn][] = Object.entries(getTableColumns(table));
@@ -27,8 +28,8 @@ export async function putAll<T extends SQLiteTable>(
     .select(sql`select ${cells} from json_each(${JSON.stringify(tuples)}) where true`)
     .onConflictDoUpdate({
       target: key,
-      set: Object.fromEntries(
-        overwritten.map(([name, column]) => [name, sql`excluded.${sql.identifier(column.name)}`])
-      ),
+      set:
+        whenTaken ??
+        Object.fromEntries(overwritten.map(([name, column]) => [name, sql`excluded.${sql.identifier(column.name)}`])),
     });
 }

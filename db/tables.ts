@@ -44,6 +44,7 @@ export const clientIndex = sqliteTable(
     sortKey: text('sort_key').notNull(),
     phoneDigits: text('phone_digits').notNull(),
     searchText: text('search_text').notNull(),
+    addedAt: text('added_at'),
     visitCount: integer('visit_count').notNull().default(0),
     /** Empty for a client who has not been in yet, which sorts after every day. */
     lastVisit: text('last_visit').notNull().default(''),
@@ -58,7 +59,23 @@ export const clientIndex = sqliteTable(
     index('clients_by_name').on(row.sortKey, row.id, row.phoneDigits, row.searchText),
     index('clients_by_last_visit').on(sql`"last_visit" desc`, row.sortKey, row.id, row.phoneDigits, row.searchText),
     index('clients_by_next_visit').on(row.nextVisit),
+    index('clients_by_added').on(row.addedAt),
   ]
+);
+
+/** What the live visits of each day add up to, derived from `records`, so that a report never reads a visit. */
+export const dailyTotals = sqliteTable(
+  'daily_totals',
+  {
+    day: text('day').notNull(),
+    measure: text('measure', { enum: ['visits', 'consultations', 'takings', 'dye'] }).notNull(),
+    /** The currency of takings, or the unit of a dye. */
+    unit: text('unit').notNull(),
+    brand: text('brand').notNull(),
+    shade: text('shade').notNull(),
+    thousandths: integer('thousandths').notNull(),
+  },
+  (row) => [primaryKey({ columns: [row.day, row.measure, row.unit, row.brand, row.shade] })]
 );
 
 /** Which entry of this device's address book a client is. It never syncs. */

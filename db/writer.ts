@@ -4,6 +4,7 @@ import { mergeFields } from '@/helpers/mergeFields';
 import { recordSchemas, type Fields, type Stored, type Table } from '@/schemas/records';
 import { indexRows } from './clientIndex';
 import type { Db } from './connection';
+import { moveTotals } from './dailyTotals';
 import { contentOf, toStored, type RecordRow } from './rows';
 import { among, putAll } from './sqlLists';
 import { records } from './tables';
@@ -73,7 +74,10 @@ export class Writer {
       changed.push(row);
       return row;
     });
-    await this.put(changed);
+    await this.put(
+      changed,
+      changed.flatMap((row) => storedById.get(row.id) ?? [])
+    );
     return saved.map(toStored<T>);
   }
 
@@ -89,7 +93,10 @@ export class Writer {
   /** Marks the matching records as deleted. They keep their content until the purge. */
   async removeWhere(which: SQL | undefined): Promise<void> {
     const rows = await this.rowsWhere(and(which, isNull(records.deletedAt)));
-    await this.put(rows.map((row) => ({ ...row, ...this.stampAfter(row), deletedAt: this.now.toISOString() })));
+    await this.put(
+      rows.map((row) => ({ ...row, ...this.stampAfter(row), deletedAt: this.now.toISOString() })),
+      rows
+    );
   }
 
   private rowsWhere(condition: SQL | undefined): Promise<RecordRow[]> {
@@ -119,9 +126,10 @@ export class Writer {
     };
   }
 
-  private async put(rows: RecordRow[]): Promise<void> {
+  private async put(rows: RecordRow[], overwritten: RecordRow[]): Promise<void> {
     await putAll(this.db, records, [records.table, records.id], rows);
     await indexRows(this.db, rows, dayOf(this.now));
+    await moveTotals(this.db, overwritten, rows);
     for (const row of rows) this.changedTables.add(row.table);
   }
 }

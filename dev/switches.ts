@@ -1,13 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { daysAfter } from '@/helpers/entitlements';
+import type { StandInPurchase } from './backend/standInStore';
 
 const DEFAULTS = {
   denyContacts: false,
   failWrites: false,
   failNextStart: false,
   crashDateFields: false,
+  offline: false,
   daysAhead: 0,
+  /** Points an exported preview at a dev server. */
+  serverUrl: '',
+  /** What the stand-in store has sold. */
+  purchase: null as StandInPurchase | null,
+  /** The notifications that a phone would have waiting. */
+  scheduled: [] as string[],
 };
 
 export type Switches = typeof DEFAULTS;
@@ -16,3 +25,5 @@ export type Switches = typeof DEFAULTS;
 export const useSwitches = create<Switches>()(
   persist(() => DEFAULTS, { name: 'dev.switches', storage: createJSONStorage(() => AsyncStorage), skipHydration: true })
 );
+
+export const now = (): Date => daysAfter(new Date(), useSwitches.getState().daysAhead);

@@ -1,16 +1,21 @@
-import { addDays } from 'date-fns/addDays';
 import type { Adapters } from '@/hooks/useAdapters';
-import { useSwitches } from './switches';
+import { standIns } from './online';
+import { chooseBackend } from './online/backend';
+import { now, useSwitches } from './switches';
 
-/** Puts the dev panel's clock and faults between the app and its adapters. */
-export function withSwitches(adapters: Adapters): Adapters {
+export type DeviceAdapters = Omit<Adapters, keyof typeof standIns>;
+
+/** Adds the stand-ins to a device's adapters, and puts the dev panel's clock and faults in between. */
+export function withSwitches(adapters: DeviceAdapters): Adapters {
   const switches = useSwitches.getState;
   return {
     ...adapters,
-    now: () => addDays(adapters.now(), switches().daysAhead),
+    ...standIns,
+    now,
 
     async openDatabase() {
       await useSwitches.persist.rehydrate();
+      await chooseBackend();
       if (switches().failNextStart) {
         useSwitches.setState({ failNextStart: false });
         throw new Error('unable to open database file');

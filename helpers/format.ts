@@ -5,14 +5,22 @@ import type { TFunction } from 'i18next';
 import { pctToVol } from '@/constants/oxidant';
 import { isBuiltInProcedure, type OxidantScale, type Unit } from '@/constants/trade';
 import { LANGUAGES, type LocaleTag } from '@/locales';
-import { noonOf } from './calendarDay';
+import { dayOf, noonOf } from './calendarDay';
 import { decimalMarkOf } from './decimalMark';
+import type { DayRange, Span } from './periods';
 
 /** Values as the chosen language writes them. */
 export interface Format {
   day(day: string): string;
   /** Leaves the year out when it is this year. */
   shortDay(day: string): string;
+  dayOfMoment(moment: string): string;
+  range(range: DayRange): string;
+  /** As short as the foot of a bar in a chart. */
+  barLabel(range: DayRange, span: Span): string;
+  number(value: number): string;
+  /** A large amount, rounded and with thousands marks. */
+  total(amount: number, unit: Unit): string;
   birthDate(date: string): string;
   monthName(month: string): string;
   ago(day: string): string;
@@ -30,14 +38,25 @@ interface FormatSettings {
   today: string;
 }
 
+const BAR_PATTERNS: Record<Span, string> = { day: 'EEEEEE', week: 'd', month: 'LLLLL', year: 'yyyy' };
+
 export function createFormat(t: TFunction, { locale, oxidantScale, today }: FormatSettings): Format {
   const language = LANGUAGES[locale];
   const decimalMark = decimalMarkOf(locale);
   const print = (day: string, pattern: string): string => format(noonOf(day), pattern, { locale: language.dates() });
   const typed: Format['typed'] = (value) => String(value).replaceAll('.', decimalMark);
+  const grouped = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
 
   return {
     typed,
+    number: (value) => grouped.format(value),
+    total: (amount, unit) => t('units.amount', { value: grouped.format(amount), unit: t(`units.${unit}`) }),
+    dayOfMoment: (moment) => print(dayOf(new Date(moment)), 'PP'),
+    range({ from, to }) {
+      if (from === to) return print(to, 'PP');
+      return `${print(from, from.slice(0, 4) === to.slice(0, 4) ? language.dayAndMonth : 'PP')} – ${print(to, 'PP')}`;
+    },
+    barLabel: ({ from, to }, span) => [...new Set([from, to].map((day) => print(day, BAR_PATTERNS[span])))].join('–'),
     day: (day) => print(day, 'PP'),
     shortDay: (day) => print(day, day.startsWith(today.slice(0, 4)) ? language.dayAndMonth : 'PP'),
     birthDate: (date) =>

@@ -3,11 +3,13 @@ import type { Adapters } from '@/hooks/useAdapters';
 import { addressBook } from './addressBook';
 import { basics } from './basics';
 import { DayPicker } from './DayPicker';
+import { online } from './online';
 import { outbox } from './outbox';
 import { photos } from './photos';
 
 export const phoneAdapters: Adapters = {
   ...basics,
+  ...online,
   addressBook,
   photos,
   outbox,

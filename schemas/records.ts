@@ -42,6 +42,7 @@ export const recordSchemas = {
   profile: z.object({
     name: text(LIMITS.name).optional(),
     email: email.optional(),
+    photoRemoteKey: z.string().optional(),
     country: z.string().length(2).optional(),
     city: shortText.optional(),
     locale: shortText.optional(),

@@ -8,6 +8,7 @@ import type { Stored } from '@/schemas/records';
 import { openCsvExport } from './export/csvExport';
 import { EXPORTED_TABLES, type ExportedTable } from './export/exportWriter';
 import { openJsonExport } from './export/jsonExport';
+import type { Membership } from './membership';
 import type { Outbox } from './ports/device';
 import type { ProfileService } from './profile.service';
 
@@ -30,13 +31,21 @@ async function pageAfter<T extends ExportedTable>(db: Db, table: T, lastId = '')
   return rows.map(toStored<T>);
 }
 
-export function createExportService(book: Book, profiles: ProfileService, outbox: Outbox): ExportService {
+export function createExportService(
+  book: Book,
+  profiles: ProfileService,
+  membership: Membership,
+  outbox: Outbox
+): ExportService {
   return {
     async share(format, onProgress) {
       const { photoPath, ...profile } = await profiles.get();
       const [open, extension] = format === 'json' ? [openJsonExport, 'json'] : [openCsvExport, 'zip'];
       const file = outbox.create(`tintkeep-${book.today()}.${extension}`, `application/${extension}`);
-      const writer = open({ exportedAt: book.now().toISOString(), profile }, file.write);
+      const writer = open(
+        { exportedAt: book.now().toISOString(), profile, entitlements: membership.state().entitlements },
+        file.write
+      );
 
       // One turn on the connection, so the file shows the book at one moment.
       await book.read(async (db) => {

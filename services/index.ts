@@ -1,12 +1,18 @@
 import { openBook, type Book } from '@/db/book';
+import { createAccountService, type AccountService } from './account.service';
+import { createAnalyticsService, type AnalyticsService } from './analytics.service';
 import { createCardService, type CardService } from './card.service';
 import { createClientService, type ClientService } from './client.service';
 import { createClientListService, type ClientListService } from './clientList.service';
 import { createContactsService, type ContactsService } from './contacts.service';
 import { createExportService, type ExportService } from './export.service';
+import { loadMembership, type Membership } from './membership';
+import { createPhotoUploadService, type PhotoUploadService } from './photoUpload.service';
 import { createPlanService, type PlanService } from './plan.service';
 import type { Device } from './ports/device';
+import { createProService, type ProService } from './pro.service';
 import { createProfileService, type ProfileService } from './profile.service';
+import { wipe } from './wipe';
 
 export interface Services {
   book: Book;
@@ -17,11 +23,19 @@ export interface Services {
   contacts: ContactsService;
   profile: ProfileService;
   exports: ExportService;
+  analytics: AnalyticsService;
+  membership: Membership;
+  account: AccountService;
+  pro: ProService;
+  photoUpload: PhotoUploadService;
+  wipe(): Promise<void>;
 }
 
 export async function openServices(device: Device): Promise<Services> {
   const book = await openBook(await device.openDatabase(), device);
   const profile = createProfileService(book, device);
+  const membership = await loadMembership(book, device, async () => (await profile.get()).locale);
+  const pro = createProService(membership, device, book.now);
   return {
     book,
     clientList: createClientListService(book),
@@ -30,6 +44,12 @@ export async function openServices(device: Device): Promise<Services> {
     plan: createPlanService(book),
     contacts: createContactsService(book, device.addressBook),
     profile,
-    exports: createExportService(book, profile, device.outbox),
+    exports: createExportService(book, profile, membership, device.outbox),
+    analytics: createAnalyticsService(book),
+    membership,
+    account: createAccountService(membership, device, pro.checkIfDue),
+    pro,
+    photoUpload: createPhotoUploadService(book, membership, profile, device.photos),
+    wipe: () => wipe(book, profile, device.outbox),
   };
 }

@@ -22,7 +22,8 @@ export interface ProfileService {
   get(): Promise<Profile>;
   save(fields: Fields<'profile'>): Promise<void>;
   pickPhoto(): Promise<void>;
-  removePhoto(): Promise<void>;
+  /** Without a path, removes the photo. */
+  setPhoto(path: string | undefined): Promise<void>;
 }
 
 /** What holds until the colorist chooses otherwise. */
@@ -67,10 +68,10 @@ export function createProfileService(book: Book, device: Pick<Device, 'locale' |
     },
 
     async pickPhoto() {
-      const path = await device.photos.pickSquare(PROFILE_PHOTO_SIZE);
-      if (path) await setPhoto(path);
+      const bytes = await device.photos.pickSquare(PROFILE_PHOTO_SIZE);
+      if (bytes) await setPhoto(await device.photos.keep(bytes));
     },
 
-    removePhoto: () => setPhoto(undefined),
+    setPhoto,
   };
 }

@@ -8,6 +8,7 @@ import { speak } from './i18n';
 interface PreferencesState extends Preferences {
   theme: ThemePreference;
   clientSort: ClientSort;
+  dismissedReminder?: string;
 }
 
 /**
@@ -27,7 +28,12 @@ export const usePreferences = create<PreferencesState>()(
     {
       name: 'preferences',
       storage: createJSONStorage(() => AsyncStorage),
-      partialize: ({ theme, clientSort, locale }) => ({ theme, clientSort, locale }),
+      partialize: ({ theme, clientSort, locale, dismissedReminder }) => ({
+        theme,
+        clientSort,
+        locale,
+        dismissedReminder,
+      }),
       skipHydration: true,
     }
   )

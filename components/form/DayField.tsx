@@ -7,26 +7,40 @@ import { useFormat } from '@/hooks/useFormat';
 import { IconButton } from '../Button';
 import { FieldFace, FieldFrame, type FieldProps } from './FieldFrame';
 
-export function DayField<Values extends FieldValues>(props: FieldProps<Values> & { optional?: boolean }): ReactNode {
-  const { control, name, label, className, optional } = props;
+interface InputProps {
+  label: string;
+  day: string;
+  onChange(day: string): void;
+  error?: string;
+  optional?: boolean;
+  className?: string;
+}
+
+export function DayInput({ label, day, onChange, error, optional, className }: InputProps): ReactNode {
   const { t } = useTranslation();
   const { DayPicker } = useAdapters();
   const format = useFormat();
-  const { field, fieldState } = useController({ control, name });
-  const day: string = field.value;
-
   return (
-    <FieldFrame label={label} invalid={fieldState.invalid} error={fieldState.error?.message} className={className}>
+    <FieldFrame label={label} invalid={!!error} error={error} className={className}>
       <View className="flex-row items-center">
         <View className="flex-1">
-          <DayPicker label={label} value={day} onChange={field.onChange}>
-            <FieldFace text={day && format.day(day)} icon="calendar-outline" invalid={fieldState.invalid} />
+          <DayPicker label={label} value={day} onChange={onChange}>
+            <FieldFace text={day && format.day(day)} icon="calendar-outline" invalid={!!error} />
           </DayPicker>
         </View>
         {optional && day !== '' && (
-          <IconButton icon="close-circle" tone="muted" label={t('form.clearDate')} onPress={() => field.onChange('')} />
+          <IconButton icon="close-circle" tone="muted" label={t('form.clearDate')} onPress={() => onChange('')} />
         )}
       </View>
     </FieldFrame>
   );
+}
+
+export function DayField<Values extends FieldValues>({
+  control,
+  name,
+  ...look
+}: FieldProps<Values> & Pick<InputProps, 'optional'>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return <DayInput {...look} day={field.value} onChange={field.onChange} error={fieldState.error?.message} />;
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { get, useFormState, type FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
+import { API_ERROR_CODES } from '@/schemas/api/errors';
 import { readProblem } from '@/schemas/problem';
 import { Text } from '../Text';
 
@@ -9,11 +10,13 @@ export function ErrorText({ message }: { message?: string }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   if (!message) return null;
+  // The rules that the app shares with the server speak in the server's codes.
+  const refusal = API_ERROR_CODES.find((code) => code === message);
   const { key, values = {} } = readProblem(message);
   const replace = Object.fromEntries(Object.entries(values).map(([name, value]) => [name, format.typed(value)]));
   return (
     <Text role="alert" variant="small" tone="danger" className="mt-1 px-1">
-      {t(`validation.${key}`, { replace })}
+      {refusal ? t(`errors.${refusal}`) : t(`validation.${key}`, { replace })}
     </Text>
   );
 }

@@ -6,3 +6,6 @@ export const EMAIL_INPUT = {
   autoCorrect: false,
   autoComplete: 'off',
 } as const;
+
+export const OWN_EMAIL_INPUT = { ...EMAIL_INPUT, autoComplete: 'email' } as const;
+export const MAILED_CODE_INPUT = { inputMode: 'numeric', autoComplete: 'one-time-code', autoFocus: true } as const;

@@ -4,6 +4,7 @@ CREATE TABLE `client_index` (
 	`sort_key` text NOT NULL,
 	`phone_digits` text NOT NULL,
 	`search_text` text NOT NULL,
+	`added_at` text,
 	`visit_count` integer DEFAULT 0 NOT NULL,
 	`last_visit` text DEFAULT '' NOT NULL,
 	`next_visit` text,
@@ -16,9 +17,20 @@ CREATE TABLE `client_index` (
 CREATE INDEX `clients_by_name` ON `client_index` (`sort_key`,`id`,`phone_digits`,`search_text`);--> statement-breakpoint
 CREATE INDEX `clients_by_last_visit` ON `client_index` ("last_visit" desc,`sort_key`,`id`,`phone_digits`,`search_text`);--> statement-breakpoint
 CREATE INDEX `clients_by_next_visit` ON `client_index` (`next_visit`);--> statement-breakpoint
+CREATE INDEX `clients_by_added` ON `client_index` (`added_at`);--> statement-breakpoint
 CREATE TABLE `contact_links` (
 	`client_id` text PRIMARY KEY NOT NULL,
 	`contact_id` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `daily_totals` (
+	`day` text NOT NULL,
+	`measure` text NOT NULL,
+	`unit` text NOT NULL,
+	`brand` text NOT NULL,
+	`shade` text NOT NULL,
+	`thousandths` integer NOT NULL,
+	PRIMARY KEY(`day`, `measure`, `unit`, `brand`, `shade`)
 );
 --> statement-breakpoint
 CREATE TABLE `device_values` (

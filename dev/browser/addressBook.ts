@@ -1,6 +1,5 @@
-import { offerChoices } from '@/components/overlay/choices';
-import { useOverlays } from '@/components/overlay/overlays';
 import type { AddressBook, PickedContact } from '@/services/ports/device';
+import { choose } from '../choose';
 
 const contacts: PickedContact[] = [
   {
@@ -19,19 +18,7 @@ const contacts: PickedContact[] = [
 export const addressBook: AddressBook = {
   requestAccess: async () => true,
 
-  pick: () =>
-    new Promise((resolve) => {
-      offerChoices({
-        title: 'Sample contacts',
-        choices: contacts.map(({ id, name }) => ({ value: id, label: name })),
-        onChoose: (id) => resolve(contacts.find((contact) => contact.id === id)),
-      });
-      const stop = useOverlays.subscribe(({ sheet }) => {
-        if (sheet) return;
-        stop();
-        queueMicrotask(() => resolve(undefined));
-      });
-    }),
+  pick: () => choose('Sample contacts', Object.fromEntries(contacts.map((contact) => [contact.name, contact]))),
 
   async add({ name, phone, email }) {
     const id = crypto.randomUUID();

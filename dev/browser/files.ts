@@ -1,8 +1,9 @@
 import { pickSquareJpeg } from '@/platform/pickPhoto';
 import type { Outbox, Photos } from '@/services/ports/device';
 
-/** Sharing a file is a download here. */
+/** Sharing a file is a download here, which leaves no copy behind. */
 export const outbox: Outbox = {
+  clear: () => undefined,
   create(name, type) {
     const parts: BlobPart[] = [];
     return {
@@ -16,24 +17,24 @@ export const outbox: Outbox = {
   },
 };
 
-function dataUrlOf(blob: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(reader.result as string);
-    reader.onerror = reject;
-    reader.readAsDataURL(blob);
-  });
-}
+const bytesAt = async (uri: string): Promise<Uint8Array> => new Uint8Array(await (await fetch(uri)).arrayBuffer());
+const uriOf = (path: string): string => localStorage.getItem(path) ?? '';
 
 /** The browser's own storage stands in for the app's folder. */
 export const photos: Photos = {
   async pickSquare(size) {
     const uri = await pickSquareJpeg(size);
-    if (!uri) return undefined;
+    return uri ? bytesAt(uri) : undefined;
+  },
+  async keep(bytes) {
     const path = `photos/${crypto.randomUUID()}.jpg`;
-    localStorage.setItem(path, await dataUrlOf(await (await fetch(uri)).blob()));
+    localStorage.setItem(
+      path,
+      `data:image/jpeg;base64,${btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''))}`
+    );
     return path;
   },
-  uriOf: (path) => localStorage.getItem(path) ?? '',
+  read: (path) => bytesAt(uriOf(path)),
+  uriOf,
   remove: async (path) => localStorage.removeItem(path),
 };

@@ -1,15 +1,15 @@
 import { colorScheme } from 'nativewind';
 import { toast } from '@/components/overlay/overlays';
-import type { Adapters } from '@/hooks/useAdapters';
 import { basics } from '@/platform/basics';
 import { useSwitches } from '../switches';
+import type { DeviceAdapters } from '../withSwitches';
 import { addressBook } from './addressBook';
 import { openInOneTab } from './database';
 import { DayPicker } from './DayPicker';
 import { outbox, photos } from './files';
 import { guardExits } from './guardExits';
 
-export const browserAdapters: Adapters = {
+export const browserAdapters: DeviceAdapters = {
   ...basics,
   openDatabase: openInOneTab,
   addressBook,
@@ -17,6 +17,16 @@ export const browserAdapters: Adapters = {
   outbox,
   DayPicker,
   guardExits,
+  secrets: {
+    get: async (name) => localStorage.getItem(`secret.${name}`),
+    set: async (name, value) => localStorage.setItem(`secret.${name}`, value),
+    remove: async (name) => localStorage.removeItem(`secret.${name}`),
+  },
+  reminders: {
+    async replace(times, { title }) {
+      useSwitches.setState({ scheduled: times.map((time) => `${time.toDateString()}: ${title}`) });
+    },
+  },
   links: {
     open: async (url) => void window.open(url, '_blank', 'noopener'),
     async openAppSettings() {

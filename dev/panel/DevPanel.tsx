@@ -4,15 +4,18 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { showSheet } from '@/components/overlay/overlays';
 import { Touchable } from '@/components/Touchable';
+import { devBackend } from '../online/backend';
 import { useSwitches } from '../switches';
 import { BookControls } from './BookControls';
 import { Group, Toggle } from './controls';
+import { OnlineControls } from './OnlineControls';
 
 function ClockControls(): ReactNode {
   const daysAhead = useSwitches((switches) => switches.daysAhead);
 
   async function moveTo(days: number): Promise<void> {
     await useSwitches.setState({ daysAhead: days });
+    await devBackend().followClock?.();
     await reloadAppAsync();
   }
 
@@ -32,7 +35,9 @@ function openPanel(): void {
     render: (close) => (
       <>
         <BookControls close={close} />
+        <OnlineControls close={close} />
         <Group title="Faults">
+          <Toggle name="offline" label="Offline" />
           <Toggle name="denyContacts" label="Deny contacts" />
           <Toggle name="failWrites" label="Disk full" />
           <Toggle name="failNextStart" label="Fail the next start" />

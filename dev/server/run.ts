@@ -19,7 +19,7 @@ runCommand(async () => {
   const command = [require.resolve('expo/bin/cli'), 'start', 'dev', '--web', ...process.argv.slice(2)];
   const expo = spawn(process.execPath, command, {
     cwd: path.join(__dirname, '../..'),
-    env: { ...process.env, EXPO_PUBLIC_API_URL: server?.url ?? '' },
+    env: { ...process.env, EXPO_PUBLIC_DEV_SERVER_URL: server?.url ?? '' },
     stdio: 'inherit',
   });
   onShutdown(() => expo.kill('SIGINT'));

@@ -12,11 +12,13 @@ import { PagedList } from '@/components/PagedList';
 import { SearchField } from '@/components/SearchField';
 import { Message } from '@/components/states/Message';
 import { CLIENT_SORTS } from '@/constants/book';
+import { ExportReminder } from '@/feature/pro/ExportReminder';
 import { useBookPages, useBookQuery } from '@/hooks/useBookQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useServices } from '@/hooks/useServices';
 import { LANGUAGES } from '@/locales';
 import type { ListedClient } from '@/services/clientList.service';
+import { useMembership } from '@/store/membership';
 import { usePreferences } from '@/store/preferences';
 import { ClientRow } from './components/ClientRow';
 import { useContacts } from './useContacts';
@@ -49,6 +51,7 @@ const Header = memo(function Header({ onSearch }: { onSearch(text: string): void
       <View className="px-4 pb-3">
         <SearchField placeholder={t('clients.searchHint')} onChange={(text) => onSearch(text.trim())} />
       </View>
+      <ExportReminder />
     </>
   );
 });
@@ -81,6 +84,7 @@ function Results({ search }: { search: string }): ReactNode {
   const { clientList } = useServices();
   const sort = usePreferences((state) => state.clientSort);
   const alphabet = usePreferences((state) => LANGUAGES[state.locale].alphabet);
+  const isSignedIn = useMembership((state) => !!state.account);
   const list = useRef<FlashListRef<ListedClient>>(null);
   const isEmpty = useBookQuery([['clients'], 'isEmpty'], clientList.isEmpty).data;
   const query = useBookPages([['clients', 'visits'], search, sort, alphabet], ROWS_ON_A_SCREEN, (page) =>
@@ -92,6 +96,9 @@ function Results({ search }: { search: string }): ReactNode {
     return (
       <Message icon="people-outline" title={t('clients.empty')} hint={t('clients.emptyHint')}>
         <AddButtons />
+        {!isSignedIn && (
+          <Button kind="plain" compact label={t('auth.haveAccount')} onPress={() => router.navigate('/sign-in')} />
+        )}
       </Message>
     );
   }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { CardColumn, Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
+import { AccountTiles } from './components/AccountTiles';
 import { ProfileCard } from './components/ProfileCard';
 import { SettingTiles } from './components/SettingTiles';
 import { GridTile, TileGroup } from './components/TileGroup';
@@ -24,6 +25,7 @@ export function MoreScreen(): ReactNode {
               onPress={() => router.navigate('/export')}
             />
           </TileGroup>
+          <AccountTiles />
         </Card>
       </CardColumn>
     </Screen>

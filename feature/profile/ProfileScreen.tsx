@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FormScreen } from '@/components/form/FormScreen';
-import { EMAIL_INPUT, NAME_INPUT } from '@/components/form/inputKinds';
+import { NAME_INPUT, OWN_EMAIL_INPUT } from '@/components/form/inputKinds';
 import { TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { attempt } from '@/components/overlay/attempt';
@@ -19,10 +19,10 @@ import { useProfile } from './useProfile';
 
 function PhotoCard({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
-  const { pickPhoto, removePhoto } = useServices().profile;
+  const { pickPhoto, setPhoto } = useServices().profile;
 
   async function confirmRemoval(): Promise<void> {
-    if (await askToDelete(t('profile.removePhotoQuestion'))) await attempt(removePhoto);
+    if (await askToDelete(t('profile.removePhotoQuestion'))) await attempt(() => setPhoto(undefined));
   }
 
   return (
@@ -60,7 +60,7 @@ function ProfileForm({ profile }: { profile: Profile }): ReactNode {
       <PhotoCard profile={profile} />
       <Card>
         <TextField {...NAME_INPUT} control={control} name="name" label={t('form.name')} autoComplete="name" />
-        <TextField {...EMAIL_INPUT} control={control} name="email" label={t('form.email')} autoComplete="email" />
+        <TextField {...OWN_EMAIL_INPUT} control={control} name="email" label={t('form.email')} />
         <CountryField />
         <TextField {...NAME_INPUT} control={control} name="city" label={t('profile.city')} />
       </Card>

@@ -4,6 +4,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { PALETTES, type Scheme } from '@/constants/palette';
 import { useScheme } from '@/hooks/usePalette';
 import { CrashScreen } from './FaultScreens';
+import { useFollowMembership } from './useFollowMembership';
 
 /** Every screen draws its own header. */
 const OPTIONS = { headerShown: false };
@@ -31,6 +32,7 @@ function guarded({ children }: PropsWithChildren): ReactElement {
 }
 
 export function AppStack(): ReactNode {
+  useFollowMembership();
   return (
     <ThemeProvider value={THEMES[useScheme()]}>
       <Stack screenOptions={OPTIONS} screenLayout={guarded} />

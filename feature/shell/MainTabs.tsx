@@ -31,6 +31,7 @@ export function MainTabs(): ReactNode {
         tabBarStyle: { height: 58 + bottom },
       }}>
       <Tabs.Screen name="index" options={tab(t('clients.title'), 'people', 'people-outline')} />
+      <Tabs.Screen name="analytics" options={tab(t('analytics.title'), 'stats-chart', 'stats-chart-outline')} />
       <Tabs.Screen name="more" options={tab(t('more.title'), 'ellipsis-horizontal', 'ellipsis-horizontal-outline')} />
     </Tabs>
   );

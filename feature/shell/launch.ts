@@ -7,6 +7,7 @@ import { FONTS } from '@/constants/palette';
 import { openServices, type Services } from '@/services';
 import type { Device } from '@/services/ports/device';
 import { devicePreferences } from '@/services/profile.service';
+import { mirrorMembership } from '@/store/membership';
 import { loadPreferences, mirrorProfile } from '@/store/preferences';
 import { useToday } from '@/store/today';
 
@@ -14,6 +15,7 @@ async function openWithProfile(device: Device, preferencesLoaded: Promise<void>)
   const services = await openServices(device);
   const [profile] = await Promise.all([services.profile.get(), preferencesLoaded]);
   mirrorProfile(profile);
+  mirrorMembership(services);
   useToday.setState(services.book.today(), true);
   return services;
 }

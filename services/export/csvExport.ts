@@ -8,7 +8,7 @@ import type { OpenExportWriter } from './exportWriter';
 const BYTE_ORDER_MARK = '\uFEFF';
 
 /** A zip with one CSV file for each entity. */
-export const openCsvExport: OpenExportWriter = ({ profile }, write) => {
+export const openCsvExport: OpenExportWriter = ({ profile, entitlements }, write) => {
   const decimalMark = decimalMarkOf(profile.locale);
   const encoder = new TextEncoder();
   const clientNames = new Map<string, string>();
@@ -47,6 +47,7 @@ export const openCsvExport: OpenExportWriter = ({ profile }, write) => {
   }
 
   addRow('profile', profile);
+  for (const entitlement of entitlements) addRow('entitlements', entitlement);
   return {
     addPage(table, page) {
       for (const record of page) {

@@ -21,6 +21,7 @@ export const SHEETS = {
   strandZones: ['id', 'testId', 'clientName', 'date', 'zone', 'minutes', 'result'],
   planSteps: ['id', 'clientId', 'clientName', 'order', 'text', 'targetDate', 'done', ...STAMPS],
   careAdvice: ['id', 'clientId', 'clientName', 'date', 'product', 'instructions', ...STAMPS],
+  entitlements: ['source', 'productId', 'status', 'expiresAt', 'autoRenew', 'lastCheckedAt'],
 };
 
 export type Sheet = keyof typeof SHEETS;

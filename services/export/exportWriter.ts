@@ -1,4 +1,5 @@
 import { CARD_TABLES } from '@/constants/book';
+import type { Entitlement } from '@/schemas/api/entitlements';
 import type { Stored } from '@/schemas/records';
 import type { Profile } from '../profile.service';
 
@@ -8,6 +9,7 @@ export type ExportedTable = (typeof EXPORTED_TABLES)[number];
 export interface ExportHeader {
   exportedAt: string;
   profile: Omit<Profile, 'photoPath'>;
+  entitlements: Entitlement[];
 }
 
 /** Takes the book a table at a time and a page at a time, so that no export holds all of it in memory. */

@@ -1,4 +1,5 @@
 import type { SqlDriver } from '@/db/driver';
+import type { Online } from './online';
 
 export interface PickedContact {
   id: string;
@@ -18,8 +19,11 @@ export interface AddressBook {
 
 /** Photos in the app's own storage. Paths are relative, since iOS moves the app's folder on each update. */
 export interface Photos {
-  /** Lets the user choose a picture, keeps a square copy of it, and gives its path, or nothing when cancelled. */
-  pickSquare(size: number): Promise<string | undefined>;
+  /** Lets the user choose a picture, and gives a square JPEG of it, or nothing when cancelled. */
+  pickSquare(size: number): Promise<Uint8Array | undefined>;
+  /** Gives the path of the new file. */
+  keep(bytes: Uint8Array): Promise<string>;
+  read(path: string): Promise<Uint8Array>;
   uriOf(path: string): string;
   remove(path: string): Promise<void>;
 }
@@ -32,6 +36,8 @@ export interface OutgoingFile {
 
 export interface Outbox {
   create(name: string, mimeType: string): OutgoingFile;
+  /** Removes the copy that the last share left behind. */
+  clear(): void;
 }
 
 export interface Links {
@@ -40,7 +46,7 @@ export interface Links {
 }
 
 /** All that the services need of the device that they run on. */
-export interface Device {
+export interface Device extends Online {
   openDatabase(): Promise<SqlDriver>;
   now(): Date;
   newId(): string;

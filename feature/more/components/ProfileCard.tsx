@@ -3,15 +3,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
+import { Tag } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { ProfilePhoto } from '@/feature/profile/ProfilePhoto';
 import { useProfile } from '@/feature/profile/useProfile';
 import { countryName } from '@/helpers/regions';
+import { useMembership } from '@/store/membership';
 
 export function ProfileCard(): ReactNode {
   const { t } = useTranslation();
   const { data: profile } = useProfile();
+  const { isPro, account } = useMembership();
   const place = [profile?.city, profile?.country && countryName(profile.country, profile.locale)]
     .filter(Boolean)
     .join(', ');
@@ -23,9 +26,10 @@ export function ProfileCard(): ReactNode {
           {profile?.name ?? t('profile.title')}
         </Text>
         <Text variant="small" tone="muted" numberOfLines={2}>
-          {place || (profile?.email ?? t('profile.hint'))}
+          {place || (profile?.email ?? account?.email ?? t('profile.hint'))}
         </Text>
       </View>
+      {isPro && <Tag label={t('pro.badge')} />}
       <Icon name="chevron-forward" size={18} />
     </Card>
   );

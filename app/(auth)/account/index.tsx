@@ -1,0 +1,1 @@
+export { SignInMethodsScreen as default } from '@/feature/account/SignInMethodsScreen';

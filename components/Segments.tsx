@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { SegmentedButtons } from 'react-native-paper';
+import { FONTS } from '@/constants/palette';
+import type { Choice } from './overlay/choices';
+
+interface Props<Value extends string> {
+  choices: Choice<Value>[];
+  value: Value | undefined;
+  onChange(value: Value): void;
+}
+
+export function Segments<Value extends string>({ choices, value, onChange }: Props<Value>): ReactNode {
+  const buttons = choices.map((choice) => ({
+    ...choice,
+    labelStyle: { lineHeight: 26, fontFamily: choice.value === value ? FONTS.bold : FONTS.regular },
+  }));
+  return (
+    <SegmentedButtons<string>
+      buttons={buttons}
+      value={value ?? ''}
+      onValueChange={(chosen) => onChange(chosen as Value)}
+    />
+  );
+}

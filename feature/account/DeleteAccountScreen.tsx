@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { attempt } from '@/components/overlay/attempt';
+import { askToDelete } from '@/components/overlay/overlays';
+import { MessageCard } from '@/components/states/Message';
+import { ManageButton } from '@/feature/pro/components/ManageButton';
+import { useServices } from '@/hooks/useServices';
+import { useMembership } from '@/store/membership';
+import { AccountFrame, SignedInFrame } from './components/AccountFrame';
+import { useRequest } from './useRequest';
+
+function KeepOrWipe(): ReactNode {
+  const { t } = useTranslation();
+  const { wipe } = useServices();
+
+  async function confirmWipe(): Promise<void> {
+    if (!(await askToDelete(t('deletion.wipeQuestion'), t('deletion.wipeHint')))) return;
+    await wipe();
+    router.dismissTo('/');
+  }
+
+  return (
+    <MessageCard icon="checkmark" title={t('deletion.done')} hint={t('deletion.keepOrWipe')}>
+      <Button label={t('deletion.keep')} onPress={() => router.dismissTo('/')} />
+      <Button kind="tinted" label={t('faults.export')} onPress={() => router.navigate('/export')} />
+      <Button kind="danger" label={t('deletion.wipe')} onPress={() => attempt(confirmWipe)} />
+    </MessageCard>
+  );
+}
+
+export function DeleteAccountScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { account } = useServices();
+  const request = useRequest();
+  const isBilled = useMembership(({ entitlements }) => entitlements.some(({ autoRenew }) => autoRenew));
+  const [isDeleted, setIsDeleted] = useState(false);
+  const title = t('deletion.title');
+
+  async function confirmDeletion(): Promise<void> {
+    if (!(await askToDelete(t('deletion.question'), t('deletion.forGood')))) return;
+    request.run(() => account.deleteAccount().then(() => setIsDeleted(true)));
+  }
+
+  if (isDeleted) {
+    return (
+      <AccountFrame title={title}>
+        <KeepOrWipe />
+      </AccountFrame>
+    );
+  }
+  const explanation = (
+    <MessageCard icon="person-remove-outline" tint="danger" title={t('deletion.whatGoes')} hint={t('deletion.hint')}>
+      {isBilled && (
+        <>
+          <Notice tint="amber" text={t('deletion.stillBilled')} />
+          <ManageButton />
+        </>
+      )}
+      {request.failure && <Notice text={request.failure} />}
+      <Button kind="danger" label={title} busy={request.isRunning()} onPress={confirmDeletion} />
+    </MessageCard>
+  );
+  // The account is gone a moment before the request is over, and that is no time to offer signing in.
+  if (request.isRunning()) return <AccountFrame title={title}>{explanation}</AccountFrame>;
+  return <SignedInFrame title={title}>{() => explanation}</SignedInFrame>;
+}

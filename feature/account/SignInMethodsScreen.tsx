@@ -1,0 +1,106 @@
+import { router } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, type ButtonProps } from '@/components/Button';
+import { Section } from '@/components/Card';
+import { IconLine } from '@/components/IconLine';
+import { Notice } from '@/components/Notice';
+import { ask } from '@/components/overlay/overlays';
+import { PROVIDERS } from '@/constants/api';
+import { useAdapters } from '@/hooks/useAdapters';
+import { useServices } from '@/hooks/useServices';
+import { addressToConfirm, canUnlink, type Account, type Provider } from '@/schemas/api/accounts';
+import { SignedInFrame } from './components/AccountFrame';
+import { useRequest } from './useRequest';
+
+function Action(props: ButtonProps): ReactNode {
+  return <Button kind="tinted" compact {...props} />;
+}
+
+function EmailSection({ current }: { current: Account }): ReactNode {
+  const { t } = useTranslation();
+  const { account } = useServices();
+  const request = useRequest();
+  const waiting = addressToConfirm(current);
+  return (
+    <Section title={t('form.email')}>
+      <IconLine icon="mail-outline" text={current.email ?? t('account.notSet')} />
+      {waiting && (
+        <>
+          <Notice tint="amber" icon="time-outline" text={t('account.unconfirmed', { email: waiting })} />
+          <Action kind="primary" label={t('account.enterCode')} onPress={() => router.navigate('/account/confirm')} />
+        </>
+      )}
+      {request.failure && <Notice text={request.failure} />}
+      {current.pendingEmail ? (
+        <Action
+          label={t('account.cancelChange')}
+          busy={request.isRunning()}
+          onPress={() => request.run(() => account.change((api) => api.cancelEmailChange()))}
+        />
+      ) : (
+        <Action label={t('account.changeEmail')} onPress={() => router.navigate('/account/email')} />
+      )}
+    </Section>
+  );
+}
+
+function ProviderSection({ current, provider }: { current: Account; provider: Provider }): ReactNode {
+  const { t } = useTranslation();
+  const { account } = useServices();
+  const request = useRequest();
+  const isLinked = current.providers.includes(provider);
+  const named = { provider: t(`account.${provider}`) };
+
+  async function unlink(): Promise<void> {
+    const question = { title: t('account.unlinkQuestion', named), yes: t('account.unlinkYes'), no: t('common.cancel') };
+    if (await ask({ icon: 'unlink-outline', tint: 'danger', ...question }))
+      await account.change((api) => api.unlink(provider));
+  }
+
+  return (
+    <Section title={named.provider}>
+      <IconLine icon={`logo-${provider}`} text={t(isLinked ? 'account.linked' : 'account.notLinked')} />
+      {request.failure && <Notice text={request.failure} />}
+      {isLinked && !canUnlink(current, provider) ? (
+        <IconLine icon="lock-closed-outline" tone="muted" text={t('errors.last_sign_in_method')} />
+      ) : (
+        <Action
+          label={t(isLinked ? 'account.unlink' : 'account.link', named)}
+          busy={request.isRunning()}
+          onPress={() => request.run(isLinked ? unlink : () => account.link(provider))}
+        />
+      )}
+    </Section>
+  );
+}
+
+export function SignInMethodsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { providers } = useAdapters();
+  const { account } = useServices();
+  // Another device may have changed these. Offline, the last known ones are shown.
+  useEffect(() => void account.change((api) => api.getAccount()).catch(() => undefined), [account]);
+
+  return (
+    <SignedInFrame title={t('account.methods')}>
+      {(current) => (
+        <>
+          <EmailSection current={current} />
+          <Section title={t('auth.password')}>
+            <IconLine icon="key-outline" text={t(current.hasPassword ? 'account.hasPassword' : 'account.notSet')} />
+            <Action
+              label={t(current.hasPassword ? 'account.changePassword' : 'account.setPassword')}
+              onPress={() => router.navigate('/account/password')}
+            />
+          </Section>
+          {PROVIDERS.filter((provider) => providers[provider] ?? current.providers.includes(provider)).map(
+            (provider) => (
+              <ProviderSection key={provider} current={current} provider={provider} />
+            )
+          )}
+        </>
+      )}
+    </SignedInFrame>
+  );
+}

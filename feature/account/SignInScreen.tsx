@@ -1,0 +1,76 @@
+import { Image } from 'expo-image';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import mark from '@/assets/splash-icon.png';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
+import { toast } from '@/components/overlay/overlays';
+import { Text } from '@/components/Text';
+import { PROVIDERS } from '@/constants/api';
+import { goBack } from '@/hooks/goBack';
+import { useAdapters } from '@/hooks/useAdapters';
+import { useServices } from '@/hooks/useServices';
+import { useWhileInFront } from '@/hooks/useWhileInFront';
+import { AccountFrame } from './components/AccountFrame';
+import { CodeSignIn } from './components/CodeSignIn';
+import { PasswordSignIn, type Way } from './components/PasswordSignIn';
+import { useRequest } from './useRequest';
+
+export function SignInScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { providers } = useAdapters();
+  const { account } = useServices();
+  const { reason } = useLocalSearchParams<{ reason?: string }>();
+  const [chosen, setChosen] = useState<{ way: Way; email: string }>({ way: 'signIn', email: '' });
+  const request = useRequest();
+  const whileInFront = useWhileInFront();
+  const Form = chosen.way === 'code' || chosen.way === 'reset' ? CodeSignIn : PasswordSignIn;
+
+  /** Someone who was sent here goes back to what they were doing. */
+  const leave = (): void => (reason ? goBack() : router.dismissTo('/'));
+
+  function entered(): void {
+    toast(t('auth.signedIn'));
+    whileInFront(leave);
+  }
+
+  return (
+    <AccountFrame title={t(`auth.${chosen.way}`)}>
+      <Card>
+        <View className="items-center gap-1">
+          <Image source={mark} accessibilityLabel="" style={{ width: 88, height: 88, marginVertical: -8 }} />
+          <Text role="heading" aria-level={2} variant="title" className="text-center">
+            {t('auth.welcome')}
+          </Text>
+          <Text variant="small" tone="muted" className="text-center">
+            {t('auth.why')}
+          </Text>
+        </View>
+        {reason === 'signedOut' && <Notice tint="amber" text={t('errors.unauthorized')} />}
+        <Form
+          key={chosen.way}
+          {...chosen}
+          onSwitch={(way, email) => setChosen({ way, email })}
+          onEntered={chosen.way === 'signUp' ? () => whileInFront(() => router.replace('/account/confirm')) : entered}
+        />
+      </Card>
+      <Card className="gap-2 p-4">
+        {PROVIDERS.filter((provider) => providers[provider]).map((provider) => (
+          <Button
+            key={provider}
+            kind="neutral"
+            icon={`logo-${provider}`}
+            label={t('auth.continueWith', { provider: t(`account.${provider}`) })}
+            busy={request.isRunning(provider)}
+            onPress={() => request.run(async () => (await account.enterWith(provider)) && entered(), provider)}
+          />
+        ))}
+        {request.failure && <Notice text={request.failure} />}
+        <Button kind="plain" compact label={t('auth.withoutAccount')} onPress={leave} />
+      </Card>
+    </AccountFrame>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FormBody } from '@/components/form/FormBody';
+import { IconLine } from '@/components/IconLine';
+import { Screen } from '@/components/layout/Screen';
+import { BackBar } from '@/components/layout/TitleBar';
+import { Notice } from '@/components/Notice';
+import { MessageCard } from '@/components/states/Message';
+import { useAdapters } from '@/hooks/useAdapters';
+import { ManageButton } from './components/ManageButton';
+import { PromoCodeSection } from './components/PromoCodeSection';
+import { Standing } from './components/Standing';
+import { StoreButtons } from './components/StoreButtons';
+
+const BENEFITS = [
+  ['visits', 'stats-chart-outline'],
+  ['dyes', 'pie-chart-outline'],
+  ['takings', 'cash-outline'],
+] as const;
+
+/** What Pro gives, where the user stands, and every way to get it. */
+export function Paywall(): ReactNode {
+  const { t } = useTranslation();
+  const { backend, billing, offersPromoCodes } = useAdapters();
+  return (
+    <FormBody>
+      <MessageCard icon="sparkles-outline" tint="violet" title={t('pro.title')} hint={t('pro.alwaysFree')}>
+        <View className="mb-2 gap-3">
+          {BENEFITS.map(([benefit, icon]) => (
+            <IconLine key={benefit} icon={icon} text={t(`pro.benefits.${benefit}`)} />
+          ))}
+        </View>
+        <Standing />
+        {backend && billing ? (
+          <StoreButtons billing={billing} />
+        ) : (
+          <Notice tint="ink" icon="information-circle-outline" text={t(backend ? 'pro.noStore' : 'pro.noServer')} />
+        )}
+        <ManageButton />
+      </MessageCard>
+      {backend && offersPromoCodes && <PromoCodeSection />}
+    </FormBody>
+  );
+}
+
+export function SubscriptionScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<BackBar title={t('pro.subscription')} />}>
+      <Paywall />
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { reminderTimes } from '@/helpers/proStanding';
+import { asTimePasses } from '@/hooks/asTimePasses';
+import { useAdapters } from '@/hooks/useAdapters';
+import { useServices } from '@/hooks/useServices';
+import { mirrorMembership, useMembership } from '@/store/membership';
+
+function useBackgroundChecks(): void {
+  const services = useServices();
+  const { onReconnect } = useAdapters();
+  useEffect(() => {
+    const { book, membership, pro, photoUpload } = services;
+    function catchUp(): void {
+      mirrorMembership(services);
+      void pro.checkIfDue().then(photoUpload.sendIfDue);
+    }
+    const stops = [
+      membership.subscribe(() => mirrorMembership(services)),
+      useMembership.subscribe(
+        (now, before) => now.account?.confirmed && !before.account?.confirmed && photoUpload.sendIfDue()
+      ),
+      book.onCommit((tables) => tables.has('profile') && photoUpload.sendIfDue()),
+      asTimePasses(catchUp),
+      onReconnect(catchUp),
+    ];
+    catchUp();
+    return () => stops.forEach((stop) => stop());
+  }, [services, onReconnect]);
+}
+
+function useExportReminders(): void {
+  const { t } = useTranslation();
+  const { book } = useServices();
+  const { reminders } = useAdapters();
+  const endsAt = useMembership((state) => state.endsAt);
+  useEffect(() => {
+    const times = reminderTimes(endsAt).filter((time) => time > book.now());
+    // Where notifications are refused, the banner still tells.
+    reminders.replace(times, { title: t('pro.reminder'), body: t('pro.reminderBody') }).catch(() => undefined);
+  }, [t, book, reminders, endsAt]);
+}
+
+/** Keeps Pro, the photo upload and the export reminders up to date, and leads to sign-in when a token is refused. */
+export function useFollowMembership(): void {
+  useBackgroundChecks();
+  useExportReminders();
+
+  const { membership } = useServices();
+  const wasSignedOut = useMembership((state) => state.wasSignedOut);
+  useEffect(() => {
+    if (!wasSignedOut) return;
+    router.navigate('/sign-in?reason=signedOut');
+    membership.update({ wasSignedOut: undefined }).catch(() => undefined);
+  }, [membership, wasSignedOut]);
+}

@@ -1,0 +1,29 @@
+import { addEventListener, configure } from '@react-native-community/netinfo';
+import { Platform } from 'react-native';
+import { SUBSCRIPTION_PAGES } from '@/constants/stores';
+import type { Online } from '@/services/ports/online';
+import { httpBackend } from './httpBackend';
+import { askApple, askGoogle } from './providers';
+import { reminders } from './reminders';
+import { secrets } from './secrets';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const googleId = process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID;
+const isIos = Platform.OS === 'ios';
+
+export const online: Online = {
+  backend: apiUrl ? httpBackend(apiUrl) : undefined,
+  providers: {
+    apple: isIos ? askApple : undefined,
+    google: googleId ? askGoogle(googleId, process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID) : undefined,
+  },
+  secrets,
+  reminders,
+  offersPromoCodes: !(isIos && process.env.EXPO_PUBLIC_IOS_PROMO_CODES === 'off'),
+  subscriptionsUrl: SUBSCRIPTION_PAGES[isIos ? 'apple' : 'google'],
+  onReconnect(listener) {
+    // Left to itself, NetInfo keeps asking a Google address whether the internet is there.
+    configure({ reachabilityShouldRun: () => false });
+    return addEventListener(({ isConnected }) => isConnected && listener());
+  },
+};

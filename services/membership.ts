@@ -1,0 +1,98 @@
+import type { Book } from '@/db/book';
+import { readDeviceValue, writeDeviceValue, type KeptMembership } from '@/db/deviceValues';
+import type { Account } from '@/schemas/api/accounts';
+import { BackendError, type BackendApi } from './ports/backendApi';
+import type { Online } from './ports/online';
+
+export interface MembershipState extends KeptMembership {
+  /** The server ended the sign-in, and the user has not been told yet. */
+  wasSignedOut?: boolean;
+}
+
+/** Who is signed in and what Pro they hold, as last heard, and the one way to the server. */
+export interface Membership {
+  state(): MembershipState;
+  subscribe(listener: () => void): () => void;
+  update(change: Partial<MembershipState>): Promise<void>;
+  /** A refused token signs the user out. Nothing else does, and the book is never touched. */
+  call<Result>(request: (api: BackendApi) => Promise<Result>): Promise<Result>;
+  begin(token: string, account: Account): Promise<void>;
+  end(): Promise<void>;
+}
+
+export async function loadMembership(
+  book: Book,
+  { backend, secrets }: Online,
+  language: () => Promise<string>
+): Promise<Membership> {
+  const kept = await book.read((db) => readDeviceValue(db, 'membership'));
+  const listeners = new Set<() => void>();
+  let state: MembershipState = kept ?? { entitlements: [], unsentReceipts: [] };
+  let installSecret: Promise<string> | undefined;
+  let signIns = 0;
+
+  // On iOS the secure store outlives a reinstall. Its token must not.
+  const cleared = kept ? undefined : secrets.remove('token').catch(() => undefined);
+
+  async function readInstallSecret(): Promise<string> {
+    try {
+      const secret = (await secrets.get('installSecret')) ?? book.newId();
+      await secrets.set('installSecret', secret);
+      return secret;
+    } catch (error) {
+      installSecret = undefined;
+      throw error;
+    }
+  }
+
+  const api = backend?.(async () => {
+    const token = state.account ? await secrets.get('token') : null;
+    // A book restored to a new phone comes without the secure store.
+    if (state.account && !token) throw new BackendError('unauthorized');
+    return { token, installSecret: await (installSecret ??= readInstallSecret()), language: await language() };
+  });
+
+  async function update(change: Partial<MembershipState>): Promise<void> {
+    state = { ...state, ...change };
+    listeners.forEach((listener) => listener());
+    await book.write((writer) => writeDeviceValue(writer.db, 'membership', state));
+  }
+
+  /** The account's Pro leaves with it. What this install holds by itself comes back with the next check. */
+  async function end(wasSignedOut?: boolean): Promise<void> {
+    signIns += 1;
+    await update({ account: undefined, entitlements: [], owesCheck: state.entitlements.length > 0, wasSignedOut });
+    await secrets.remove('token');
+  }
+
+  return {
+    state: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    update,
+    end,
+
+    async begin(token, account) {
+      await cleared;
+      await secrets.set('token', token);
+      signIns += 1;
+      await update({ account, owesCheck: true, wasSignedOut: undefined });
+    },
+
+    async call(request) {
+      if (!api) throw new BackendError('not_configured');
+      const signIn = signIns;
+      try {
+        const result = await request(api);
+        // An answer for someone who has signed out since counts as lost.
+        if (signIn !== signIns) throw new BackendError('unreachable');
+        return result;
+      } catch (error) {
+        if (signIn === signIns && error instanceof BackendError && error.code === 'unauthorized') await end(true);
+        throw error;
+      }
+    },
+  };
+}

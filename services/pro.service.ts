@@ -1,0 +1,88 @@
+import { daysAfter, isPro } from '@/helpers/entitlements';
+import { inTurns } from '@/helpers/inTurns';
+import type { Entitlement, StoreReceipt } from '@/schemas/api/entitlements';
+import type { Membership } from './membership';
+import { BackendError } from './ports/backendApi';
+import type { Online } from './ports/online';
+
+export interface ProService {
+  redeemPromoCode(code: string): Promise<void>;
+  /** Has the server verify what the store gave. A receipt that it could not judge is kept, and sent again later. */
+  submitReceipts(receipts: StoreReceipt[]): Promise<void>;
+  /** Asks the server about the account and its entitlements. */
+  check(): Promise<void>;
+  /** Checks after a launch, daily, and when a term has run out. A free user without an account is never due. */
+  checkIfDue(): Promise<void>;
+  /** Makes the next check due, because the user is off to the store's pages. */
+  expectChange(): void;
+}
+
+const isVerdict = (error: unknown): boolean =>
+  error instanceof BackendError && (error.code === 'receipt_invalid' || error.code === 'receipt_expired');
+
+export function createProService(membership: Membership, { billing }: Online, now: () => Date): ProService {
+  const { state, update, call } = membership;
+  // One at a time, so that an older answer cannot overwrite a newer one.
+  const inTurn = inTurns();
+  let checkedAt: Date | undefined;
+
+  const hasUsedStore = (): boolean => state().entitlements.some(({ source }) => source !== 'promo');
+  const grant = (granted: Entitlement): Promise<void> =>
+    update({ entitlements: [...state().entitlements, granted], owesCheck: true });
+
+  /** Gives the refusals. A receipt is written down first, so that no crash can lose a purchase. */
+  async function verify(receipts: StoreReceipt[]): Promise<unknown[]> {
+    const refusals: unknown[] = [];
+    for (const sent of receipts) {
+      const others = state().unsentReceipts.filter(({ receipt }) => receipt !== sent.receipt);
+      await update({ unsentReceipts: [...others, sent] });
+      try {
+        await grant(await call((api) => api.verifyReceipt(sent)));
+      } catch (error) {
+        refusals.push(error);
+        if (!isVerdict(error)) continue;
+      }
+      await update({ unsentReceipts: others });
+    }
+    return refusals;
+  }
+
+  async function check(): Promise<void> {
+    if (state().account) await update({ account: await call((api) => api.getAccount()) });
+    // A subscription can be taken out again on the store's own pages.
+    const store = hasUsedStore() ? await billing?.getStatus().catch(() => undefined) : undefined;
+    await verify([...state().unsentReceipts, ...(store?.receipts ?? [])]);
+    await update({ entitlements: await call((api) => api.getEntitlements()), owesCheck: false });
+    checkedAt = now();
+  }
+
+  function isDue(): boolean {
+    const { account, entitlements, unsentReceipts, owesCheck } = state();
+    if (owesCheck || unsentReceipts.length > 0) return true;
+    if (!account && !isPro(entitlements) && !hasUsedStore()) return false;
+    const since = checkedAt;
+    if (!since) return true;
+    const moments = [daysAfter(since, 1), ...entitlements.map(({ expiresAt }) => new Date(expiresAt ?? 0))];
+    return moments.some((moment) => moment > since && moment <= now());
+  }
+
+  // A check that fails changes nothing, and is still due the next time.
+  const checkIfDue = (): Promise<void> => inTurn(async () => (isDue() ? check() : undefined)).catch(() => undefined);
+
+  return {
+    check: () => inTurn(check),
+    checkIfDue,
+    expectChange: () => void (checkedAt = undefined),
+
+    async redeemPromoCode(code) {
+      await inTurn(async () => grant(await call((api) => api.redeemPromoCode(code))));
+      await checkIfDue();
+    },
+
+    async submitReceipts(receipts) {
+      const refusals = await inTurn(() => verify(receipts));
+      if (refusals.length === receipts.length) throw refusals[0];
+      await checkIfDue();
+    },
+  };
+}
