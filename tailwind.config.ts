@@ -18,7 +18,9 @@ export default {
   theme: {
     colors: {
       transparent: 'transparent',
-      scrim: 'rgba(0, 0, 0, 0.5)',
+      // Tailwind's reset paints placeholders in this gray.
+      gray: { 400: 'var(--muted)' },
+      scrim: 'rgba(0, 0, 0, 0.6)',
       ...Object.fromEntries(Object.keys(PALETTES.light).map((token) => [token, `var(--${token})`])),
     },
     fontFamily: FONTS,

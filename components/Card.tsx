@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const SURFACE = 'rounded-3xl border border-card bg-card dark:border-hairline';
+const SURFACE = 'rounded-3xl border border-card bg-card dark:border-divider';
 const LIFT = { boxShadow: '0 2px 6px rgba(15, 23, 42, 0.06)' };
 
 interface CardProps extends PropsWithChildren {

@@ -28,13 +28,14 @@ export function SearchField({ placeholder, onChange }: Props): ReactNode {
         role="searchbox"
         aria-label={t('common.search')}
         placeholder={placeholder ?? t('common.search')}
+        placeholderTextColor={palette.muted}
         selectionColor={palette.primary}
         value={text}
         onChangeText={change}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-12 min-w-0 flex-1 font-regular text-[16px] text-ink placeholder:text-muted web:outline-none"
+        className="min-h-12 min-w-0 flex-1 font-regular text-[16px] text-ink web:outline-none"
       />
       {text !== '' && (
         <IconButton icon="close-circle" tone="muted" label={t('common.clearSearch')} onPress={() => change('')} />

@@ -6,7 +6,7 @@ import type { Choice } from './overlay/choices';
 interface Props<Value extends string> {
   choices: Choice<Value>[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function Segments<Value extends string>({ choices, value, onChange }: Props<Value>): ReactNode {

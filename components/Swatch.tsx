@@ -15,7 +15,7 @@ export function Swatch({ text, level, className = 'h-11 w-11 rounded-2xl' }: Pro
   return (
     <View
       aria-hidden
-      className={`items-center justify-center border border-transparent bg-tile dark:border-hairline ${className}`}
+      className={`items-center justify-center border border-transparent bg-tile dark:border-divider ${className}`}
       style={colors && { backgroundColor: colors.ground }}>
       <Text variant="strong" maxFontSizeMultiplier={1.2} numberOfLines={1} style={colors && { color: colors.text }}>
         {text}

@@ -1,6 +1,6 @@
 const light = {
   card: '#FFFFFF',
-  hairline: '#E2E8F0',
+  divider: '#E2E8F0',
   tile: '#F1F5F9',
   outline: '#8794A7',
   ink: '#0F172A',
@@ -27,7 +27,7 @@ export type Scheme = 'light' | 'dark';
 
 const dark: Palette = {
   card: '#1B1B1B',
-  hairline: '#2E2E2E',
+  divider: '#2E2E2E',
   tile: '#292929',
   outline: '#667080',
   ink: '#F8FAFC',

@@ -11,8 +11,8 @@ test('30 g and 20 g at 1:2 take 100 g of developer, whichever line states the ra
 
 test('a line with its own oxidant or ratio gets a portion of its own', () => {
   expect(developerPortions([g(30, { ratio: '1:1.5', developerPct: 6 }), g(10), g(20, { ratio: '2:1' })])).toEqual([
-    { unit: 'g', developerPct: 6, ratio: '1:1.5', amount: 60 },
-    { unit: 'g', developerPct: 6, ratio: '2:1', amount: 10 },
+    { unit: 'g', developerPct: 6, ratio: '1:1.5', amount: 60, lines: [expect.objectContaining({ amount: 30 }), g(10)] },
+    { unit: 'g', developerPct: 6, ratio: '2:1', amount: 10, lines: [g(20, { ratio: '2:1' })] },
   ]);
 });
 

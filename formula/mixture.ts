@@ -5,7 +5,8 @@ import type { FormulaLine } from '@/schemas/records';
 export type MeasuredLine = Pick<FormulaLine, 'amount' | 'unit' | 'developerPct' | 'ratio' | 'additive'>;
 
 /** The developer that goes with the lines of one unit, strength and ratio. Without a ratio its amount is unknown. */
-export interface DeveloperPortion {
+export interface DeveloperPortion<Line> {
+  lines: Line[];
   unit: Unit;
   developerPct?: number;
   ratio?: string;
@@ -38,26 +39,31 @@ function developerFor(colorAmounts: number[], ratio: string): number {
   return Math.round((sumInSteps(colorAmounts) * developer) / color) / STEPS;
 }
 
-export function developerPortions(lines: readonly MeasuredLine[]): DeveloperPortion[] {
-  const groups = new Map<string, DeveloperPortion & { colorAmounts: number[] }>();
-  for (const { unit, amount, additive, ...own } of lines) {
-    const developerPct = own.developerPct ?? firstStated(lines, unit, 'developerPct');
-    const ratio = own.ratio ?? firstStated(lines, unit, 'ratio');
-    if (additive || !(developerPct || ratio)) continue;
+export function developerPortions<Line extends MeasuredLine>(lines: readonly Line[]): DeveloperPortion<Line>[] {
+  const portions = new Map<string, DeveloperPortion<Line>>();
+  for (const line of lines) {
+    const { unit } = line;
+    const developerPct = line.developerPct ?? firstStated(lines, unit, 'developerPct');
+    const ratio = line.ratio ?? firstStated(lines, unit, 'ratio');
+    if (line.additive || !(developerPct || ratio)) continue;
     const key = [unit, developerPct, ratio].join();
-    groups.set(key, { unit, developerPct, ratio, colorAmounts: [...(groups.get(key)?.colorAmounts ?? []), amount] });
+    const served = [...(portions.get(key)?.lines ?? []), line];
+    const amount = ratio
+      ? developerFor(
+          served.map((color) => color.amount),
+          ratio
+        )
+      : undefined;
+    portions.set(key, { unit, developerPct, ratio, amount, lines: served });
   }
-  return [...groups.values()].map(({ colorAmounts, ...portion }) => ({
-    ...portion,
-    amount: portion.ratio ? developerFor(colorAmounts, portion.ratio) : undefined,
-  }));
+  return [...portions.values()];
 }
 
 /** One total for each unit in the bowl. Units are never added together or converted. */
 export function mixtureTotals(lines: readonly MeasuredLine[]): MixtureTotal[] {
   const portions = developerPortions(lines);
   return [...new Set(lines.map((line) => line.unit))].map((unit) => {
-    const amountsOf = (parts: readonly DeveloperPortion[]): number[] =>
+    const amountsOf = (parts: readonly { unit: Unit; amount?: number }[]): number[] =>
       parts.flatMap((part) => (part.unit === unit ? (part.amount ?? []) : []));
     const color = amountsOf(lines);
     const developer = amountsOf(portions);

@@ -56,5 +56,5 @@ export const ratio = z.string().refine((value) => {
   return factor <= LIMITS.ratioFactor && factor >= 1 / LIMITS.ratioFactor;
 }, problem('ratio'));
 
-const priceProblem = problem('price', { max: LIMITS.price });
+const priceProblem = problem('price');
 export const price = z.number(priceProblem).min(0, priceProblem).max(LIMITS.price, priceProblem);

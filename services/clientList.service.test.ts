@@ -11,7 +11,7 @@ beforeEach(async () => {
 describe('search', () => {
   beforeEach(async () => {
     await salon.addClient('Zoë O’Neill', { phone: '+1 (415) 555-0171' });
-    await salon.addClient('Мира Ёлкина', { notes: 'Хна, 100% седины' });
+    await salon.addClient('Мира Ёлкина', { phone: '+7 (912) 345-67-89', notes: 'Хна, 100% седины' });
     await salon.addClient('Łukasz Groß', { notes: 'Always 7/1' });
     await salon.addClient('SELİN IŞIK');
   });
@@ -24,6 +24,8 @@ describe('search', () => {
     ['isik selin', ['SELİN IŞIK']],
     ['4155550171', ['Zoë O’Neill']],
     ['(415) 555.0171 zoe', ['Zoë O’Neill']],
+    ['89123456789', ['Мира Ёлкина']],
+    ['891234', ['Мира Ёлкина']],
     ['хна', ['Мира Ёлкина']],
     ['7/1', ['Łukasz Groß']],
     ['%', ['Мира Ёлкина']],

@@ -6,7 +6,7 @@ import { findLive, type Page } from '@/db/rows';
 import { clientIndex } from '@/db/tables';
 import { digitsOf } from '@/helpers/fold';
 import { nameSortKey } from '@/helpers/nameSortKey';
-import { searchTerms, type SearchTerm } from '@/helpers/searchTerms';
+import { LOCAL_DIGITS, searchTerms, type SearchTerm } from '@/helpers/searchTerms';
 import type { Client } from '@/schemas/records';
 
 export type ListedClient = Pick<Client, 'id' | 'name' | 'phone'> & VisitSummary;
@@ -26,8 +26,6 @@ export interface ClientListService {
 
 /** SQLite limits how deep a condition may be, and no pasted paragraph needs more words than this to be found. */
 const MOST_WORDS = 50;
-/** Enough digits to tell phones apart, and few enough to leave out a country or trunk code. */
-const LOCAL_DIGITS = 9;
 
 const matches = ({ text, phoneDigits }: SearchTerm): SQL | undefined =>
   or(

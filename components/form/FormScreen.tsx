@@ -2,6 +2,7 @@ import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react'
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { goBack } from '@/hooks/goBack';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -35,6 +36,7 @@ export function FormScreen<Typed extends FieldValues, Read, Saved>(props: Props<
   const { t } = useTranslation();
   const { isDirty, errors } = useFormState({ control: form.control });
   const liftGuard = useLeaveGuard(isDirty);
+  const body = useRef<KeyboardAwareScrollViewRef>(null);
   const isWriting = useRef(false);
   const [failure, setFailure] = useState<string>();
   const notice = Object.keys(errors).length > 0 ? t('form.checkFields') : failure;
@@ -57,8 +59,16 @@ export function FormScreen<Typed extends FieldValues, Read, Saved>(props: Props<
     }
   }
 
+  /** A text field with an error is focused, and so comes into view. A form's date is at its top, and takes no focus. */
+  function showDateError(found: object): void {
+    if ('date' in found) body.current?.scrollTo({ y: 0 });
+  }
+
   function submit(): Promise<unknown> {
-    return form.handleSubmit((values) => writeAndLeave(() => save(values), onSaved, t('form.saveFailed')))();
+    return form.handleSubmit(
+      (values) => writeAndLeave(() => save(values), onSaved, t('form.saveFailed')),
+      showDateError
+    )();
   }
 
   async function confirmRemoval({ question, remove }: Removal): Promise<void> {

@@ -16,7 +16,7 @@ runCommand(async () => {
   console.log(`Test logins: ${TEST_LOGINS.free.email} and ${TEST_LOGINS.pro.email}, password ${TEST_PASSWORD}`);
   console.log(`Promo code: ${TEST_PROMO_CODES.valid}`);
 
-  const command = [require.resolve('expo/bin/cli'), 'start', 'dev', '--web', ...process.argv.slice(2)];
+  const command = [require.resolve('expo/bin/cli'), 'start', 'dev', '--web', '--offline', ...process.argv.slice(2)];
   const expo = spawn(process.execPath, command, {
     cwd: path.join(__dirname, '../..'),
     env: { ...process.env, EXPO_PUBLIC_DEV_SERVER_URL: server?.url ?? '' },

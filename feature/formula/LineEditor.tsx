@@ -22,8 +22,8 @@ interface Props {
   onRemove(index: number): void;
 }
 
-/** Android's number pads have no colon, but its phone pad has the plus of `1+2`. */
-const RATIO_KEYS = Platform.OS === 'android' ? 'phone-pad' : 'numbers-and-punctuation';
+/** Android's number pads have no colon, but this keyboard has one, and a row of digits. */
+const RATIO_KEYS = Platform.OS === 'android' ? 'visible-password' : 'numbers-and-punctuation';
 
 export const LineEditor = memo(function LineEditor({ control, path, index, onRemove }: Props): ReactNode {
   const { t } = useTranslation();
@@ -50,7 +50,7 @@ export const LineEditor = memo(function LineEditor({ control, path, index, onRem
 
   const narrow = { control, narrow: true, autoCorrect: false };
   return (
-    <View role="group" aria-label={title} className={`gap-1.5 ${index > 0 ? 'border-t border-hairline pt-2' : ''}`}>
+    <View role="group" aria-label={title} className={`gap-1.5 ${index > 0 ? 'border-t border-divider pt-2' : ''}`}>
       <View className="flex-row items-end gap-2">
         <TextField
           {...narrow}

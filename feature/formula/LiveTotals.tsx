@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Tile, TileRow } from '@/components/Tile';
 import { NOTHING } from '@/constants/signs';
 import { mixtureTotals } from '@/formula/mixture';
+import { measureTyped } from '@/formula/typedLines';
 import { useFormat } from '@/hooks/useFormat';
-import { measureTyped } from '@/schemas/forms/mixtureForm';
 import type { MixtureHost, MixturePath } from './mixturePath';
 
 export function LiveTotals({ control, path }: { control: Control<MixtureHost>; path: MixturePath }): ReactNode {

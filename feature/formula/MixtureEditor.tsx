@@ -6,7 +6,8 @@ import { Button } from '@/components/Button';
 import { toast } from '@/components/overlay/overlays';
 import { LIMITS } from '@/constants/limits';
 import { USUAL_OXIDANTS_PCT, USUAL_RATIOS } from '@/constants/trade';
-import { blankLine, hasFormula, withoutLine } from '@/schemas/forms/mixtureForm';
+import { withoutLine } from '@/formula/typedLines';
+import { blankLine, hasFormula } from '@/schemas/forms/mixtureForm';
 import { readOxidant, readRatio } from '@/schemas/forms/typedText';
 import { LineEditor } from './LineEditor';
 import { LiveTotals } from './LiveTotals';
@@ -39,7 +40,8 @@ export function MixtureEditor({ path, copy }: Props): ReactNode {
 
   function addLine(): void {
     if (fields.length >= LIMITS.linesInBowl) return toast(t('formula.tooManyLines', { max: LIMITS.linesInBowl }));
-    const line = blankLine(newId(), getValues(`${path}.lines`).at(-1) ?? { unit: defaultUnit });
+    const colors = getValues(`${path}.lines`).filter(({ additive }) => !additive);
+    const line = blankLine(newId(), colors.at(-1) ?? { unit: defaultUnit });
     append(line, { focusName: `${path}.lines.${fields.length}.shade` });
   }
 

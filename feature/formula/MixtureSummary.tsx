@@ -6,7 +6,7 @@ import { Text } from '@/components/Text';
 import { NOTHING } from '@/constants/signs';
 import { developerPortions } from '@/formula/mixture';
 import { useFormat } from '@/hooks/useFormat';
-import type { Bowl } from '@/schemas/records';
+import type { Bowl, FormulaLine } from '@/schemas/records';
 
 function Part({ code, name, amount }: { code: string; name: string; amount?: string }): ReactNode {
   return (
@@ -26,10 +26,19 @@ interface Props extends Pick<Bowl, 'lines' | 'minutes' | 'note'> {
   title: string;
 }
 
-/** A bowl or a strand zone, as it is weighed out: each shade, then the developer. */
+/** A bowl or a strand zone, as it is weighed out: shades above their own developer, then what takes none. */
 export function MixtureSummary({ title, lines, minutes, note }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const portions = developerPortions(lines);
+  const shadeRow = ({ id, shade, brand, additive, amount, unit }: FormulaLine): ReactNode => (
+    <Part
+      key={id}
+      code={shade || NOTHING}
+      name={additive ? t('formula.asAdditive', { brand }).trim() : brand}
+      amount={format.amount(amount, unit)}
+    />
+  );
   return (
     <View role="group" aria-label={title} className="gap-1 rounded-2xl bg-tile p-3">
       <View className="flex-row items-center gap-1">
@@ -45,22 +54,17 @@ export function MixtureSummary({ title, lines, minutes, note }: Props): ReactNod
           </>
         )}
       </View>
-      {lines.map(({ id, shade, brand, additive, amount, unit }) => (
-        <Part
-          key={id}
-          code={shade || NOTHING}
-          name={additive ? t('formula.asAdditive', { brand }).trim() : brand}
-          amount={format.amount(amount, unit)}
-        />
+      {portions.map(({ lines: served, developerPct, ratio = '', amount, unit }, index) => (
+        <View key={index} className={`gap-1 ${index > 0 ? 'mt-2' : ''}`}>
+          {served.map(shadeRow)}
+          <Part
+            code={developerPct ? format.oxidant(developerPct) : NOTHING}
+            name={`${t('formula.developer')} ${format.typed(ratio)}`}
+            amount={amount === undefined ? undefined : format.amount(amount, unit)}
+          />
+        </View>
       ))}
-      {developerPortions(lines).map(({ developerPct, ratio = '', amount, unit }, index) => (
-        <Part
-          key={index}
-          code={developerPct ? format.oxidant(developerPct) : NOTHING}
-          name={`${t('formula.developer')} ${format.typed(ratio)}`}
-          amount={amount === undefined ? undefined : format.amount(amount, unit)}
-        />
-      ))}
+      {lines.filter((line) => !portions.some((portion) => portion.lines.includes(line))).map(shadeRow)}
       {(note !== undefined || lines.length === 0) && <Text variant="small">{note ?? NOTHING}</Text>}
     </View>
   );

@@ -3,33 +3,30 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
-import type { LineFormValues } from '@/schemas/forms/mixtureForm';
+import { statedOnce, valuesInEffect, type SharedField } from '@/formula/typedLines';
 import type { MixtureHost, MixturePath } from './mixturePath';
 
 interface Props<Value> {
   path: MixturePath;
-  field: 'developerPct' | 'ratio';
+  field: SharedField;
   title: string;
   values: readonly Value[];
   print(value: Value): string;
   read(typed: string): Value;
 }
 
-/** Chips that set a bowl's oxidant or ratio in one tap, on the line that states it or else on the first color. */
+/** Chips that set the oxidant or ratio of a whole bowl in one tap. A second tap clears it. */
 export function UsualValues<Value>({ path, field, title, values, print, read }: Props<Value>): ReactNode {
   const { control, getValues, setValue } = useFormContext<MixtureHost>();
-  const stated = useWatch({
-    control,
-    name: `${path}.lines`,
-    compute: (lines) => lines.find((line) => line[field])?.[field] ?? '',
-  });
+  const inEffect = useWatch({ control, name: `${path}.lines`, compute: (lines) => valuesInEffect(lines, field) });
+  const isChosen = (value: Value): boolean => inEffect.length > 0 && inEffect.every((typed) => read(typed) === value);
 
   function choose(value: Value): void {
-    const lines: LineFormValues[] = getValues(`${path}.lines`);
-    const target = lines.find((line) => line[field]) ?? lines.find((line) => !line.additive);
-    const index = target ? lines.indexOf(target) : 0;
-    const typed = read(stated) === value ? '' : print(value);
-    setValue(`${path}.lines.${index}.${field}`, typed, { shouldDirty: true, shouldValidate: true });
+    const lines = getValues(`${path}.lines`);
+    statedOnce(lines, isChosen(value) ? '' : print(value)).forEach((typed, index) => {
+      if (typed === lines[index]?.[field]) return;
+      setValue(`${path}.lines.${index}.${field}`, typed, { shouldDirty: true, shouldValidate: true });
+    });
   }
 
   return (
@@ -43,7 +40,7 @@ export function UsualValues<Value>({ path, field, title, values, print, read }: 
             key={print(value)}
             role="radio"
             label={print(value)}
-            selected={read(stated) === value}
+            selected={isChosen(value)}
             onPress={() => choose(value)}
           />
         ))}

@@ -1,17 +1,18 @@
 import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useCallback, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { OverlayHost } from '@/components/overlay/OverlayHost';
+import { useOverlays } from '@/components/overlay/overlays';
 import { Theme } from '@/components/Theme';
-import { useAdapters } from '@/hooks/useAdapters';
 import { FormatProvider } from '@/hooks/useFormat';
 import { ServicesContext } from '@/hooks/useServices';
 import type { Services } from '@/services';
-import { BookFaultScreen } from './FaultScreens';
-import { launch } from './launch';
+import { AppCrashScreen, BookFaultScreen } from './FaultScreens';
 import { useFollowBook } from './useFollowBook';
 
 // By default an answer waits for a timer before it is drawn, which costs a frame.
@@ -22,24 +23,27 @@ function OpenBook({ services, children }: PropsWithChildren<{ services: Services
   return (
     <ServicesContext value={services}>
       <FormatProvider>
-        <OverlayHost>{children}</OverlayHost>
+        <ErrorBoundary FallbackComponent={AppCrashScreen} onReset={() => useOverlays.setState({}, true)}>
+          <Portal.Host>
+            <OverlayHost>{children}</OverlayHost>
+          </Portal.Host>
+        </ErrorBoundary>
       </FormatProvider>
     </ServicesContext>
   );
 }
 
 /** Opens the book behind the splash screen, then gives its children all that screens rely on. */
-export function AppShell({ children }: PropsWithChildren): ReactNode {
-  const adapters = useAdapters();
+export function AppShell({ launch, children }: PropsWithChildren<{ launch(): Promise<Services> }>): ReactNode {
   const [queries] = useState(() => new QueryClient({ defaultOptions: { mutations: { networkMode: 'always' } } }));
   const [outcome, setOutcome] = useState<{ services: Services } | { error: Error }>();
 
   const open = useCallback(() => {
-    launch(adapters).then(
+    launch().then(
       (services) => setOutcome({ services }),
       (error: Error) => setOutcome({ error })
     );
-  }, [adapters]);
+  }, [launch]);
   useEffect(open, [open]);
   useEffect(() => () => queries.clear(), [queries]);
   useEffect(() => {

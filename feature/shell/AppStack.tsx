@@ -10,25 +10,18 @@ import { useFollowMembership } from './useFollowMembership';
 const OPTIONS = { headerShown: false };
 
 function themeOf(scheme: Scheme): Theme {
-  const { accent, card, ink, hairline, danger } = PALETTES[scheme];
+  const { accent, card, ink, divider, danger } = PALETTES[scheme];
   return {
     ...DefaultTheme,
     dark: scheme === 'dark',
-    colors: { primary: accent, background: card, card, text: ink, border: hairline, notification: danger },
+    colors: { primary: accent, background: card, card, text: ink, border: divider, notification: danger },
   };
 }
 
 const THEMES = { light: themeOf('light'), dark: themeOf('dark') };
 
 function guarded({ children }: PropsWithChildren): ReactElement {
-  return (
-    <ErrorBoundary
-      fallbackRender={({ error, resetErrorBoundary }) => (
-        <CrashScreen error={error as Error} retry={resetErrorBoundary} />
-      )}>
-      {children}
-    </ErrorBoundary>
-  );
+  return <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>;
 }
 
 export function AppStack(): ReactNode {

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
+import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/layout/Screen';
@@ -40,15 +41,24 @@ export function BookFaultScreen(props: FaultProps): ReactNode {
   return <FaultScreen {...props} fault={props.error instanceof BookUnavailableError ? props.error.reason : 'open'} />;
 }
 
+/** For a crash outside any one screen, such as in a sheet or a menu. */
+export function AppCrashScreen({ error, resetErrorBoundary, children }: PropsWithChildren<FallbackProps>): ReactNode {
+  return (
+    <FaultScreen fault="crash" error={error as Error} retry={resetErrorBoundary}>
+      {children}
+    </FaultScreen>
+  );
+}
+
 /** Takes the place of one screen, so the rest of the app can still be reached. */
-export function CrashScreen(props: FaultProps): ReactNode {
+export function CrashScreen(props: FallbackProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <FaultScreen {...props} fault="crash">
+    <AppCrashScreen {...props}>
       {router.canDismiss() && (
         <Button kind="tinted" label={t('faults.toClients')} onPress={() => router.dismissTo('/')} />
       )}
       <Button kind="tinted" label={t('faults.export')} onPress={() => router.navigate('/export')} />
-    </FaultScreen>
+    </AppCrashScreen>
   );
 }

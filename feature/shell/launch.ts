@@ -4,11 +4,12 @@ import interBold from '@/assets/fonts/Inter-Bold.ttf';
 import interRegular from '@/assets/fonts/Inter-Regular.ttf';
 import interSemiBold from '@/assets/fonts/Inter-SemiBold.ttf';
 import { FONTS } from '@/constants/palette';
+import type { Adapters } from '@/hooks/useAdapters';
 import { openServices, type Services } from '@/services';
 import type { Device } from '@/services/ports/device';
 import { devicePreferences } from '@/services/profile.service';
 import { mirrorMembership } from '@/store/membership';
-import { loadPreferences, mirrorProfile } from '@/store/preferences';
+import { loadPreferences, mirrorProfile, usePreferences } from '@/store/preferences';
 import { useToday } from '@/store/today';
 
 async function openWithProfile(device: Device, preferencesLoaded: Promise<void>): Promise<Services> {
@@ -21,8 +22,12 @@ async function openWithProfile(device: Device, preferencesLoaded: Promise<void>)
 }
 
 /** All that must happen before the first screen. If the book fails, the fonts and language are still there to say so. */
-export async function launch(device: Device): Promise<Services> {
-  const preferencesLoaded = loadPreferences(devicePreferences(device));
+async function launch(device: Adapters): Promise<Services> {
+  const preferencesLoaded = loadPreferences(devicePreferences(device)).then(() => {
+    // A phone takes a moment to switch, which should pass behind the splash screen.
+    const { theme } = usePreferences.getState();
+    if (theme !== 'system') device.applyTheme(theme, theme);
+  });
   const services = openWithProfile(device, preferencesLoaded);
   const fonts = {
     ...Ionicons.font,
@@ -32,4 +37,17 @@ export async function launch(device: Device): Promise<Services> {
   };
   await Promise.allSettled([services, preferencesLoaded, loadAsync(fonts)]);
   return services;
+}
+
+/**
+ * Launches once, unless it fails. Android mounts the app again when its font size changes, and a second handle on the
+ * database would be closed along with the first.
+ */
+export function launcher(adapters: Adapters): () => Promise<Services> {
+  let launched: Promise<Services> | undefined;
+  return () => {
+    launched ??= launch(adapters);
+    launched.catch(() => (launched = undefined));
+    return launched;
+  };
 }

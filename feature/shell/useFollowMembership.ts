@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { inTurns } from '@/helpers/inTurns';
 import { reminderTimes } from '@/helpers/proStanding';
 import { asTimePasses } from '@/hooks/asTimePasses';
 import { useAdapters } from '@/hooks/useAdapters';
@@ -30,6 +31,8 @@ function useBackgroundChecks(): void {
   }, [services, onReconnect]);
 }
 
+const inTurn = inTurns();
+
 function useExportReminders(): void {
   const { t } = useTranslation();
   const { book } = useServices();
@@ -38,7 +41,9 @@ function useExportReminders(): void {
   useEffect(() => {
     const times = reminderTimes(endsAt).filter((time) => time > book.now());
     // Where notifications are refused, the banner still tells.
-    reminders.replace(times, { title: t('pro.reminder'), body: t('pro.reminderBody') }).catch(() => undefined);
+    inTurn(() => reminders.replace(times, { title: t('pro.reminder'), body: t('pro.reminderBody') })).catch(
+      () => undefined
+    );
   }, [t, book, reminders, endsAt]);
 }
 

@@ -28,6 +28,7 @@ export interface EditorContext {
   defaultUnit: Unit;
   oxidantScale: OxidantScale;
   currency: string;
+  decimalMark: string;
   newId: () => string;
   print: { typed: (value: number | string) => string; oxidant: (pct: number) => string };
 }
@@ -80,32 +81,4 @@ export function mixtureToForm(mixture: Bowl | undefined, context: EditorContext)
     minutes: String(mixture?.minutes ?? ''),
     lines: lines.length > 0 ? lines : [blankLine(newId(), { unit: defaultUnit })],
   };
-}
-
-/** What the live totals count while a bowl is being typed. A half-typed ratio gives no developer, never a wrong one. */
-export function measureTyped(lines: LineFormValues[]): Pick<FormulaLine, 'amount' | 'unit' | 'ratio' | 'additive'>[] {
-  const { shape } = formulaLineSchema;
-  const ratios = lines.map((line) => shape.ratio.safeParse(line.ratio.trim() ? readRatio(line.ratio) : undefined));
-  const areReadable = ratios.every((ratio) => ratio.success);
-  return lines.map((line, index) => ({
-    amount: shape.amount.safeParse(readDecimal(line.amount)).data ?? 0,
-    unit: line.unit,
-    ratio: areReadable ? ratios[index]?.data : undefined,
-    additive: line.additive || undefined,
-  }));
-}
-
-/** The lines without one. An oxidant or ratio that the others took from it passes to the next, so their mix stays. */
-export function withoutLine(lines: LineFormValues[], index: number): LineFormValues[] {
-  const gone = lines[index];
-  const rest = lines.filter((line) => line !== gone).map((line) => ({ ...line }));
-  const sameUnit = rest.filter((line) => line.unit === gone?.unit);
-  for (const key of ['developerPct', 'ratio'] as const) {
-    if (!gone || lines.find((line) => line.unit === gone.unit && line[key]) !== gone) continue;
-    const heirs = sameUnit.filter((line) => !line[key] && hasFormula(line));
-    for (const heir of heirs) {
-      if (sameUnit.find((line) => line[key])?.[key] !== gone[key]) heir[key] = gone[key];
-    }
-  }
-  return rest;
 }

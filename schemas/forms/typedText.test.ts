@@ -21,7 +21,7 @@ test.each([
   ['120', 'USD', 120],
   ['99,5', 'EUR', 99.5],
   ['1,200', 'USD', 1200],
-  ['1.200,50', 'EUR', 1200.5],
+  ['85.500', 'USD', NaN],
   ['12 000', 'RUB', 12000],
   ['1,20,000', 'INR', 120000],
   ['12.500', 'KWD', 12.5],
@@ -29,4 +29,8 @@ test.each([
   ['0.125', 'USD', NaN],
   ['-5', 'USD', NaN],
   ['.', 'USD', NaN],
-])('the price %s in %s is %d', (typed, currency, price) => expect(readPrice(typed, currency)).toBe(price));
+])('the price %s in %s is %d', (typed, currency, price) => expect(readPrice(typed, currency, '.')).toBe(price));
+
+test('where decimals take a comma, points mark thousands', () => {
+  expect(['1.200,50', '85,500'].map((typed) => readPrice(typed, 'EUR', ','))).toEqual([1200.5, NaN]);
+});

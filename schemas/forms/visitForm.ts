@@ -70,7 +70,7 @@ export function visitForm(
   return z
     .object({
       date: dayWithinAYearOf(context.today),
-      price: field(shape.price, (typed) => readPrice(typed, currency)),
+      price: field(shape.price, (typed) => readPrice(typed, currency, context.decimalMark)),
       procedures: shape.procedures,
       otherProcedure: shape.procedures.element,
       diagnostic: diagnosticForm,

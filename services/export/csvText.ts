@@ -6,7 +6,8 @@ export type Cell = string | number | boolean | undefined;
 const RUNS = /^(\s*[=+\-@＝＋－＠]|[\t\r'])/;
 /** What it would turn into a number, date or time: the shades 7/1, 7.10 and 09, the ratio 1:2, a long phone. */
 const CONVERTS = /^(\([\d\s.,]+\)|[.,]?\d[\d\s.,:/%-]*(e[+-]?\d+|[ap]m?)?)$/i;
-const STAYS = /^[1-9]\d{0,8}$/;
+/** What it shows as it should: a short whole number, a calendar day, an id. */
+const STAYS = /^([1-9]\d{0,8}|\d{4}-\d\d-\d\d|[\w-]{36})$/;
 
 function asText(text: string): string {
   return RUNS.test(text) || (CONVERTS.test(text) && !STAYS.test(text)) ? `'${text}` : text;

@@ -1,8 +1,9 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { TEST_LOGINS } from '@/dev/backend/seeds';
 import { expect, test } from '../support/app';
 
 for (const colorScheme of ['light', 'dark']) {
-  test(`axe finds nothing serious on the book's screens in ${colorScheme}`, async ({ app, page }) => {
+  test(`axe finds nothing serious on the main screens in ${colorScheme}`, async ({ app, page }) => {
     async function check(text) {
       await app.see(text);
       const { violations } = await new AxeBuilder({ page }).analyze();
@@ -25,6 +26,17 @@ for (const colorScheme of ['light', 'dark']) {
     await check('Toning');
     await app.press('New visit');
     await check('Bowl 1');
+    await page.goto('/analytics');
+    await check('Tintkeep Pro');
+    await page.goto('/sign-in');
+    await check('Welcome to Tintkeep');
+    await app.signIn(TEST_LOGINS.pro);
+    await app.tab('Analytics');
+    await page.reload();
+    await app.press('Earlier');
+    await check('Top dyes');
+    await page.goto('/account');
+    await check('Change password');
     await page.goto('/more');
     await check('Settings');
     await app.press(/^Theme/);

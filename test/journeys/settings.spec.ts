@@ -47,7 +47,7 @@ test('the unit, oxidant scale and currency apply to new visits, and rewrite no o
 });
 
 test('the profile keeps its details, and its photo is picked, changed and removed', async ({ app, page }) => {
-  const photo = app.find('img', 'Profile photo');
+  const photo = app.find('img', 'Profile photo').last();
   async function pick(button, file) {
     const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.press(button)]);
     await chooser.setFiles(file);

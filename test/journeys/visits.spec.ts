@@ -45,7 +45,7 @@ test('a full visit with two bowls survives a reload, then is edited and deleted'
   await app.tab('History');
   const visit = app.group('Mar 1, 2026');
   await expect(app.group('Regrowth', visit)).toContainText(
-    '35 min7.10Majirel22.5 gNo. 1Olaplex (additive)3.75 ml6%Developer 1:1.533.75 g'
+    '35 min7.10Majirel22.5 g6%Developer 1:1.533.75 gNo. 1Olaplex (additive)3.75 ml'
   );
   await expect(app.group('Bowl 2', visit)).toContainText('09V30 g1.9%Developer 1:260 g');
   for (const text of ['ToningBrow tint$1,200.50', '7Current40%GrayHighPorosity', '<b>Even</b>'])

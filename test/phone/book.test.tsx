@@ -68,6 +68,17 @@ test('a client and a visit are saved, offered to the contacts and shared as a fi
   ]);
 });
 
+test('mounting the app again goes on with the same open book', async () => {
+  await press('New');
+  await type('Name', 'Mira Test');
+  await press('Save');
+  await press('Not now');
+  await press('Back');
+  screen.unmount();
+  await launch({ again: true });
+  expect(await see('Mira Test')).toBeOnTheScreen();
+});
+
 test('a picked contact offers each of its numbers once', async () => {
   const phoneNumbers = ['555 0100', '555-0100', '555 0199'].map((number) => ({ number, label: 'mobile' }));
   presentContactPickerAsync.mockResolvedValue({ id: '1', firstName: 'Nora', lastName: 'Lind', phoneNumbers });
@@ -122,4 +133,9 @@ test('the dark theme reaches the native styles and the system’s own dialogs', 
   await press('Dark', 'radio');
   expect(await see('Profile')).toHaveStyle({ color: '#f8fafc' });
   expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
+test('a build without a server says that accounts are unavailable', async () => {
+  await press('Have an account? Sign in');
+  expect(await see('Accounts are unavailable in this build')).toBeOnTheScreen();
 });

@@ -22,7 +22,25 @@ jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
   return { ...actual, __esModule: true, default: { executionEnvironment: 'bare', expoConfig: { scheme: 'tintkeep' } } };
 });
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({
+  randomUUID: require('node:crypto').randomUUID,
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  digestStringAsync: async (name, text) => require('node:crypto').hash(name, text),
+}));
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('expo-secure-store', () => {
+  const kept = new Map();
+  return {
+    getItemAsync: async (name) => kept.get(name) ?? null,
+    setItemAsync: async (name, value) => void kept.set(name, value),
+    deleteItemAsync: async (name) => void kept.delete(name),
+  };
+});
+jest.mock('expo-apple-authentication', () => ({ signInAsync: jest.fn(), AppleAuthenticationScope: { EMAIL: 1 } }));
+jest.mock('react-native-nitro-google-signin', () => ({
+  GoogleOneTapSignIn: { configure: jest.fn(), checkPlayServices: jest.fn(), presentExplicitSignIn: jest.fn() },
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-contacts', () => ({ requestPermissionsAsync: jest.fn(), Contact: { create: jest.fn() } }));
 jest.mock('expo-contacts/legacy', () => ({ presentContactPickerAsync: jest.fn() }));

@@ -47,6 +47,20 @@ export function appOn(page: Page) {
       await find('checkbox', name).click();
       await app.press('Close');
     },
+    async signIn({ email, password }) {
+      await app.fill({ Email: email, Password: password });
+      await app.press('Sign in');
+    },
+    async redeem(code) {
+      await app.fill({ 'Promo code': code });
+      await app.press('Redeem');
+    },
+    async typeMailedCode(email) {
+      await app.press('Dev panel');
+      const mail = await page.getByText(`Mail to ${email}`).first().innerText();
+      await app.press('Close');
+      await app.fill({ 'Six-digit code': mail.slice(-6) });
+    },
     async moveClock(step) {
       await app.press('Dev panel');
       await Promise.all([page.waitForEvent('load'), app.press(step)]);
@@ -58,7 +72,11 @@ export function appOn(page: Page) {
 /** Opens a fresh install. A console error fails the test, unless it is one that the test expects. */
 export const test = base.extend({
   expectedErrors: [/$^/, { option: true }],
-  async app({ page, expectedErrors }, run) {
+  serverUrl: '',
+  async app({ page, expectedErrors, serverUrl }, run) {
+    await page.addInitScript((url) => {
+      localStorage['dev.switches'] ??= JSON.stringify({ state: { serverUrl: url }, version: 0 });
+    }, serverUrl);
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.message));
     page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));

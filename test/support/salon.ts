@@ -13,16 +13,29 @@ export const line = (fields = {}) => ({
 });
 export const bowl = (...lines) => ({ id: randomUUID(), lines });
 
+export function memorySecrets() {
+  const kept = new Map();
+  return {
+    get: async (name) => kept.get(name) ?? null,
+    set: async (name, value) => void kept.set(name, value),
+    remove: async (name) => void kept.delete(name),
+  };
+}
+
+export const newClock = () => ({ now: new Date('2027-01-07T12:00') });
+
 /** The shipped services on real SQLite, with a clock that the test moves. It starts on 7 January 2027. */
-export async function openSalon({ driver = sqliteDriver(), ...overrides } = {}) {
-  const clock = { now: new Date('2027-01-07T12:00') };
+export async function openSalon({ driver = sqliteDriver(), clock = newClock(), ...overrides } = {}) {
   const shared: Record<string, Buffer> = {};
   const services = await openServices({
     openDatabase: async () => driver,
     now: () => clock.now,
     newId: randomUUID,
     locale: () => ({ languageTags: ['en-US'], region: 'US' }),
+    providers: {},
+    secrets: memorySecrets(),
     outbox: {
+      clear: () => Object.keys(shared).forEach((name) => delete shared[name]),
       create(name) {
         const parts = [];
         return {

@@ -19,7 +19,7 @@ function Figure({ label, values, tint }: { label: string; values: string[]; tint
       accessible
       role="group"
       aria-label={`${label}: ${values.join(', ')}`}
-      className={`min-w-[45%] max-w-full grow rounded-2xl p-3 ${TINTS[tint]}`}>
+      className={`grow basis-[45%] rounded-2xl p-3 ${TINTS[tint]}`}>
       <Text variant="tinyLabel" tone={tint}>
         {label}
       </Text>

@@ -27,6 +27,14 @@ export async function createTestDatabase() {
   const url = Object.assign(new URL(SERVER), { pathname: name }).href;
   const query = (text: string, values?: unknown[]) => queryAt(url, text, values);
 
+  /** Drops every connection and refuses new ones, as a stopped server would. Gives the way back. */
+  async function cutOff() {
+    await queryAt(SERVER, `alter database ${name} allow_connections false`);
+    const own = 'from pg_stat_activity where datname = $1 and usename = current_user';
+    await queryAt(SERVER, `select pg_terminate_backend(pid, 5000) ${own}`, [name]);
+    return () => queryAt(SERVER, `alter database ${name} allow_connections true`);
+  }
+
   return {
     url,
     query,
@@ -38,13 +46,8 @@ export async function createTestDatabase() {
       }
       return rows;
     },
-    /** Drops every connection and refuses new ones, as a stopped server would. Gives the way back. */
-    async cutOff() {
-      await queryAt(SERVER, `alter database ${name} allow_connections false`);
-      const own = 'from pg_stat_activity where datname = $1 and usename = current_user';
-      await queryAt(SERVER, `select pg_terminate_backend(pid, 5000) ${own}`, [name]);
-      return () => queryAt(SERVER, `alter database ${name} allow_connections true`);
-    },
-    drop: () => queryAt(SERVER, `drop database ${name} with (force)`),
+    cutOff,
+    // `with (force)` is refused while autovacuum is in the database, unless the role is a superuser.
+    drop: () => cutOff().then(() => queryAt(SERVER, `drop database ${name}`)),
   };
 }

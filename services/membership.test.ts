@@ -1,0 +1,169 @@
+import { randomUUID } from 'node:crypto';
+import { memoryBackend } from '@/dev/backend/memoryBackend';
+import { TEST_LOGINS, TEST_PROMO_CODES } from '@/dev/backend/seeds';
+import { standInReceipt } from '@/dev/backend/standInStore';
+import { proStanding } from '@/helpers/proStanding';
+import { memorySecrets, newClock, openSalon } from '@/test/support/salon';
+import { sqliteDriver } from '@/test/support/sqlite';
+
+const jpeg = (mark) => Uint8Array.of(0xff, 0xd8, 0xff, mark);
+let clock, backend, isOnline, requests;
+
+beforeEach(() => {
+  [clock, isOnline, requests] = [newClock(), true, 0];
+  backend = memoryBackend({ now: () => clock.now, isOnline: () => isOnline, onChange: () => requests++ });
+});
+
+/** A phone. `restart` keeps all that it has stored, but for the parts given. */
+async function phone({ driver = sqliteDriver(), secrets = memorySecrets(), files = new Map() } = {}) {
+  const photos = {
+    pickSquare: jest.fn(),
+    keep: async (bytes, path = randomUUID()) => files.set(path, bytes) && path,
+    read: async (path) => files.get(path),
+    remove: async (path) => files.delete(path),
+  };
+  const salon = await openSalon({ driver, secrets, photos, clock, backend: backend.connect });
+  return {
+    ...salon,
+    secrets,
+    files,
+    restart: (parts?) => phone({ driver, secrets, files, ...parts }),
+    signIn: (login) => salon.account.enter((api) => api.signIn(login)).then(salon.photoUpload.sendIfDue),
+    standing: () => proStanding(salon.membership.state().entitlements, clock.now).state,
+    remotePhoto: async () => (await salon.membership.call((api) => api.getProfilePhoto()))?.bytes,
+    async pickPhoto(bytes) {
+      photos.pickSquare.mockResolvedValue(bytes);
+      await salon.profile.pickPhoto();
+      await salon.photoUpload.sendIfDue();
+    },
+  };
+}
+
+describe('checking Pro', () => {
+  async function asksOn(device, moment) {
+    device.setClock(moment);
+    const before = requests;
+    await device.pro.checkIfDue();
+    return requests > before;
+  }
+
+  test('happens at launch and daily, and only while there is something to check', async () => {
+    const device = await phone();
+    expect(await asksOn(device, '2027-01-07T12:00')).toBe(false);
+    await device.pro.redeemPromoCode(TEST_PROMO_CODES.valid);
+    expect(await asksOn(device, '2027-01-08T11:59')).toBe(false);
+    expect(await asksOn(device, '2027-01-08T12:00')).toBe(true);
+    expect(await asksOn(await device.restart(), '2027-01-08T12:01')).toBe(true);
+    expect(await asksOn(device, '2027-03-01T12:00')).toBe(true);
+    expect(device.standing()).toBe('ended');
+    expect(await asksOn(await device.restart(), '2027-03-05T12:00')).toBe(false);
+  });
+
+  test('a purchase made as the connection dropped is verified after a restart', async () => {
+    const device = await phone();
+    isOnline = false;
+    const receipt = standInReceipt({ id: 'a', expiresAt: '2027-02-07T00:00:00.000Z' });
+    await expect(device.pro.submitReceipts([receipt])).rejects.toMatchObject({ code: 'unreachable' });
+    isOnline = true;
+    const restarted = await device.restart();
+    await restarted.pro.checkIfDue();
+    expect(restarted.standing()).toBe('active');
+    expect(restarted.membership.state().unsentReceipts).toEqual([]);
+  });
+
+  test('a code redeemed without an account joins it at sign-in, and leaves another phone at sign-out', async () => {
+    const [first, second] = [await phone(), await phone()];
+    await first.pro.redeemPromoCode(TEST_PROMO_CODES.valid);
+    await first.signIn(TEST_LOGINS.free);
+    await second.signIn(TEST_LOGINS.free);
+    expect(second.standing()).toBe('active');
+    await second.account.signOut();
+    await second.pro.checkIfDue();
+    expect(second.standing()).toBe('free');
+  });
+});
+
+describe('the session', () => {
+  let device;
+  beforeEach(async () => {
+    device = await phone();
+    await device.addClient('Mira');
+    await device.signIn(TEST_LOGINS.pro);
+  });
+
+  test('outlasts an unreachable server', async () => {
+    isOnline = false;
+    const restarted = await device.restart();
+    await restarted.pro.checkIfDue();
+    expect([restarted.membership.state().account.email, restarted.standing()]).toEqual([
+      TEST_LOGINS.pro.email,
+      'active',
+    ]);
+  });
+
+  test.each([
+    ['is refused', (secrets) => secrets.set('token', 'revoked')],
+    ['was left on the old phone', (secrets) => secrets.remove('token')],
+  ])('ends when the token %s, and the book stays', async (_, spoil) => {
+    await spoil(device.secrets);
+    await expect(device.pro.check()).rejects.toMatchObject({ code: 'unauthorized' });
+    expect(device.membership.state()).toMatchObject({ account: undefined, wasSignedOut: true });
+    expect(await device.names()).toEqual(['Mira']);
+  });
+
+  test('does not outlive a reinstall, though the install secret does', async () => {
+    const secret = await device.secrets.get('installSecret');
+    await device.restart({ driver: sqliteDriver() });
+    expect([await device.secrets.get('token'), await device.secrets.get('installSecret')]).toEqual([null, secret]);
+  });
+
+  test('has its token in neither the database nor an export', async () => {
+    await device.exports.share('json');
+    const token = await device.secrets.get('token');
+    for (const bytes of [device.driver.database.serialize(), ...Object.values(device.shared)])
+      expect(bytes.includes(token)).toBe(false);
+  });
+
+  test('a wipe leaves no record, stub, photo or export', async () => {
+    await device.pickPhoto(jpeg(1));
+    await device.exports.share('json');
+    await device.account.deleteAccount();
+    await device.wipe();
+    expect(device.driver.database.prepare('select * from records').all()).toEqual([]);
+    expect([device.files.size, device.shared, device.driver.database.serialize().includes('Mira')]).toEqual([
+      0,
+      {},
+      false,
+    ]);
+  });
+});
+
+describe('the profile photo', () => {
+  test('is sent after a restart if its upload failed, reaches a second phone, and is removed', async () => {
+    const device = await phone();
+    await device.signIn(TEST_LOGINS.free);
+    isOnline = false;
+    await device.pickPhoto(jpeg(1));
+    isOnline = true;
+    const restarted = await device.restart();
+    await restarted.photoUpload.sendIfDue();
+
+    const second = await phone();
+    await second.signIn(TEST_LOGINS.free);
+    expect([...second.files.values()]).toEqual([jpeg(1)]);
+    await restarted.profile.setPhoto(undefined);
+    await restarted.photoUpload.sendIfDue();
+    expect(await second.remotePhoto()).toBeUndefined();
+  });
+
+  test('goes to the first account that signs in, and not to the next', async () => {
+    const device = await phone();
+    await device.pickPhoto(jpeg(1));
+    expect(requests).toBe(0);
+    await device.signIn(TEST_LOGINS.free);
+    expect(await device.remotePhoto()).toEqual(jpeg(1));
+    await device.account.signOut();
+    await device.signIn(TEST_LOGINS.pro);
+    expect(await device.remotePhoto()).toBeUndefined();
+  });
+});

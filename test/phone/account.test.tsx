@@ -1,0 +1,84 @@
+import { hash } from 'node:crypto';
+import notifee from '@notifee/react-native';
+import { configure } from '@react-native-community/netinfo';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
+import { signInAsync } from 'expo-apple-authentication';
+import { getItemAsync } from 'expo-secure-store';
+import { Linking, Platform } from 'react-native';
+import { GoogleOneTapSignIn } from 'react-native-nitro-google-signin';
+import { launch, press, see, type } from './phone';
+
+process.env.EXPO_PUBLIC_API_URL = 'https://api.tintkeep.test';
+process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID = 'web-client';
+
+const DAY = 86_400_000;
+const end = Date.now() + 30 * DAY;
+const promo = {
+  source: 'promo',
+  productId: 'promo',
+  status: 'active',
+  autoRenew: false,
+  expiresAt: new Date(end),
+  lastCheckedAt: new Date(),
+};
+const session = { token: 'the-token', userId: 'u1' };
+const ANSWERS = {
+  '/auth/google': session,
+  '/auth/apple': session,
+  '/account': { userId: 'u1', email: null, confirmed: false, pendingEmail: null, hasPassword: false, providers: [] },
+  '/entitlements/redeem': promo,
+  '/entitlements': { entitlements: [promo] },
+};
+
+// Takes the place of the phone's networking, under the real HTTP client.
+const network = jest.fn(async ({ url }) => ({ status: 200, data: Buffer.from(JSON.stringify(ANSWERS[url])) }));
+axios.defaults.adapter = network;
+const sentTo = (url) => network.mock.calls.find(([request]) => request.url === url)[0];
+
+beforeEach(async () => {
+  network.mockClear();
+  await launch();
+});
+
+test('a free user causes no request, and the connection is never probed', async () => {
+  fireEvent.press(await see('Analytics'));
+  await see('Store purchases are unavailable in this build.');
+  expect(screen.queryByText('Redeem a store offer code')).toBeNull();
+  expect(network).not.toHaveBeenCalled();
+  expect(configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
+
+  await press('Manage subscription');
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    expect.stringContaining(Platform.OS === 'ios' ? 'apple.com' : 'google.com')
+  );
+});
+
+test('a promo code schedules notifications 7 days and 1 day before its end', async () => {
+  fireEvent.press(await see('Analytics'));
+  await type('Promo code', 'abcd1234');
+  await press('Redeem');
+  await press('Not now');
+  await see('No visits in this period');
+  await waitFor(() => expect(notifee.createTriggerNotification).toHaveBeenCalledTimes(2));
+  expect(notifee.createTriggerNotification.mock.calls).toMatchObject(
+    [7, 1].map((days) => [{ title: 'Export your data before Pro ends' }, { timestamp: end - days * DAY }])
+  );
+});
+
+test('the provider gets the hash of the nonce that the server gets, and the token goes to the secure store', async () => {
+  signInAsync.mockResolvedValue({ identityToken: 'id-token', authorizationCode: 'code' });
+  GoogleOneTapSignIn.presentExplicitSignIn.mockResolvedValue({ type: 'success', data: { idToken: 'id-token' } });
+  const [name, asked] = Platform.OS === 'ios' ? ['Apple', signInAsync] : ['Google', GoogleOneTapSignIn.configure];
+
+  await press('Have an account? Sign in');
+  await see('Continue with Google');
+  expect(screen.getAllByText(/^Continue with /)).toHaveLength(Platform.OS === 'ios' ? 2 : 1);
+  await press(`Continue with ${name}`);
+  await see('You’re signed in');
+
+  const { idToken, nonce } = JSON.parse(sentTo(`/auth/${name.toLowerCase()}`).data);
+  expect([idToken, hash('sha256', nonce)]).toEqual(['id-token', asked.mock.lastCall[0].nonce]);
+  expect(await getItemAsync('token')).toBe('the-token');
+  expect(sentTo('/account').headers.Authorization).toBe('Bearer the-token');
+});

@@ -1,0 +1,72 @@
+// Generates the native projects and the phone bundles in a scratch folder, and checks what they hold.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+const scratch = mkdtempSync(join(tmpdir(), 'tintkeep-builds-'));
+const read = (path: string) => readFileSync(join(scratch, path), 'utf8');
+const env = {
+  ...process.env,
+  EXPO_OFFLINE: '1',
+  EXPO_PUBLIC_API_URL: 'https://api.example.com',
+  EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: 'web.apps.googleusercontent.com',
+  EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: 'ios.apps.googleusercontent.com',
+};
+const expo = (...args: string[]) => execFileSync('npx', ['expo', ...args], { env, stdio: 'inherit' });
+
+function checkNativeProjects() {
+  for (const path of ['package.json', 'app.config.js', 'tsconfig.json', 'assets', 'constants', 'locales', 'platform']) {
+    cpSync(path, join(scratch, path), { recursive: true });
+  }
+  symlinkSync(resolve('node_modules'), join(scratch, 'node_modules'));
+  expo('prebuild', scratch, '--no-install');
+
+  const manifest = read('android/app/src/main/AndroidManifest.xml');
+  const asked = [...manifest.matchAll(/android\.permission\.(\w+)"([^>]*)/g)].filter(
+    ([, , rest]) => !rest.includes('remove')
+  );
+  assert.deepEqual(
+    asked.map(([, name]) => name),
+    ['INTERNET', 'READ_CONTACTS', 'VIBRATE', 'WRITE_CONTACTS']
+  );
+  assert.match(manifest, /@xml\/dataextractionrules/);
+  assert.match(read('android/app/src/main/res/xml/dataextractionrules.xml'), /disableIfNoEncryptionCapabilities/);
+  assert.deepEqual(read('ios/Tintkeep/Info.plist').match(/NS\w+(?=UsageDescription)/g), [
+    'NSContacts',
+    'NSPhotoLibrary',
+  ]);
+}
+
+function checkBundles() {
+  expo(
+    'export',
+    '--platform',
+    'ios',
+    '--platform',
+    'android',
+    '--source-maps',
+    '--no-bytecode',
+    '--output-dir',
+    join(scratch, 'dist')
+  );
+  const maps = readdirSync(join(scratch, 'dist'), { recursive: true }).filter((path) => path.endsWith('.map'));
+  assert.equal(maps.length, 2);
+  for (const map of maps) {
+    const own = JSON.parse(read(join('dist', map))).sources.filter((source) => !source.includes('node_modules'));
+    assert.ok(own.includes('/platform/sqlite.ts'));
+    assert.deepEqual(
+      own.filter((source) => /^\/(dev|test|server|bench)\//.test(source)),
+      []
+    );
+  }
+}
+
+try {
+  checkNativeProjects();
+  checkBundles();
+  console.log('The native projects ask only for what the app uses, and the bundles hold nothing from dev/.');
+} finally {
+  rmSync(scratch, { recursive: true });
+}
