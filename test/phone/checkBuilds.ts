@@ -10,6 +10,8 @@ const read = (path: string) => readFileSync(join(scratch, path), 'utf8');
 const env = {
   ...process.env,
   EXPO_OFFLINE: '1',
+  // Metro's cache would hand these made-up settings to a later, real build.
+  TMPDIR: scratch,
   EXPO_PUBLIC_API_URL: 'https://api.example.com',
   EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: 'web.apps.googleusercontent.com',
   EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: 'ios.apps.googleusercontent.com',
@@ -40,6 +42,7 @@ function checkNativeProjects() {
 }
 
 function checkBundles() {
+  const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
   expo(
     'export',
     '--platform',
@@ -47,7 +50,7 @@ function checkBundles() {
     '--platform',
     'android',
     '--source-maps',
-    '--no-bytecode',
+    ...(hasHermesCompiler ? [] : ['--no-bytecode']),
     '--output-dir',
     join(scratch, 'dist')
   );
