@@ -55,6 +55,7 @@ module.exports = {
       'SCHEDULE_EXACT_ALARM',
     ].map((name) => `android.permission.${name}`),
   },
+  experiments: { reactCompiler: true },
   web: { favicon: asset('favicon.png'), output: 'single' },
   locales: Object.fromEntries(
     Object.entries(LANGUAGES).map(([tag, language]) => {

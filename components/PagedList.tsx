@@ -17,6 +17,9 @@ const idOf = (item: { id: string }): string => item.id;
 /** By default the list would hold the old first row in place, and a record added above it would be out of sight. */
 const FOLLOW_THE_TOP = { disabled: true };
 
+/** By default the first screenful is drawn and measured two rows at a time. */
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
+
 /** A list of cards that reads more as it is scrolled, and ends clear of the floating buttons. */
 export function PagedList<Item extends { id: string }>({ query, Row, empty, ref }: Props<Item>): ReactNode {
   const paddingBottom = useBottomClearance();
@@ -41,6 +44,7 @@ export function PagedList<Item extends { id: string }>({ query, Row, empty, ref 
             keyExtractor={idOf}
             renderItem={renderItem}
             onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+            overrideProps={FIRST_DRAW}
             drawDistance={150}
             onEndReachedThreshold={0.5}
             maintainVisibleContentPosition={FOLLOW_THE_TOP}

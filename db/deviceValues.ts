@@ -7,6 +7,10 @@ import { deviceValues } from './tables';
 export interface KeptMembership {
   account?: Account;
   entitlements: Entitlement[];
+  /** Those that were obtained on this install, and so stay with it at sign-out. */
+  ownEntitlements: Entitlement[];
+  /** The account was deleted, and the user has yet to keep or erase the book. */
+  owesWipeChoice?: boolean;
   unsentReceipts: StoreReceipt[];
   /** The entitlements may be out of date, because the user signed in or out or was granted one. */
   owesCheck?: boolean;

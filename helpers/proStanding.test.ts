@@ -17,6 +17,7 @@ test.each([
   ['expired', [held({ status: 'expired' })], jan(1), 'ended', false],
   ['seven days offline', [held()], jan(8), 'active', true],
   ['a minute more', [held()], jan(8, '12:01'), 'unverified', false],
+  ['the clock put back a month', [held()], new Date('2026-12-01'), 'unverified', false],
   ['run out while offline', [expiring(3)], jan(4), 'ended', false],
   ['due to renew while offline', [expiring(3, { autoRenew: true })], jan(4), 'active', true],
 ])('%s', (_, entitlements, now, state, isPro) =>

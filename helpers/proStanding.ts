@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Entitlement } from '@/schemas/api/entitlements';
 import { daysAfter, isPro } from './entitlements';
 
@@ -27,8 +28,10 @@ export function proStanding(entitlements: Entitlement[], now: Date): ProStanding
   const running = entitlements.filter((held) => isPro([held]) && !hasRunOut(held));
   if (running.length === 0) return { state: entitlements.length > 0 ? 'ended' : 'free', isPro: false };
 
+  // The days count both ways, or putting the clock back would bring Pro back for good.
   const trusted = running.filter(
-    ({ lastCheckedAt }) => now <= daysAfter(new Date(lastCheckedAt), TRUSTED_OFFLINE_DAYS)
+    ({ lastCheckedAt }) =>
+      Math.abs(now.getTime() - Date.parse(lastCheckedAt)) <= TRUSTED_OFFLINE_DAYS * millisecondsInDay
   );
   const until = furthest(running);
   const endsAt = running.every(({ autoRenew, expiresAt }) => !autoRenew && expiresAt) ? until : undefined;

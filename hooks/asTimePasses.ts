@@ -1,13 +1,16 @@
 import { AppState } from 'react-native';
 
-const CHECK_EVERY_MS = 60_000;
+export function onForeground(listener: () => unknown): () => void {
+  const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
+  return () => subscription.remove();
+}
 
-/** Calls back once a minute, and whenever the app comes back to the foreground. */
-export function asTimePasses(check: () => unknown): () => void {
-  const timer = setInterval(check, CHECK_EVERY_MS);
-  const subscription = AppState.addEventListener('change', (state) => state === 'active' && check());
+/** Calls back every so many minutes, and whenever the app comes back to the foreground. */
+export function asTimePasses(check: () => unknown, minutes = 1): () => void {
+  const timer = setInterval(check, minutes * 60_000);
+  const stopListening = onForeground(check);
   return () => {
     clearInterval(timer);
-    subscription.remove();
+    stopListening();
   };
 }

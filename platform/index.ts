@@ -1,6 +1,7 @@
 import { colorScheme } from 'nativewind';
 import type { Adapters } from '@/hooks/useAdapters';
 import { addressBook } from './addressBook';
+import { AppleButton } from './AppleButton';
 import { basics } from './basics';
 import { DayPicker } from './DayPicker';
 import { online } from './online';
@@ -14,6 +15,7 @@ export const phoneAdapters: Adapters = {
   photos,
   outbox,
   DayPicker,
+  providerButtons: { apple: AppleButton },
   // Given the preference, the system also themes its own dialogs and keyboard, and reports each change of its mode.
   applyTheme: (preference) => colorScheme.set(preference),
 };

@@ -10,7 +10,12 @@ export const reminders: Reminders = {
     for (const time of times) {
       // Without `alarmManager`, Android schedules this as ordinary background work and needs no exact alarm.
       await notifee.createTriggerNotification(
-        { id: time.toISOString(), title, body, android: { channelId, pressAction: { id: 'default' } } },
+        {
+          id: time.toISOString(),
+          title,
+          body,
+          android: { channelId, smallIcon: 'ic_launcher_monochrome', pressAction: { id: 'default' } },
+        },
         { type: TriggerType.TIMESTAMP, timestamp: time.getTime() }
       );
     }

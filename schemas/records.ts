@@ -58,17 +58,19 @@ export const recordSchemas = {
     birthDate: birthDate.optional(),
     notes: longText.optional(),
   }),
-  visits: z.object({
-    clientId: z.uuid(),
-    date: day,
-    procedures: z.array(shortText),
-    diagnostic: diagnosticSchema.optional(),
-    bowls: z.array(bowlSchema).max(LIMITS.bowls),
-    resultNotes: longText.optional(),
-    nextTime: longText.optional(),
-    price: price.optional(),
-    currency: currency.optional(),
-  }),
+  visits: z
+    .object({
+      clientId: z.uuid(),
+      date: day,
+      procedures: z.array(shortText),
+      diagnostic: diagnosticSchema.optional(),
+      bowls: z.array(bowlSchema).max(LIMITS.bowls),
+      resultNotes: longText.optional(),
+      nextTime: longText.optional(),
+      price: price.optional(),
+      currency: currency.optional(),
+    })
+    .refine((visit) => visit.price === undefined || visit.currency !== undefined),
   strandTests: z.object({
     clientId: z.uuid(),
     date: day,

@@ -1,3 +1,5 @@
+import type { Book } from '@/db/book';
+import { writeDeviceValue } from '@/db/deviceValues';
 import type { Account, Provider, Session } from '@/schemas/api/accounts';
 import type { Membership } from './membership';
 import type { BackendApi } from './ports/backendApi';
@@ -17,6 +19,7 @@ export interface AccountService {
 }
 
 export function createAccountService(
+  book: Book,
   membership: Membership,
   { providers }: Online,
   catchUp: () => Promise<void>
@@ -62,7 +65,9 @@ export function createAccountService(
 
     async deleteAccount() {
       await membership.call((api) => api.deleteAccount());
-      await membership.end();
+      await membership.end({ owesWipeChoice: true, entitlements: [], ownEntitlements: [] });
+      // A photo that is kept now belongs to no account.
+      await book.write((writer) => writeDeviceValue(writer.db, 'photoSettled', undefined));
       void catchUp();
     },
   };

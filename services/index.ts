@@ -47,7 +47,7 @@ export async function openServices(device: Device): Promise<Services> {
     exports: createExportService(book, profile, membership, device.outbox),
     analytics: createAnalyticsService(book),
     membership,
-    account: createAccountService(membership, device, pro.checkIfDue),
+    account: createAccountService(book, membership, device, pro.checkIfDue),
     pro,
     photoUpload: createPhotoUploadService(book, membership, profile, device.photos),
     wipe: () => wipe(book, profile, device.outbox),

@@ -63,12 +63,26 @@ describe('checking Pro', () => {
     const device = await phone();
     isOnline = false;
     const receipt = standInReceipt({ id: 'a', expiresAt: '2027-02-07T00:00:00.000Z' });
-    await expect(device.pro.submitReceipts([receipt])).rejects.toMatchObject({ code: 'unreachable' });
+    await expect(device.pro.submitReceipt(receipt)).rejects.toMatchObject({ code: 'unreachable' });
     isOnline = true;
     const restarted = await device.restart();
     await restarted.pro.checkIfDue();
     expect(restarted.standing()).toBe('active');
     expect(restarted.membership.state().unsentReceipts).toEqual([]);
+  });
+
+  test('what an install redeemed stays with it through an offline sign-out, and is restored after a reinstall', async () => {
+    const device = await phone();
+    await device.pro.redeemPromoCode(TEST_PROMO_CODES.valid);
+    await device.signIn(TEST_LOGINS.free);
+    isOnline = false;
+    await device.account.signOut();
+    expect(device.standing()).toBe('active');
+
+    isOnline = true;
+    const reinstalled = await device.restart({ driver: sqliteDriver() });
+    await reinstalled.pro.restore();
+    expect(reinstalled.standing()).toBe('active');
   });
 
   test('a code redeemed without an account joins it at sign-in, and leaves another phone at sign-out', async () => {
@@ -162,7 +176,10 @@ describe('the profile photo', () => {
     expect(requests).toBe(0);
     await device.signIn(TEST_LOGINS.free);
     expect(await device.remotePhoto()).toEqual(jpeg(1));
+    isOnline = false;
+    await device.pickPhoto(jpeg(2));
     await device.account.signOut();
+    isOnline = true;
     await device.signIn(TEST_LOGINS.pro);
     expect(await device.remotePhoto()).toBeUndefined();
   });

@@ -17,7 +17,7 @@ export interface Membership {
   /** A refused token signs the user out. Nothing else does, and the book is never touched. */
   call<Result>(request: (api: BackendApi) => Promise<Result>): Promise<Result>;
   begin(token: string, account: Account): Promise<void>;
-  end(): Promise<void>;
+  end(why?: Partial<MembershipState>): Promise<void>;
 }
 
 export async function loadMembership(
@@ -27,7 +27,7 @@ export async function loadMembership(
 ): Promise<Membership> {
   const kept = await book.read((db) => readDeviceValue(db, 'membership'));
   const listeners = new Set<() => void>();
-  let state: MembershipState = kept ?? { entitlements: [], unsentReceipts: [] };
+  let state: MembershipState = kept ?? { entitlements: [], ownEntitlements: [], unsentReceipts: [] };
   let installSecret: Promise<string> | undefined;
   let signIns = 0;
 
@@ -54,15 +54,19 @@ export async function loadMembership(
 
   async function update(change: Partial<MembershipState>): Promise<void> {
     state = { ...state, ...change };
-    listeners.forEach((listener) => listener());
-    await book.write((writer) => writeDeviceValue(writer.db, 'membership', state));
+    await book
+      .write((writer) => writeDeviceValue(writer.db, 'membership', state))
+      .finally(() => listeners.forEach((listener) => listener()));
   }
 
-  /** The account's Pro leaves with it. What this install holds by itself comes back with the next check. */
-  async function end(wasSignedOut?: boolean): Promise<void> {
+  async function end(why?: Partial<MembershipState>): Promise<void> {
     signIns += 1;
-    await update({ account: undefined, entitlements: [], owesCheck: state.entitlements.length > 0, wasSignedOut });
-    await secrets.remove('token');
+    const { entitlements, ownEntitlements } = state;
+    // Either of these is enough to be signed out after a restart.
+    await Promise.allSettled([
+      update({ account: undefined, entitlements: ownEntitlements, owesCheck: entitlements.length > 0, ...why }),
+      secrets.remove('token'),
+    ]);
   }
 
   return {
@@ -78,7 +82,7 @@ export async function loadMembership(
       await cleared;
       await secrets.set('token', token);
       signIns += 1;
-      await update({ account, owesCheck: true, wasSignedOut: undefined });
+      await update({ account, owesCheck: true, wasSignedOut: undefined, owesWipeChoice: undefined });
     },
 
     async call(request) {
@@ -90,7 +94,8 @@ export async function loadMembership(
         if (signIn !== signIns) throw new BackendError('unreachable');
         return result;
       } catch (error) {
-        if (signIn === signIns && error instanceof BackendError && error.code === 'unauthorized') await end(true);
+        if (signIn === signIns && error instanceof BackendError && error.code === 'unauthorized')
+          await end({ wasSignedOut: true });
         throw error;
       }
     },

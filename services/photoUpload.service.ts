@@ -22,18 +22,18 @@ export function createPhotoUploadService(
     book.write((writer) => writeDeviceValue(writer.db, 'photoSettled', { userId, path }));
 
   /** Signing in never overwrites an account's photo, nor gives it the photo of whoever was signed in before. */
-  async function meet(userId: string, previousOwnersPath: string | undefined): Promise<void> {
+  async function meet(userId: string, previous: { path?: string } | undefined): Promise<void> {
     const remote = await membership.call((api) => api.getProfilePhoto());
     const path = await localPath();
-    if (remote && (!path || path === previousOwnersPath)) await profile.setPhoto(await photos.keep(remote.bytes));
-    await settle(userId, remote ? await localPath() : previousOwnersPath);
+    if (remote && (!path || path === previous?.path)) await profile.setPhoto(await photos.keep(remote.bytes));
+    await settle(userId, remote || previous ? await localPath() : undefined);
   }
 
   async function send(): Promise<void> {
     const { account } = membership.state();
     if (!account?.confirmed) return;
     const settled = await book.read((db) => readDeviceValue(db, 'photoSettled'));
-    if (settled?.userId !== account.userId) return meet(account.userId, settled?.path).then(send);
+    if (settled?.userId !== account.userId) return meet(account.userId, settled).then(send);
 
     const path = await localPath();
     if (path === settled.path) return;

@@ -8,13 +8,13 @@ import type { Online } from './ports/online';
 export interface ProService {
   redeemPromoCode(code: string): Promise<void>;
   /** Has the server verify what the store gave. A receipt that it could not judge is kept, and sent again later. */
-  submitReceipts(receipts: StoreReceipt[]): Promise<void>;
+  submitReceipt(receipt: StoreReceipt): Promise<void>;
   /** Asks the server about the account and its entitlements. */
   check(): Promise<void>;
   /** Checks after a launch, daily, and when a term has run out. A free user without an account is never due. */
   checkIfDue(): Promise<void>;
-  /** Makes the next check due, because the user is off to the store's pages. */
-  expectChange(): void;
+  /** Looks for Pro in the store, and on the server for this install or account. */
+  restore(): Promise<void>;
 }
 
 const isVerdict = (error: unknown): boolean =>
@@ -27,8 +27,18 @@ export function createProService(membership: Membership, { billing }: Online, no
   let checkedAt: Date | undefined;
 
   const hasUsedStore = (): boolean => state().entitlements.some(({ source }) => source !== 'promo');
-  const grant = (granted: Entitlement): Promise<void> =>
-    update({ entitlements: [...state().entitlements, granted], owesCheck: true });
+
+  function grant(granted: Entitlement): Promise<void> {
+    const added = (held: Entitlement[]): Entitlement[] => [
+      ...held.filter(({ productId, expiresAt }) => productId !== granted.productId || expiresAt !== granted.expiresAt),
+      granted,
+    ];
+    return update({
+      entitlements: added(state().entitlements),
+      ownEntitlements: added(state().ownEntitlements),
+      owesCheck: true,
+    });
+  }
 
   /** Gives the refusals. A receipt is written down first, so that no crash can lose a purchase. */
   async function verify(receipts: StoreReceipt[]): Promise<unknown[]> {
@@ -52,7 +62,8 @@ export function createProService(membership: Membership, { billing }: Online, no
     // A subscription can be taken out again on the store's own pages.
     const store = hasUsedStore() ? await billing?.getStatus().catch(() => undefined) : undefined;
     await verify([...state().unsentReceipts, ...(store?.receipts ?? [])]);
-    await update({ entitlements: await call((api) => api.getEntitlements()), owesCheck: false });
+    const entitlements = await call((api) => api.getEntitlements());
+    await update({ entitlements, owesCheck: false, ...(!state().account && { ownEntitlements: entitlements }) });
     checkedAt = now();
   }
 
@@ -72,16 +83,25 @@ export function createProService(membership: Membership, { billing }: Online, no
   return {
     check: () => inTurn(check),
     checkIfDue,
-    expectChange: () => void (checkedAt = undefined),
+
+    restore: () =>
+      inTurn(async () => {
+        await verify((await billing?.restore()) ?? []);
+        await check();
+      }),
 
     async redeemPromoCode(code) {
-      await inTurn(async () => grant(await call((api) => api.redeemPromoCode(code))));
+      await inTurn(async () => {
+        // If the answer is lost, the code is spent all the same, and the next check finds it.
+        await update({ owesCheck: true });
+        await grant(await call((api) => api.redeemPromoCode(code)));
+      });
       await checkIfDue();
     },
 
-    async submitReceipts(receipts) {
-      const refusals = await inTurn(() => verify(receipts));
-      if (refusals.length === receipts.length) throw refusals[0];
+    async submitReceipt(receipt) {
+      const refusals = await inTurn(() => verify([receipt]));
+      if (refusals.length > 0) throw refusals[0];
       await checkIfDue();
     },
   };

@@ -12,6 +12,7 @@ interface MembershipView extends MembershipState, ProStanding {
 /** Sign-in and Pro, as screens see them. It mirrors the membership service, and is changed there. */
 export const useMembership = create<MembershipView>(() => ({
   entitlements: [],
+  ownEntitlements: [],
   unsentReceipts: [],
   state: 'free',
   isPro: false,

@@ -23,6 +23,8 @@ export function ErrorText({ message }: { message?: string }): ReactNode {
 
 /** The errors of a row of fields that are too narrow to hold their own. */
 export function RowErrors({ names }: { names: string[] }): ReactNode {
+  // react-hook-form changes its errors in place.
+  'use no memo';
   const { errors } = useFormState({ name: names });
   return names.map((name) => <ErrorText key={name} message={(get(errors, name) as FieldError | undefined)?.message} />);
 }

@@ -32,6 +32,8 @@ interface Props<Typed extends FieldValues, Read, Saved> extends PropsWithChildre
 
 /** A Cancel / title / Save bar over a form. It saves once however often Save is pressed, and keeps the form on failure. */
 export function FormScreen<Typed extends FieldValues, Read, Saved>(props: Props<Typed, Read, Saved>): ReactNode {
+  // react-hook-form changes its errors in place.
+  'use no memo';
   const { title, subtitle, form, save, onSaved = goBack, removal, children } = props;
   const { t } = useTranslation();
   const { isDirty, errors } = useFormState({ control: form.control });

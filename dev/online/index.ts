@@ -23,9 +23,5 @@ export const standIns: Omit<Online, 'secrets' | 'reminders'> = {
   providers: { google: standIn('google'), apple: standIn('apple') },
   offersPromoCodes: true,
   subscriptionsUrl: SUBSCRIPTION_PAGES.apple,
-  // A change in the stand-in store counts too: on a phone the app would be coming back from the store's pages.
-  onReconnect: (listener) =>
-    useSwitches.subscribe((next, before) => {
-      if ((before.offline && !next.offline) || next.purchase !== before.purchase) listener();
-    }),
+  onReconnect: (listener) => useSwitches.subscribe((next, before) => before.offline && !next.offline && listener()),
 };

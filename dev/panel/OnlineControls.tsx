@@ -37,12 +37,7 @@ export function OnlineControls({ close }: { close(): void }): ReactNode {
             compact
             kind="neutral"
             label={label}
-            onPress={() =>
-              pro
-                .submitReceipts([setSubscription(state)])
-                .catch(pro.check)
-                .then(close, close)
-            }
+            onPress={() => pro.submitReceipt(setSubscription(state)).catch(pro.check).then(close, close)}
           />
         ))}
       </Group>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
@@ -14,17 +14,22 @@ import { useRequest } from './useRequest';
 
 function KeepOrWipe(): ReactNode {
   const { t } = useTranslation();
-  const { wipe } = useServices();
+  const { wipe, membership } = useServices();
+
+  function leave(): Promise<void> {
+    router.dismissTo('/');
+    return membership.update({ owesWipeChoice: undefined });
+  }
 
   async function confirmWipe(): Promise<void> {
     if (!(await askToDelete(t('deletion.wipeQuestion'), t('deletion.wipeHint')))) return;
     await wipe();
-    router.dismissTo('/');
+    await leave();
   }
 
   return (
     <MessageCard icon="checkmark" title={t('deletion.done')} hint={t('deletion.keepOrWipe')}>
-      <Button label={t('deletion.keep')} onPress={() => router.dismissTo('/')} />
+      <Button label={t('deletion.keep')} onPress={() => attempt(leave)} />
       <Button kind="tinted" label={t('faults.export')} onPress={() => router.navigate('/export')} />
       <Button kind="danger" label={t('deletion.wipe')} onPress={() => attempt(confirmWipe)} />
     </MessageCard>
@@ -36,12 +41,12 @@ export function DeleteAccountScreen(): ReactNode {
   const { account } = useServices();
   const request = useRequest();
   const isBilled = useMembership(({ entitlements }) => entitlements.some(({ autoRenew }) => autoRenew));
-  const [isDeleted, setIsDeleted] = useState(false);
+  const isDeleted = useMembership((state) => state.owesWipeChoice);
   const title = t('deletion.title');
 
   async function confirmDeletion(): Promise<void> {
     if (!(await askToDelete(t('deletion.question'), t('deletion.forGood')))) return;
-    request.run(() => account.deleteAccount().then(() => setIsDeleted(true)));
+    request.run(account.deleteAccount);
   }
 
   if (isDeleted) {
@@ -63,7 +68,5 @@ export function DeleteAccountScreen(): ReactNode {
       <Button kind="danger" label={title} busy={request.isRunning()} onPress={confirmDeletion} />
     </MessageCard>
   );
-  // The account is gone a moment before the request is over, and that is no time to offer signing in.
-  if (request.isRunning()) return <AccountFrame title={title}>{explanation}</AccountFrame>;
   return <SignedInFrame title={title}>{() => explanation}</SignedInFrame>;
 }

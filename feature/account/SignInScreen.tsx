@@ -21,7 +21,7 @@ import { useRequest } from './useRequest';
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
-  const { providers } = useAdapters();
+  const { providers, providerButtons } = useAdapters();
   const { account } = useServices();
   const { reason } = useLocalSearchParams<{ reason?: string }>();
   const [chosen, setChosen] = useState<{ way: Way; email: string }>({ way: 'signIn', email: '' });
@@ -58,16 +58,22 @@ export function SignInScreen(): ReactNode {
         />
       </Card>
       <Card className="gap-2 p-4">
-        {PROVIDERS.filter((provider) => providers[provider]).map((provider) => (
-          <Button
-            key={provider}
-            kind="neutral"
-            icon={`logo-${provider}`}
-            label={t('auth.continueWith', { provider: t(`account.${provider}`) })}
-            busy={request.isRunning(provider)}
-            onPress={() => request.run(async () => (await account.enterWith(provider)) && entered(), provider)}
-          />
-        ))}
+        {PROVIDERS.filter((provider) => providers[provider]).map((provider) => {
+          const OwnButton = providerButtons?.[provider];
+          const enter = (): void => request.run(async () => (await account.enterWith(provider)) && entered(), provider);
+          return OwnButton ? (
+            <OwnButton key={provider} onPress={enter} />
+          ) : (
+            <Button
+              key={provider}
+              kind="neutral"
+              icon={`logo-${provider}`}
+              label={t('auth.continueWith', { provider: t(`account.${provider}`) })}
+              busy={request.isRunning(provider)}
+              onPress={enter}
+            />
+          );
+        })}
         {request.failure && <Notice text={request.failure} />}
         <Button kind="plain" compact label={t('auth.withoutAccount')} onPress={leave} />
       </Card>

@@ -76,7 +76,7 @@ const AddButtons = memo(function AddButtons({ afloat }: { afloat?: boolean }): R
       onPress={addFromContacts}
     />,
   ];
-  return afloat ? <FloatingBar aboveTabs>{buttons.reverse()}</FloatingBar> : buttons;
+  return afloat ? <FloatingBar aboveTabs>{[...buttons].reverse()}</FloatingBar> : buttons;
 });
 
 function Results({ search }: { search: string }): ReactNode {

@@ -10,6 +10,7 @@ import { MessageCard } from '@/components/states/Message';
 import { useAdapters } from '@/hooks/useAdapters';
 import { ManageButton } from './components/ManageButton';
 import { PromoCodeSection } from './components/PromoCodeSection';
+import { RestoreButton } from './components/RestoreButton';
 import { Standing } from './components/Standing';
 import { StoreButtons } from './components/StoreButtons';
 
@@ -37,6 +38,7 @@ export function Paywall(): ReactNode {
         ) : (
           <Notice tint="ink" icon="information-circle-outline" text={t(backend ? 'pro.noStore' : 'pro.noServer')} />
         )}
+        {backend && <RestoreButton />}
         <ManageButton />
       </MessageCard>
       {backend && offersPromoCodes && <PromoCodeSection />}

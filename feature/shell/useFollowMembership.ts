@@ -8,13 +8,14 @@ import { useAdapters } from '@/hooks/useAdapters';
 import { useServices } from '@/hooks/useServices';
 import { mirrorMembership, useMembership } from '@/store/membership';
 
+const RETRY_MINUTES = 10;
+
 function useBackgroundChecks(): void {
   const services = useServices();
   const { onReconnect } = useAdapters();
   useEffect(() => {
     const { book, membership, pro, photoUpload } = services;
     function catchUp(): void {
-      mirrorMembership(services);
       void pro.checkIfDue().then(photoUpload.sendIfDue);
     }
     const stops = [
@@ -23,7 +24,8 @@ function useBackgroundChecks(): void {
         (now, before) => now.account?.confirmed && !before.account?.confirmed && photoUpload.sendIfDue()
       ),
       book.onCommit((tables) => tables.has('profile') && photoUpload.sendIfDue()),
-      asTimePasses(catchUp),
+      asTimePasses(() => mirrorMembership(services)),
+      asTimePasses(catchUp, RETRY_MINUTES),
       onReconnect(catchUp),
     ];
     catchUp();
@@ -59,4 +61,8 @@ export function useFollowMembership(): void {
     router.navigate('/sign-in?reason=signedOut');
     membership.update({ wasSignedOut: undefined }).catch(() => undefined);
   }, [membership, wasSignedOut]);
+
+  useEffect(() => {
+    if (membership.state().owesWipeChoice) router.navigate('/account/delete');
+  }, [membership]);
 }

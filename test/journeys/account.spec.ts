@@ -61,9 +61,11 @@ test('acceptance 12: after deletion, signing in fails and the remote rows are go
   await app.see('The email or password is wrong.');
 });
 
-test('after deletion the device can be wiped too', async ({ app, page }) => {
+test('after deletion the device can be wiped, even if the app was closed on the question', async ({ app, page }) => {
   await app.signIn(free);
   await deleteAccount(app);
+  await app.see('Your account is deleted');
+  await page.goto('/');
   await app.press('Erase from this device');
   await app.press('Delete');
   await app.see('No clients yet');

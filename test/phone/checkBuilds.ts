@@ -33,6 +33,7 @@ function checkNativeProjects() {
     asked.map(([, name]) => name),
     ['INTERNET', 'READ_CONTACTS', 'VIBRATE', 'WRITE_CONTACTS']
   );
+  assert.ok(read('android/app/src/main/res/mipmap-xhdpi/ic_launcher_monochrome.webp'), 'the icon of notifications');
   assert.match(manifest, /@xml\/dataextractionrules/);
   assert.match(read('android/app/src/main/res/xml/dataextractionrules.xml'), /disableIfNoEncryptionCapabilities/);
   assert.deepEqual(read('ios/Tintkeep/Info.plist').match(/NS\w+(?=UsageDescription)/g), [

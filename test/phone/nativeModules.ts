@@ -37,9 +37,18 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (name) => void kept.delete(name),
   };
 });
-jest.mock('expo-apple-authentication', () => ({ signInAsync: jest.fn(), AppleAuthenticationScope: { EMAIL: 1 } }));
+jest.mock('expo-apple-authentication', () => ({
+  ...jest.requireActual('expo-apple-authentication'),
+  signInAsync: jest.fn(),
+  AppleAuthenticationButton: 'AppleButton',
+}));
 jest.mock('react-native-nitro-google-signin', () => ({
-  GoogleOneTapSignIn: { configure: jest.fn(), checkPlayServices: jest.fn(), presentExplicitSignIn: jest.fn() },
+  GoogleOneTapSignIn: {
+    configure: jest.fn(),
+    checkPlayServices: jest.fn(),
+    signOut: async () => {},
+    presentExplicitSignIn: jest.fn(),
+  },
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-contacts', () => ({ requestPermissionsAsync: jest.fn(), Contact: { create: jest.fn() } }));

@@ -9,6 +9,7 @@ export const test = base.extend({
   // Chromium logs each refusal by the server as an error.
   expectedErrors: /status of 4\d\d/,
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern
   async database({}, run) {
     const database = await createTestDatabase();
     await run(database);

@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode } from 'react';
+import { memo, useMemo, type FunctionComponent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/Button';
 import { Section } from '@/components/Card';
@@ -68,14 +68,16 @@ export function RecordTab<T extends CardTable>({
   Row,
 }: {
   table: T;
-  Row: ComponentType<{ item: Stored<T> }>;
+  Row: FunctionComponent<{ item: Stored<T> }>;
 }): ReactNode {
   const { card } = useServices();
   const { id } = useOverview().client;
   const query = useBookPages([[table], 'pages', id], CARDS_ON_A_SCREEN, (page) => card.page(table, id, page));
+  // A new record on top moves every other one down, and none of those needs drawing again.
+  const RowOfRev = useMemo(() => memo(Row, (a, b) => a.item.rev === b.item.rev), [Row]);
   return (
     <>
-      <PagedList query={query} Row={Row} empty={<NoRecords table={table} />} />
+      <PagedList query={query} Row={RowOfRev} empty={<NoRecords table={table} />} />
       <AddRecordButton table={table} />
     </>
   );

@@ -49,7 +49,7 @@ export function BirthDateField(): ReactNode {
   return (
     <Section title={t('clientForm.birthDate')} aside={t('clientForm.yearOptional')}>
       <View className="flex-row gap-2">
-        {isMonthFirst ? dayAndMonth.reverse() : dayAndMonth}
+        {isMonthFirst ? [...dayAndMonth].reverse() : dayAndMonth}
         <TextField
           narrow
           control={control}

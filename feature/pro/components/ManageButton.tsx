@@ -2,18 +2,27 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { attempt } from '@/components/overlay/attempt';
+import { onForeground } from '@/hooks/asTimePasses';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useServices } from '@/hooks/useServices';
+import { useMembership } from '@/store/membership';
 
 export function ManageButton(): ReactNode {
   const { t } = useTranslation();
   const { billing, links, subscriptionsUrl } = useAdapters();
   const { pro } = useServices();
 
-  function open(): Promise<unknown> {
-    pro.expectChange();
-    return billing ? billing.openManage() : links.open(subscriptionsUrl);
+  /** The store's page is either a sheet that closes or another app that is come back from. */
+  async function open(): Promise<void> {
+    const recheck = (): unknown => useMembership.getState().state !== 'free' && pro.check().catch(() => undefined);
+    await (billing ? billing.openManage() : links.open(subscriptionsUrl));
+    recheck();
+    const stop = onForeground(() => {
+      stop();
+      recheck();
+    });
   }
+
   return (
     <Button
       kind="plain"

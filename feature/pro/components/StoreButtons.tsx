@@ -11,25 +11,22 @@ import type { Billing } from '@/services/ports/billing';
 import { useMembership } from '@/store/membership';
 import { useWelcomeToPro } from '../useWelcomeToPro';
 
-type Way = 'purchase' | 'restore' | 'redeemOfferCode';
+type Way = 'purchase' | 'redeemOfferCode';
 
 export function StoreButtons({ billing }: { billing: Billing }): ReactNode {
   const { t } = useTranslation();
   const { pro } = useServices();
-  const isPro = useMembership((state) => state.isPro);
+  const canBuy = useMembership(({ state }) => state === 'free' || state === 'ended');
   const isWaiting = useMembership((state) => state.unsentReceipts.length > 0);
   const request = useRequest();
   const welcome = useWelcomeToPro();
-  const { plan } = useQuery({ queryKey: ['billing'], queryFn: () => billing.getStatus(), enabled: !isPro }).data ?? {};
+  const { plan } = useQuery({ queryKey: ['billing'], queryFn: () => billing.getStatus(), enabled: canBuy }).data ?? {};
 
   async function go(way: Way): Promise<void> {
-    const answer = await billing[way]();
-    if (!answer) return toast(t('pro.cancelled'));
-    const receipts = [answer].flat();
-    if (receipts.length === 0) return toast(t('pro.nothingToRestore'));
-    await pro.submitReceipts(receipts);
-    if (way === 'restore') toast(t('pro.restored'));
-    else welcome();
+    const receipt = await billing[way]();
+    if (!receipt) return toast(t('pro.cancelled'));
+    await pro.submitReceipt(receipt);
+    welcome();
   }
 
   const button = (way: Way): { label: string; busy: boolean; onPress(): void } => ({
@@ -37,21 +34,18 @@ export function StoreButtons({ billing }: { billing: Billing }): ReactNode {
     busy: request.isRunning(way),
     onPress: () => request.run(() => go(way), way),
   });
+  if (isWaiting) return <Notice tint="amber" icon="time-outline" text={t('pro.receiptKept')} />;
+  if (!canBuy) return null;
   return (
     <>
-      {request.failure && <Notice text={isWaiting ? `${request.failure} ${t('pro.receiptKept')}` : request.failure} />}
-      {!isPro && (
-        <>
-          <Button icon="sparkles-outline" {...button('purchase')} />
-          {plan && (
-            <Text variant="small" tone="muted" className="text-center">
-              {t(`pro.per.${plan.period}`, { price: plan.price })}
-            </Text>
-          )}
-          <Button kind="tinted" compact {...button('redeemOfferCode')} />
-        </>
+      {request.failure && <Notice text={request.failure} />}
+      <Button icon="sparkles-outline" {...button('purchase')} />
+      {plan && (
+        <Text variant="small" tone="muted" className="text-center">
+          {t(`pro.per.${plan.period}`, { price: plan.price })}
+        </Text>
       )}
-      <Button kind="tinted" compact {...button('restore')} />
+      <Button kind="tinted" compact {...button('redeemOfferCode')} />
     </>
   );
 }
