@@ -18,6 +18,8 @@ export interface Book extends Stamper {
   /** Makes the order of names that of an alphabet. It costs nothing when it already is. */
   sortIn(alphabet: string): Promise<void>;
   purge(): Promise<void>;
+  /** Waits for the work that has been asked for so far. */
+  idle(): Promise<void>;
 }
 
 export async function openBook(driver: SqlDriver, { now, newId }: Stamper): Promise<Book> {
@@ -64,6 +66,7 @@ export async function openBook(driver: SqlDriver, { now, newId }: Stamper): Prom
       await connection.transaction((db) => sortIndexIn(db, alphabet, today()));
       indexed.alphabet = alphabet;
     },
+    idle: () => connection.alone(async () => undefined),
     purge: () => connection.transaction((db) => purge(db, now())),
   };
 }

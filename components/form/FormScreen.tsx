@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { goBack } from '@/hooks/goBack';
+import { useServices } from '@/hooks/useServices';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Screen } from '../layout/Screen';
@@ -37,6 +38,7 @@ export function FormScreen<Typed extends FieldValues, Read, Saved>(props: Props<
   const { title, subtitle, form, save, onSaved = goBack, removal, children } = props;
   const { t } = useTranslation();
   const { isDirty, errors } = useFormState({ control: form.control });
+  const { book } = useServices();
   const liftGuard = useLeaveGuard(isDirty);
   const body = useRef<KeyboardAwareScrollViewRef>(null);
   const isWriting = useRef(false);
@@ -53,6 +55,8 @@ export function FormScreen<Typed extends FieldValues, Read, Saved>(props: Props<
     setFailure(undefined);
     try {
       const result = await write();
+      // Takes its turn after the reads that the write set off, so the screen underneath never shows the old record.
+      await book.idle();
       liftGuard();
       leave(result);
     } catch {

@@ -49,20 +49,25 @@ function useExportReminders(): void {
   }, [t, book, reminders, endsAt]);
 }
 
-/** Keeps Pro, the photo upload and the export reminders up to date, and leads to sign-in when a token is refused. */
-export function useFollowMembership(): void {
-  useBackgroundChecks();
-  useExportReminders();
-
+/** Leads to sign-in when a token is refused, and back to the question that a deleted account left open. */
+function useAccountDetours(): void {
   const { membership } = useServices();
   const wasSignedOut = useMembership((state) => state.wasSignedOut);
   useEffect(() => {
-    if (!wasSignedOut) return;
-    router.navigate('/sign-in?reason=signedOut');
-    membership.update({ wasSignedOut: undefined }).catch(() => undefined);
+    // At launch the router takes no moves until its own effects, which follow this one, have run.
+    const timer = setTimeout(() => {
+      if (membership.state().owesWipeChoice) router.navigate('/account/delete');
+      if (!wasSignedOut) return;
+      router.navigate('/sign-in?reason=signedOut');
+      membership.update({ wasSignedOut: undefined }).catch(() => undefined);
+    });
+    return () => clearTimeout(timer);
   }, [membership, wasSignedOut]);
+}
 
-  useEffect(() => {
-    if (membership.state().owesWipeChoice) router.navigate('/account/delete');
-  }, [membership]);
+/** Keeps Pro, the photo upload and the export reminders up to date while the app is open. */
+export function useFollowMembership(): void {
+  useBackgroundChecks();
+  useExportReminders();
+  useAccountDetours();
 }
