@@ -20,7 +20,7 @@ export function Tile({ label, value, tint = 'ink', children }: Props): ReactNode
       style={{ flexBasis: 74 * useWindowDimensions().fontScale }}>
       <View className="min-h-8 justify-center">
         {children ?? (
-          <Text variant={tint === 'ink' ? 'strong' : 'title'} tone={tint}>
+          <Text variant={tint === 'ink' ? 'strong' : 'title'} tone={tint} className="text-center">
             {value}
           </Text>
         )}

@@ -16,7 +16,7 @@ export function BookControls({ close }: { close(): void }): ReactNode {
   const { control, getValues } = useForm({ defaultValues: { clients: '5000', visitsEach: '10', seed: '1' } });
   const { mutate, isPending } = useMutation({
     mutationFn: (people: Person[]) => addPeople(book, people),
-    onError: (error) => toast(error.message),
+    onError: (error) => toast(error.message.slice(0, 200)),
     onSettled: close,
   });
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, type ButtonProps } from '@/components/Button';
+import { Button } from '@/components/Button';
 import { Section } from '@/components/Card';
 import { IconLine } from '@/components/IconLine';
 import { Notice } from '@/components/Notice';
@@ -11,16 +11,13 @@ import { useAdapters } from '@/hooks/useAdapters';
 import { useServices } from '@/hooks/useServices';
 import { addressToConfirm, canUnlink, type Account, type Provider } from '@/schemas/api/accounts';
 import { SignedInFrame } from './components/AccountFrame';
-import { useRequest } from './useRequest';
+import { RequestButton } from './components/RequestButton';
 
-function Action(props: ButtonProps): ReactNode {
-  return <Button kind="tinted" compact {...props} />;
-}
+const ACTION = { kind: 'tinted', compact: true } as const;
 
 function EmailSection({ current }: { current: Account }): ReactNode {
   const { t } = useTranslation();
   const { account } = useServices();
-  const request = useRequest();
   const waiting = addressToConfirm(current);
   return (
     <Section title={t('form.email')}>
@@ -28,18 +25,17 @@ function EmailSection({ current }: { current: Account }): ReactNode {
       {waiting && (
         <>
           <Notice tint="amber" icon="time-outline" text={t('account.unconfirmed', { email: waiting })} />
-          <Action kind="primary" label={t('account.enterCode')} onPress={() => router.navigate('/account/confirm')} />
+          <Button compact label={t('account.enterCode')} onPress={() => router.navigate('/account/confirm')} />
         </>
       )}
-      {request.failure && <Notice text={request.failure} />}
       {current.pendingEmail ? (
-        <Action
+        <RequestButton
+          {...ACTION}
           label={t('account.cancelChange')}
-          busy={request.isRunning()}
-          onPress={() => request.run(() => account.change((api) => api.cancelEmailChange()))}
+          send={() => account.change((api) => api.cancelEmailChange())}
         />
       ) : (
-        <Action label={t('account.changeEmail')} onPress={() => router.navigate('/account/email')} />
+        <Button {...ACTION} label={t('account.changeEmail')} onPress={() => router.navigate('/account/email')} />
       )}
     </Section>
   );
@@ -48,7 +44,6 @@ function EmailSection({ current }: { current: Account }): ReactNode {
 function ProviderSection({ current, provider }: { current: Account; provider: Provider }): ReactNode {
   const { t } = useTranslation();
   const { account } = useServices();
-  const request = useRequest();
   const isLinked = current.providers.includes(provider);
   const named = { provider: t(`account.${provider}`) };
 
@@ -61,14 +56,13 @@ function ProviderSection({ current, provider }: { current: Account; provider: Pr
   return (
     <Section title={named.provider}>
       <IconLine icon={`logo-${provider}`} text={t(isLinked ? 'account.linked' : 'account.notLinked')} />
-      {request.failure && <Notice text={request.failure} />}
       {isLinked && !canUnlink(current, provider) ? (
         <IconLine icon="lock-closed-outline" tone="muted" text={t('errors.last_sign_in_method')} />
       ) : (
-        <Action
+        <RequestButton
+          {...ACTION}
           label={t(isLinked ? 'account.unlink' : 'account.link', named)}
-          busy={request.isRunning()}
-          onPress={() => request.run(isLinked ? unlink : () => account.link(provider))}
+          send={isLinked ? unlink : () => account.link(provider)}
         />
       )}
     </Section>
@@ -89,7 +83,8 @@ export function SignInMethodsScreen(): ReactNode {
           <EmailSection current={current} />
           <Section title={t('auth.password')}>
             <IconLine icon="key-outline" text={t(current.hasPassword ? 'account.hasPassword' : 'account.notSet')} />
-            <Action
+            <Button
+              {...ACTION}
               label={t(current.hasPassword ? 'account.changePassword' : 'account.setPassword')}
               onPress={() => router.navigate('/account/password')}
             />

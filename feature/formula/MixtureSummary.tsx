@@ -17,7 +17,9 @@ function Part({ code, name, amount }: { code: string; name: string; amount?: str
       <Text variant="small" tone="muted" className="flex-1">
         {name}
       </Text>
-      <Text variant="label">{amount}</Text>
+      <Text variant="label" className="shrink-0">
+        {amount}
+      </Text>
     </View>
   );
 }

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { useRequest } from '@/feature/account/useRequest';
+import { RequestButton } from '@/feature/account/components/RequestButton';
 import { TRUSTED_OFFLINE_DAYS } from '@/helpers/proStanding';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
@@ -13,7 +12,6 @@ export function Standing(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { pro } = useServices();
-  const request = useRequest();
   const { state, until, endsAt } = useMembership();
   const day = until ? format.dayOfMoment(until) : '';
 
@@ -40,13 +38,7 @@ export function Standing(): ReactNode {
             icon="cloud-offline-outline"
             text={t('pro.unverified', { days: TRUSTED_OFFLINE_DAYS })}
           />
-          {request.failure && <Notice text={request.failure} />}
-          <Button
-            icon="refresh"
-            label={t('pro.checkNow')}
-            busy={request.isRunning()}
-            onPress={() => request.run(pro.check)}
-          />
+          <RequestButton icon="refresh" label={t('pro.checkNow')} send={pro.check} />
         </>
       );
   }

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { Button, type ButtonProps } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { useRequest } from '../useRequest';
+
+/** A button that is busy while its request runs, and says above itself why one failed. */
+export function RequestButton({
+  send,
+  ...button
+}: Omit<ButtonProps, 'onPress'> & { send(): Promise<unknown> }): ReactNode {
+  const request = useRequest();
+  return (
+    <>
+      {request.failure && <Notice text={request.failure} />}
+      <Button {...button} busy={request.isRunning()} onPress={() => request.run(send)} />
+    </>
+  );
+}
