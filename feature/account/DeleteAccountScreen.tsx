@@ -17,8 +17,7 @@ function KeepOrWipe(): ReactNode {
   const { wipe, membership } = useServices();
 
   function leave(): Promise<void> {
-    router.dismissTo('/');
-    return membership.update({ owesWipeChoice: undefined });
+    return membership.update({ owesWipeChoice: undefined }).finally(() => router.dismissTo('/'));
   }
 
   async function confirmWipe(): Promise<void> {

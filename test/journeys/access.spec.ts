@@ -32,7 +32,7 @@ for (const colorScheme of ['light', 'dark']) {
     await check('Welcome to Tintkeep');
     await app.signIn(TEST_LOGINS.pro);
     await app.tab('Analytics');
-    await page.reload();
+    await app.reloadAt('/analytics');
     await app.press('Earlier');
     await check('Top dyes');
     await page.goto('/account');

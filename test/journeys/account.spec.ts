@@ -69,7 +69,7 @@ test('after deletion the device can be wiped, even if the app was closed on the 
   await app.press('Erase from this device');
   await app.press('Delete');
   await app.see('No clients yet');
-  await page.reload();
+  await app.reloadAt('/');
   await expect(app.text('No clients yet')).toBeVisible();
 });
 
@@ -147,7 +147,7 @@ test('being offline signs nobody out, and a revoked token leads to sign-in with 
     data: { currentPassword: free.password, newPassword: SAM.password },
   });
 
-  await page.reload();
+  await app.reloadAt('/more');
   await app.press('Sign-in methods');
   await app.press('Change password');
   await app.fill({ 'Current password': free.password, 'New password': 'yet another one' });

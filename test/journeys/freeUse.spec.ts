@@ -7,6 +7,7 @@ test('free use makes no network request, and works with the network gone', async
   const requests: string[] = [];
   context.on('request', (request) => requests.push(request.url()));
   page.on('websocket', (socket) => requests.push(socket.url()));
+  await app.see('No clients yet');
   await page.reload();
   await app.addClient('Mira Test');
   await context.setOffline(true);

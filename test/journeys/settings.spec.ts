@@ -6,7 +6,7 @@ test('acceptance 11: the theme follows Dark, then System, at once', async ({ app
   await app.tab('More');
   await app.setting('Theme', 'Dark');
   await expect(title).toHaveCSS('color', onDark);
-  await page.reload();
+  await app.reloadAt('/more');
   await expect(title).toHaveCSS('color', onDark);
   await app.setting('Theme', 'System');
   await expect(title).toHaveCSS('color', onLight);
@@ -14,12 +14,12 @@ test('acceptance 11: the theme follows Dark, then System, at once', async ({ app
   await expect(title).toHaveCSS('color', onDark);
 });
 
-test('Russian changes words, plurals, numbers and units, and is remembered', async ({ app, page }) => {
+test('Russian changes words, plurals, numbers and units, and is remembered', async ({ app }) => {
   await app.loadSampleBook();
   await app.tab('More');
   await app.setting('Language', 'Русский');
   await app.tab('Клиенты');
-  await page.reload();
+  await app.reloadAt('/');
   await expect(app.find('button', /555/).first()).toContainText('Мира');
   await app.press(/Elena/);
   await app.see('6 визитов · 6 недель назад');
@@ -67,7 +67,7 @@ test('the profile keeps its details, and its photo is picked, changed and remove
   await app.press('Save');
   await app.see('Porto, Portugal');
 
-  await page.reload();
+  await app.reloadAt('/more');
   await app.press(/Sam Rivera/);
   await expect(app.field('Email')).toHaveValue('sam@example.com');
   await app.press('Remove photo');

@@ -1,5 +1,7 @@
 import { expect, RATIO, test } from '../support/app';
 
+const CARD = /clients\/[\w-]{36}(\?|$)/;
+
 test.beforeEach(async ({ app }) => {
   await app.addClient('Mira Test');
   await app.press('New visit');
@@ -41,7 +43,7 @@ test('a full visit with two bowls survives a reload, then is edited and deleted'
   await app.press('Save');
   await app.see('Next time: More ash');
 
-  await page.reload();
+  await app.reloadAt(CARD);
   await app.tab('History');
   const visit = app.group('Mar 1, 2026');
   await expect(app.group('Regrowth', visit)).toContainText(
@@ -126,6 +128,7 @@ test('a future visit is upcoming until its day has come', async ({ app, page }) 
   await app.press('Save');
   await app.see(/^Upcoming visit on/);
   await app.see('No visits');
+  await page.waitForURL(CARD);
   await app.moveClock('+7 d');
   await expect(app.text(/^1 visit · \d days ago/)).toBeVisible();
 });

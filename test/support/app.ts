@@ -47,6 +47,11 @@ export function appOn(page: Page) {
       await find('checkbox', name).click();
       await app.press('Close');
     },
+    /** The address bar follows the screen a moment later. */
+    async reloadAt(url) {
+      await page.waitForURL(url);
+      await page.reload();
+    },
     async signIn({ email, password }) {
       await app.fill({ Email: email, Password: password });
       await app.press('Sign in');
