@@ -1,7 +1,7 @@
 import { and, eq, exists, isNotNull, isNull, lte, notExists, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
-import { millisecondsInDay } from 'date-fns/constants';
 import { PURGE_AFTER_DAYS } from '@/constants/limits';
+import { daysAfter } from '@/helpers/entitlements';
 import type { Db } from './connection';
 import { contactLinks, records } from './tables';
 import { EARLIER_VERSIONS } from './writer';
@@ -21,7 +21,7 @@ export async function purge(db: Db, now: Date): Promise<void> {
       .where(and(...conditions));
   const isStub = (table: SQLWrapper | string, id: SQLWrapper): SQL =>
     exists(others(eq(other.table, table), eq(other.id, id), isNull(other.data)));
-  const cutoff = new Date(now.getTime() - PURGE_AFTER_DAYS * millisecondsInDay).toISOString();
+  const cutoff = daysAfter(now, -PURGE_AFTER_DAYS).toISOString();
 
   const erased = await db
     .update(records)

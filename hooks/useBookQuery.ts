@@ -5,6 +5,7 @@ import {
   type InfiniteData,
   type QueryClient,
   type UseInfiniteQueryResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useId } from 'react';
@@ -15,7 +16,7 @@ import type { Table } from '@/schemas/records';
 export type BookKey = readonly [tables: readonly Table[], ...rest: unknown[]];
 
 /** The book is on the device: it needs no network, and is fresh until a commit says otherwise. */
-export const LOCAL = { networkMode: 'always', staleTime: Infinity, retry: false } as const;
+const LOCAL = { networkMode: 'always', staleTime: Infinity, retry: false } as const;
 
 /** Refreshes what is on screen and forgets the rest, so that no editor ever opens on an old copy. */
 export function refreshBookQueries(queries: QueryClient, tables: ReadonlySet<string>): void {
@@ -31,9 +32,10 @@ export function refreshBookQueries(queries: QueryClient, tables: ReadonlySet<str
 /** The data is null when there is no such record. */
 export function useBookQuery<Data>(
   queryKey: BookKey,
-  read: () => Promise<Data | undefined>
+  read: () => Promise<Data | undefined>,
+  options?: Pick<UseQueryOptions<Data | null>, 'enabled' | 'placeholderData'>
 ): UseQueryResult<Data | null> {
-  return useQuery({ ...LOCAL, queryKey, queryFn: async () => (await read()) ?? null });
+  return useQuery<Data | null>({ ...LOCAL, ...options, queryKey, queryFn: async () => (await read()) ?? null });
 }
 
 /** Reads once for the life of a screen. An editor starts from it, and later commits do not disturb what is typed. */

@@ -106,7 +106,6 @@ export type Stored<T extends Table> = Fields<T> & Stamps;
 
 export type FormulaLine = z.infer<typeof formulaLineSchema>;
 export type Bowl = z.infer<typeof bowlSchema>;
-export type StrandZone = z.infer<typeof strandZoneSchema>;
 export type Diagnostic = z.infer<typeof diagnosticSchema>;
 export type Client = Stored<'clients'>;
 export type Visit = Stored<'visits'>;

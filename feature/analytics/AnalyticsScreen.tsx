@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { Segments } from '@/components/Segments';
 import { Loaded } from '@/components/states/Loaded';
 import { Paywall } from '@/feature/pro/Paywall';
 import { periodAround, PERIODS, shiftDay, type DayRange, type Period } from '@/helpers/periods';
-import { LOCAL } from '@/hooks/useBookQuery';
+import { useBookQuery } from '@/hooks/useBookQuery';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
 import { LANGUAGES } from '@/locales';
@@ -31,10 +31,7 @@ function Analytics(): ReactNode {
     back: 0,
   });
   const range = custom ?? periodAround(shiftDay(today, period, -back), period, LANGUAGES[locale].dates());
-  const query = useQuery({
-    ...LOCAL,
-    queryKey: [['clients', 'visits'], 'report', range],
-    queryFn: () => analytics.report(range),
+  const query = useBookQuery([['clients', 'visits'], 'report', range], () => analytics.report(range), {
     placeholderData: keepPreviousData,
     enabled: useIsFocused(),
   });
@@ -78,13 +75,7 @@ function Analytics(): ReactNode {
 
   return (
     <Screen header={header}>
-      <Loaded query={query}>
-        {(report) => (
-          <CardColumn>
-            <ReportCards report={report} />
-          </CardColumn>
-        )}
-      </Loaded>
+      <Loaded query={query}>{(report) => <CardColumn>{report && <ReportCards report={report} />}</CardColumn>}</Loaded>
     </Screen>
   );
 }

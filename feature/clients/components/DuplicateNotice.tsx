@@ -1,9 +1,9 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/Notice';
-import { LOCAL } from '@/hooks/useBookQuery';
+import { useBookQuery } from '@/hooks/useBookQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useServices } from '@/hooks/useServices';
 import { LANGUAGES } from '@/locales';
@@ -20,12 +20,11 @@ export function DuplicateNotice({ clientId }: { clientId: string }): ReactNode {
   const [typed, setTyped] = useDebounced({ name, phone });
   useEffect(() => void setTyped({ name, phone }), [setTyped, name, phone]);
 
-  const { data: other } = useQuery({
-    ...LOCAL,
-    queryKey: [['clients'], 'duplicate', clientId, typed],
-    queryFn: async () => (await clientList.likelyDuplicate({ id: clientId, ...typed }, alphabet)) ?? null,
-    placeholderData: keepPreviousData,
-  });
+  const { data: other } = useBookQuery(
+    [['clients'], 'duplicate', clientId, typed],
+    () => clientList.likelyDuplicate({ id: clientId, ...typed }, alphabet),
+    { placeholderData: keepPreviousData }
+  );
   if (!other) return null;
   const client = [other.name, other.phone].filter(Boolean).join(', ');
   return <Notice tint="amber" icon="people-outline" text={t('clientForm.duplicate', { client })} />;
