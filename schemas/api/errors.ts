@@ -27,6 +27,8 @@ export const API_ERROR_STATUS = {
   receipt_invalid: 400,
   receipt_expired: 410,
   purchase_pending: 409,
+  pro_required: 403,
+  stale_cursor: 409,
   not_an_image: 415,
   too_large: 413,
   not_found: 404,

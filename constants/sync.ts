@@ -1,0 +1,16 @@
+const MIB = 1024 * 1024;
+
+/** Sizes are of UTF-8 JSON, before compression. */
+export const SYNC_LIMITS = {
+  /** One record's `data`. A visit with three lines takes under 1 kB. */
+  dataBytes: MIB,
+  /** A batch or a page closes at this many records, or with the record that takes it past `pageBytes`. */
+  pageRecords: 1000,
+  pageBytes: MIB,
+  pushBytes: 5 * MIB,
+  replaces: 50,
+  waitSeconds: 25,
+} as const;
+
+/** The table of what lost to a concurrent change. An id in it is `table:id:rev` of the version that lost. */
+export const EARLIER_VERSIONS = 'earlierVersions';

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { SYNC_LIMITS } from '@/constants/sync';
+
+export type Content = Record<string, unknown>;
+
+const moment = z.iso.datetime({ offset: true }).max(40);
+const content = z.custom<Content>((value) => typeof value === 'object' && value !== null && !Array.isArray(value));
+
+/** `data` is null only in a stub, which is what the purge leaves of a deleted record. */
+export const syncRecord = z
+  .object({
+    table: z.string().regex(/^[A-Za-z]\w{0,39}$/),
+    id: z.string().regex(/^[\w:-]{1,128}$/),
+    updatedAt: moment,
+    deletedAt: moment.nullable().default(null),
+    rev: z.guid(),
+    replaces: z.array(z.guid()).max(SYNC_LIMITS.replaces).default([]),
+    data: content.nullable().default(null),
+  })
+  .refine(({ data, deletedAt }) => data !== null || deletedAt !== null);
+export type SyncRecord = z.infer<typeof syncRecord>;
+
+/** A record as both databases hold it: its data is JSON text, which is sent on without being read. */
+export type PackedRecord = Omit<SyncRecord, 'data'> & { data: string | null };
+
+export function wireText({ table, id, updatedAt, deletedAt, rev, replaces, data }: PackedRecord): string {
+  return `${JSON.stringify({ table, id, updatedAt, deletedAt, rev, replaces }).slice(0, -1)},"data":${data}}`;
+}
+
+/** A reason from a newer server reads as `invalid`. */
+const rejection = z.string().pipe(z.enum(['invalid', 'too_large']).catch('invalid'));
+export type Rejection = z.infer<typeof rejection>;
+
+const pushResult = z.discriminatedUnion('status', [
+  z.object({ status: z.literal('applied') }),
+  /** Winners are left out once they fill a page. A pull brings those. */
+  z.object({ status: z.literal('superseded'), winner: syncRecord.optional() }),
+  z.object({ status: z.literal('rejected'), reason: rejection }),
+]);
+export type PushResult = z.infer<typeof pushResult>;
+
+export const pushReply = z.object({
+  /** In the order of the records. */
+  results: z.array(pushResult),
+  /** The account's cursors before and after. A device at `from` may move to `to`, and is spared its own records. */
+  span: z.object({ from: z.string(), to: z.string() }),
+});
+export type PushReply = z.infer<typeof pushReply>;
+
+export interface PullRequest {
+  since?: string;
+  /** Seconds to wait for a change, when there is none to give. */
+  wait?: number;
+}
+
+export const pullReply = z.object({
+  records: z.array(syncRecord),
+  cursor: z.string(),
+  more: z.boolean(),
+  /** At most this many records follow. */
+  remaining: z.number(),
+});
+export type PullReply = z.infer<typeof pullReply>;
