@@ -14,3 +14,9 @@ export const SYNC_LIMITS = {
 
 /** The table of what lost to a concurrent change. An id in it is `table:id:rev` of the version that lost. */
 export const EARLIER_VERSIONS = 'earlierVersions';
+
+/**
+ * A compressed push is marked by its type, because React Native on Android drops `Content-Encoding` from a binary
+ * body. Text shorter than `fromLength` fits one packet as it is.
+ */
+export const GZIP = { type: 'application/gzip', fromLength: 1024, level: 1 } as const;

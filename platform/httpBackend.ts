@@ -1,10 +1,13 @@
 import { type AxiosRequestConfig, type AxiosResponse, create } from 'axios';
+import { gzipSync, strToU8 } from 'fflate';
 import { z } from 'zod';
-import { API_LIMITS, API_TIMEOUT_MS, INSTALL_SECRET_HEADER } from '@/constants/api';
+import { API_LIMITS, API_TIMEOUT_MS, INSTALL_SECRET_HEADER, PHOTO_KEY_HEADER } from '@/constants/api';
+import { GZIP } from '@/constants/sync';
 import { accountReply, sessionReply } from '@/schemas/api/accounts';
 import { entitlement, entitlementsReply } from '@/schemas/api/entitlements';
 import { errorReply } from '@/schemas/api/errors';
 import { photoReply, photoTypeOf } from '@/schemas/api/media';
+import { pullReply, pushReply, recordsText } from '@/schemas/api/sync';
 import { BackendError, type ConnectBackend } from '@/services/ports/backendApi';
 
 type Reply = AxiosResponse<ArrayBuffer>;
@@ -19,6 +22,17 @@ function read<T>(schema: z.ZodType<T>, reply: Reply): T {
   } catch {
     throw new BackendError('unreachable');
   }
+}
+
+/** Given a view, axios sends the whole buffer behind it. Android refuses a body without a type. */
+function binaryBody(bytes: Uint8Array, type: string): AxiosRequestConfig {
+  return { data: new Uint8Array(bytes).buffer, headers: { 'Content-Type': type } };
+}
+
+function jsonBody(text: string): AxiosRequestConfig {
+  const bytes = strToU8(text);
+  if (text.length < GZIP.fromLength) return binaryBody(bytes, 'application/json');
+  return binaryBody(gzipSync(bytes, { level: GZIP.level }), GZIP.type);
 }
 
 export function httpBackend(baseURL: string, timeout: number = API_TIMEOUT_MS.request): ConnectBackend {
@@ -70,23 +84,31 @@ export function httpBackend(baseURL: string, timeout: number = API_TIMEOUT_MS.re
 
       async putProfilePhoto(bytes) {
         if (bytes.length > API_LIMITS.photoBytes) throw new BackendError('too_large');
-        // Given a view, axios sends the whole buffer behind it. Android refuses a body without a type.
-        const data = new Uint8Array(bytes).buffer;
-        const headers = { 'Content-Type': 'application/octet-stream' };
-        return read(photoReply, await send({ ...PROFILE_PHOTO, method: 'PUT', data, headers }));
+        const body = binaryBody(bytes, 'application/octet-stream');
+        return read(photoReply, await send({ ...PROFILE_PHOTO, method: 'PUT', ...body }));
       },
       async getProfilePhoto() {
         try {
-          const bytes = new Uint8Array((await send(PROFILE_PHOTO)).data);
+          const { data, headers } = await send(PROFILE_PHOTO);
+          const bytes = new Uint8Array(data);
           const type = photoTypeOf(bytes);
-          if (!type) throw new BackendError('unreachable');
-          return { bytes, type };
+          const key = headers[PHOTO_KEY_HEADER];
+          if (!type || typeof key !== 'string') throw new BackendError('unreachable');
+          return { bytes, type, key };
         } catch (error) {
           if (error instanceof BackendError && error.code === 'not_found') return null;
           throw error;
         }
       },
       removeProfilePhoto: () => call(noContent, 'DELETE', PROFILE_PHOTO.url),
+
+      async push(records) {
+        return read(pushReply, await send({ method: 'POST', url: '/sync/push', ...jsonBody(recordsText(records)) }));
+      },
+      async pull({ since, wait }, signal) {
+        const patience = timeout + (wait ?? 0) * 1000;
+        return read(pullReply, await send({ url: '/sync/pull', params: { since, wait }, signal, timeout: patience }));
+      },
     };
   };
 }

@@ -6,7 +6,7 @@ const outdir = path.resolve(process.argv[2] ?? path.join(__dirname, 'dist'));
 
 buildSync({
   absWorkingDir: __dirname,
-  entryPoints: ['main.ts', 'promo.ts'],
+  entryPoints: ['main.ts', 'promo.ts', 'epoch.ts'],
   tsconfig: 'tsconfig.json',
   outdir,
   outExtension: { '.js': '.cjs' },

@@ -6,6 +6,7 @@ import type { Mailer } from './mail/mailer';
 import type { IdentityProvider } from './providers/identityProvider';
 import type { Limiters } from './rateLimits';
 import type { Store } from './stores/store';
+import type { WaitingRoom } from './sync/waitingRoom';
 
 /** What an entry point hands in. A store or provider that is left out answers `not_configured`. */
 export interface Adapters {
@@ -19,4 +20,5 @@ export interface Context extends Adapters {
   db: Database;
   limits: Limiters;
   log: Logger;
+  waiting: WaitingRoom;
 }

@@ -6,10 +6,13 @@ import type { Router } from 'express';
 import type { Logger } from 'pino';
 import { API_TIMEOUT_MS } from '@/constants/api';
 import type { Adapters, Context } from './context';
-import { openDatabase } from './db/database';
+import { connectionTo, openDatabase } from './db/database';
 import { createApp } from './http/app';
 import { createLimiters, RATE_LIMITS, type RateLimits } from './rateLimits';
 import { type ServerSettings, SettingError } from './settings';
+import { followChanges } from './sync/changeFeed';
+import { keepPurging } from './sync/purge';
+import { createWaitingRoom } from './sync/waitingRoom';
 
 export interface StartOptions {
   settings: ServerSettings;
@@ -23,7 +26,7 @@ export interface StartOptions {
 export interface RunningServer {
   url: string;
   context: Context;
-  /** Takes no more requests, lets those under way finish, and closes the database. */
+  /** Takes no more requests, answers the long polls, lets the rest finish, and closes the database. */
   stop(): Promise<void>;
 }
 
@@ -36,7 +39,7 @@ export async function startServer({
 }: StartOptions): Promise<RunningServer> {
   const db = await openDatabase(settings.DATABASE_URL, log);
   const limits = createLimiters(db.$client, { ...RATE_LIMITS, ...rateLimits });
-  const context = { ...adapters, db, limits, log };
+  const context = { ...adapters, db, limits, log, waiting: createWaitingRoom() };
   const server = createServer(createApp(context, settings.TRUSTED_PROXIES, await routes?.(context)));
 
   try {
@@ -49,13 +52,22 @@ export async function startServer({
   const url = format({ protocol: 'http', hostname: address, port });
   log.info({ url, providers: namesIn(adapters.providers), stores: namesIn(adapters.stores) }, 'listening');
 
+  const running = new AbortController();
+  const background = Promise.all([
+    followChanges(connectionTo(settings.DATABASE_URL), context.waiting, log, running.signal),
+    keepPurging(context, running.signal),
+  ]);
+
   async function stop(): Promise<void> {
+    running.abort();
+    context.waiting.close();
     // close() ends only the connections that are idle at that moment; the rest would linger for their keep-alive.
     const sweep = setInterval(() => server.closeIdleConnections(), 50);
     const deadline = setTimeout(() => server.closeAllConnections(), API_TIMEOUT_MS.request);
     await once(server.close(), 'close');
     clearInterval(sweep);
     clearTimeout(deadline);
+    await background;
     await db.$client.end();
     log.info('stopped');
   }

@@ -1,18 +1,21 @@
 import { installSecret } from '@/schemas/api/entitlements';
-import { BackendError, type ConnectBackend } from '@/services/ports/backendApi';
+import { type PackedRecord, type PullReply, type PullRequest, pullRequest } from '@/schemas/api/sync';
+import { createWaitingRoom } from '@/server/sync/waitingRoom';
+import { BackendError, type ConnectBackend, type Credentials } from '@/services/ports/backendApi';
 import * as account from './account';
-import { type Call, checked } from './call';
+import { type Call, checked, signedIn } from './call';
 import type { DevMail } from './devRoutes';
 import * as entitlements from './entitlements';
 import * as photo from './photo';
 import * as signIn from './signIn';
 import { type MemoryState, newPromo, randomText, seededState } from './state';
+import * as sync from './sync';
 
 export interface MemoryBackendOptions {
   now: () => Date;
   /** What `onChange` was last given. Without it the backend starts with the test logins and promo codes. */
   state?: MemoryState;
-  /** Awaited after each call, before the caller has its answer. */
+  /** Awaited after each call but a pull, before the caller has its answer. */
   onChange?: (state: MemoryState) => unknown;
   /** While this is false every call fails as `unreachable`. */
   isOnline?: () => boolean;
@@ -23,6 +26,10 @@ export interface MemoryBackend {
   /** Newest first. */
   mailbox(): DevMail[];
   createPromoCode(days: number): Promise<string>;
+  /** What the server does every hour. By itself this backend does it only at its start. */
+  purgeRecords(): Promise<void>;
+  /** What an operator does after a restore: to every account, or to one. */
+  renewEpochs(accountId?: string): Promise<void>;
 }
 
 /** Keeps the server's rules, but has no rate limits and writes its mail in English. */
@@ -32,12 +39,35 @@ export function memoryBackend({
   onChange,
   isOnline = () => true,
 }: MemoryBackendOptions): MemoryBackend {
+  const waiting = createWaitingRoom();
+  const purge = (): void => state.accounts.forEach((owner) => sync.purge(owner, now()));
+  purge();
+
   const connect: ConnectBackend = (credentials) => {
+    function answer(caller: Credentials, signal?: AbortSignal): Call {
+      if (!isOnline() || signal?.aborted) throw new BackendError('unreachable');
+      checked(installSecret, caller.installSecret);
+      return { ...caller, state, now: now() };
+    }
+
+    async function pull(request: PullRequest, signal?: AbortSignal): Promise<PullReply> {
+      const first = answer(await credentials(), signal);
+      const { id } = signedIn(first);
+      const { since, wait = 0 } = checked(pullRequest, request);
+      const watch = waiting.watch(id, wait, signal);
+      try {
+        for (;;) {
+          const page = sync.readPage(answer(first, signal), since);
+          if (page.records.length > 0 || !(await watch.next())) return page;
+        }
+      } finally {
+        watch.end();
+      }
+    }
+
     function serve<A extends unknown[], R>(handle: (call: Call, ...args: A) => R): (...args: A) => Promise<R> {
       return async (...args) => {
-        const call = { ...(await credentials()), state, now: now() };
-        if (!isOnline()) throw new BackendError('unreachable');
-        checked(installSecret, call.installSecret);
+        const call = answer(await credentials());
         try {
           return handle(call, ...args);
         } finally {
@@ -69,6 +99,12 @@ export function memoryBackend({
       putProfilePhoto: serve(photo.putProfilePhoto),
       getProfilePhoto: serve(photo.getProfilePhoto),
       removeProfilePhoto: serve(photo.removeProfilePhoto),
+      push: serve((call, records: PackedRecord[]) => {
+        const reply = sync.push(call, records);
+        waiting.wake(signedIn(call).id);
+        return reply;
+      }),
+      pull,
     };
   };
 
@@ -80,6 +116,15 @@ export function memoryBackend({
       state.promos.push(newPromo({ code, days, expiresAt: null }));
       await onChange?.(state);
       return code;
+    },
+    async purgeRecords() {
+      purge();
+      await onChange?.(state);
+    },
+    async renewEpochs(accountId) {
+      state.accounts.filter(({ id }) => id === (accountId ?? id)).forEach(sync.renewEpoch);
+      waiting.wake(accountId);
+      await onChange?.(state);
     },
   };
 }

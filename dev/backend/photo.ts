@@ -10,14 +10,16 @@ export function putProfilePhoto(call: Call, bytes: Uint8Array): PhotoReply {
   if (bytes.length > API_LIMITS.photoBytes) refuse('too_large');
   if (!photoTypeOf(bytes)) refuse('not_an_image');
   if (!account.confirmed) refuse('email_unconfirmed');
-  account.photo = strFromU8(bytes, true);
-  return { photoRemoteKey: `profile/${randomText(64, 16)}` };
+  const text = strFromU8(bytes, true);
+  if (account.photo?.text !== text) account.photo = { key: `profile/${randomText(64, 16)}`, text };
+  return { photoRemoteKey: account.photo.key };
 }
 
 export function getProfilePhoto(call: Call): RemotePhoto | null {
-  const bytes = strToU8(signedIn(call).photo ?? '', true);
+  const { photo } = signedIn(call);
+  const bytes = strToU8(photo?.text ?? '', true);
   const type = photoTypeOf(bytes);
-  return type ? { bytes, type } : null;
+  return photo && type ? { bytes, type, key: photo.key } : null;
 }
 
 export function removeProfilePhoto(call: Call): void {

@@ -1,8 +1,17 @@
 import { daysAfter } from '@/helpers/entitlements';
 import type { CodePurpose, Provider } from '@/schemas/api/accounts';
+import type { Head } from '@/server/sync/cursors';
+import type { Arrival } from '@/server/sync/verdicts';
 import type { DevMail } from './devRoutes';
 import { type PromoTerms, SEEDED_PROMOS, TEST_LOGINS, TEST_PROMO_CODES } from './seeds';
 import type { StandInPurchase } from './standInStore';
+
+export type MemoryRecord = Arrival & { position: number; receivedAt: number };
+
+export interface MemoryBook extends Head {
+  /** In order of position. */
+  records: MemoryRecord[];
+}
 
 export interface MemoryAccount {
   id: string;
@@ -14,8 +23,10 @@ export interface MemoryAccount {
   /** The subject at each linked provider. */
   links: Partial<Record<Provider, string>>;
   codes: Partial<Record<CodePurpose, { address: string; code: string; attempts: number; expiresAt: number }>>;
-  /** A character for each byte. */
-  photo: string | null;
+  /** `text` has a character for each byte. */
+  photo: { key: string; text: string } | null;
+  /** Made at the first sync. */
+  book?: MemoryBook;
 }
 
 export interface Holding {

@@ -1,16 +1,19 @@
 import { z } from 'zod';
 import { SYNC_LIMITS } from '@/constants/sync';
+import { refusedAs } from './errors';
 
 export type Content = Record<string, unknown>;
 
 const moment = z.iso.datetime({ offset: true }).max(40);
 const content = z.custom<Content>((value) => typeof value === 'object' && value !== null && !Array.isArray(value));
 
+export const recordId = z.string().regex(/^[\w:-]{1,128}$/);
+
 /** `data` is null only in a stub, which is what the purge leaves of a deleted record. */
 export const syncRecord = z
   .object({
     table: z.string().regex(/^[A-Za-z]\w{0,39}$/),
-    id: z.string().regex(/^[\w:-]{1,128}$/),
+    id: recordId,
     updatedAt: moment,
     deletedAt: moment.nullable().default(null),
     rev: z.guid(),
@@ -27,14 +30,24 @@ export function wireText({ table, id, updatedAt, deletedAt, rev, replaces, data 
   return `${JSON.stringify({ table, id, updatedAt, deletedAt, rev, replaces }).slice(0, -1)},"data":${data}}`;
 }
 
+/** The JSON of `{ ...rest, records }`. */
+export function recordsText(records: PackedRecord[], rest?: object): string {
+  return `${JSON.stringify({ ...rest, records: [] }).slice(0, -2)}${records.map(wireText).join()}]}`;
+}
+
+/** Each record is checked on its own, so that a bad one blocks nothing. */
+export const pushRequest = z.object({
+  records: z.array(z.unknown()).max(SYNC_LIMITS.pageRecords, refusedAs('too_large')),
+});
+
 /** A reason from a newer server reads as `invalid`. */
 const rejection = z.string().pipe(z.enum(['invalid', 'too_large']).catch('invalid'));
 export type Rejection = z.infer<typeof rejection>;
 
 const pushResult = z.discriminatedUnion('status', [
   z.object({ status: z.literal('applied') }),
-  /** Winners are left out once they fill a page. A pull brings those. */
-  z.object({ status: z.literal('superseded'), winner: syncRecord.optional() }),
+  /** Winners are left out once they fill a page, and so is one that cannot be read. A pull brings those. */
+  z.object({ status: z.literal('superseded'), winner: syncRecord.optional().catch(undefined) }),
   z.object({ status: z.literal('rejected'), reason: rejection }),
 ]);
 export type PushResult = z.infer<typeof pushResult>;
@@ -53,11 +66,41 @@ export interface PullRequest {
   wait?: number;
 }
 
-export const pullReply = z.object({
-  records: z.array(syncRecord),
-  cursor: z.string(),
-  more: z.boolean(),
-  /** At most this many records follow. */
-  remaining: z.number(),
+export const pullRequest: z.ZodType<PullRequest> = z.object({
+  since: z.string().optional(),
+  wait: z.coerce
+    .number()
+    .min(0)
+    .transform((seconds) => Math.min(seconds, SYNC_LIMITS.waitSeconds))
+    .optional(),
 });
+
+interface PulledRecords {
+  records: SyncRecord[];
+  /**
+   * The JSON of each record whose envelope this app cannot read, as a newer server may send. The cursor has moved past
+   * them, so they are to be set aside: failing the page would stop sync for good, and dropping them would lose them.
+   */
+  unreadable: string[];
+}
+
+function sortOut(sent: unknown[]): PulledRecords {
+  const pulled: PulledRecords = { records: [], unreadable: [] };
+  for (const input of sent) {
+    const record = syncRecord.safeParse(input).data;
+    if (record) pulled.records.push(record);
+    else pulled.unreadable.push(JSON.stringify(input));
+  }
+  return pulled;
+}
+
+export const pullReply = z
+  .object({
+    records: z.array(z.unknown()),
+    cursor: z.string(),
+    more: z.boolean(),
+    /** At most this many records follow. */
+    remaining: z.number(),
+  })
+  .transform(({ records, ...page }) => ({ ...page, ...sortOut(records) }));
 export type PullReply = z.infer<typeof pullReply>;

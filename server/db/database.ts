@@ -3,7 +3,7 @@ import { DrizzleQueryError, sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { Client, DatabaseError, Pool } from 'pg';
+import { Client, type ClientConfig, DatabaseError, Pool } from 'pg';
 import type { Logger } from 'pino';
 import { API_TIMEOUT_MS } from '@/constants/api';
 import { SettingError } from '../settings';
@@ -12,9 +12,13 @@ export type Database = NodePgDatabase & { $client: Pool };
 /** The database, or a transaction on it. */
 export type Queries = PgDatabase<NodePgQueryResultHKT>;
 
+export function connectionTo(url: string): ClientConfig {
+  return { connectionString: url, connectionTimeoutMillis: 5_000 };
+}
+
 /** Connects and applies the migrations. */
 export async function openDatabase(url: string, log: Logger): Promise<Database> {
-  const connection = { connectionString: url, connectionTimeoutMillis: 5_000 };
+  const connection = connectionTo(url);
   // An error event that nobody hears ends the process, and a restart of PostgreSQL raises one per connection.
   const noteLoss = (err: Error): void => log.warn({ err }, 'database connection lost');
   try {

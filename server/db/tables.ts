@@ -1,9 +1,11 @@
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
   customType,
   index,
   integer,
+  json,
   pgTable,
   primaryKey,
   text,
@@ -11,11 +13,14 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { EARLIER_VERSIONS } from '@/constants/sync';
 import type { CodePurpose, Provider } from '@/schemas/api/accounts';
 import type { Entitlement, StoreName } from '@/schemas/api/entitlements';
 import type { PhotoType } from '@/schemas/api/media';
 
 const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+/** Compared byte by byte, which is faster than by a language's rules and the same on every system. */
+const identifier = customType<{ data: string }>({ dataType: () => 'text COLLATE "C"' });
 const ZONED = { withTimezone: true } as const;
 /** Every table that holds something of an account refers to it this way, so that deleting it leaves nothing. */
 const OWNED = { onDelete: 'cascade' } as const;
@@ -27,6 +32,9 @@ export const accounts = pgTable('accounts', {
   pendingEmail: text('pending_email'),
   passwordHash: text('password_hash'),
   createdAt: timestamp('created_at', ZONED).notNull().defaultNow(),
+  /** A sync cursor is these two. The counter moves only under the account's lock. */
+  syncEpoch: uuid('sync_epoch').notNull().defaultRandom(),
+  syncCounter: bigint('sync_counter', { mode: 'number' }).notNull().default(0),
 });
 export type AccountRow = typeof accounts.$inferSelect;
 
@@ -84,6 +92,40 @@ export const photos = pgTable(
     bytes: bytea('bytes').notNull(),
   },
   (table) => [primaryKey({ columns: [table.accountId, table.name] })]
+);
+
+/** The latest version of each synced record. */
+export const records = pgTable(
+  'records',
+  {
+    accountId: uuid('account_id')
+      .notNull()
+      .references(() => accounts.id, OWNED),
+    table: identifier('table').notNull(),
+    id: identifier('id').notNull(),
+    /** The account's counter when this version was stored. */
+    position: bigint('position', { mode: 'number' }).notNull(),
+    /** The device's stamps, letter for letter. */
+    updatedAt: text('updated_at').notNull(),
+    deletedAt: text('deleted_at'),
+    rev: text('rev').notNull(),
+    replaces: json('replaces').$type<string[]>().notNull(),
+    /** JSON as text, because `jsonb` refuses a NUL and half an emoji. Null in a stub. */
+    data: text('data'),
+    /** `data.clientId`, by which the purge knows that a deleted client is still needed. */
+    clientId: identifier('client_id'),
+    receivedAt: timestamp('received_at', ZONED).notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.accountId, table.table, table.id] }),
+    // Always true. It keeps the planner from looking records up by key in this index, at one scan of the account each.
+    index('records_in_order')
+      .on(table.accountId, table.position)
+      .where(sql`position > 0`),
+    index('records_to_purge')
+      .on(table.receivedAt)
+      .where(sql`data is not null and (deleted_at is not null or "table" = ${EARLIER_VERSIONS})`.inlineParams()),
+  ]
 );
 
 export const promoCodes = pgTable('promo_codes', {

@@ -1,5 +1,6 @@
 import { and, eq, ne, not, notBetween, type SQL } from 'drizzle-orm';
 import { API_TIMEOUT_MS } from '@/constants/api';
+import { daysAfter, isPro } from '@/helpers/entitlements';
 import type { Entitlement, StoreName, StoreReceipt } from '@/schemas/api/entitlements';
 import { ApiError } from '../apiError';
 import type { Context } from '../context';
@@ -104,4 +105,15 @@ export async function checkEntitlements(context: Context, holder: Holder): Promi
     .flatMap((row) => (row.issuer === 'promo' ? [] : recheck(context, row.issuer, row)));
   await Promise.all(checks);
   return (checks.length > 0 ? await heldBy(context.db, holder) : held).map((row) => toEntitlement(row, now));
+}
+
+/** Takes `held` at its word within a term and a day of the store's last answer. Past either, the store is asked. */
+export async function holdsPro(context: Context, holder: Holder, held: EntitlementRow[]): Promise<boolean> {
+  const now = context.now();
+  const certain = held
+    .filter(
+      ({ issuer, expiresAt, checkedAt }) => expiresAt > now && (issuer === 'promo' || daysAfter(checkedAt, 1) > now)
+    )
+    .map((row) => toEntitlement(row, now));
+  return isPro(certain) || isPro(await checkEntitlements(context, holder));
 }

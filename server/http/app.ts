@@ -3,13 +3,14 @@ import { sql } from 'drizzle-orm';
 import express, { type Express, json, type RequestHandler, type Router } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
-import { API_LIMITS } from '@/constants/api';
+import { API_LIMITS, PHOTO_KEY_HEADER } from '@/constants/api';
 import { accountRoutes } from '../accounts/routes';
 import { ApiError } from '../apiError';
 import type { Context } from '../context';
 import { deletionRoutes } from '../deletion/routes';
 import { entitlementRoutes } from '../entitlements/routes';
 import { mediaRoutes } from '../media/routes';
+import { syncRoutes } from '../sync/routes';
 import { limitNetwork } from './caller';
 import { onFailure } from './failures';
 
@@ -30,7 +31,8 @@ export function createApp(context: Context, trustedProxies: number, routes?: Rou
   const app = express().set('trust proxy', trustedProxies).disable('etag');
 
   // Any origin may call: a browser attaches no bearer token by itself, and there are no cookies.
-  app.use(logRequests(context.log), helmet(), cors({ maxAge: 7200 }), (_request, response, next) => {
+  app.use(logRequests(context.log), helmet(), cors({ maxAge: 7200, exposedHeaders: PHOTO_KEY_HEADER }));
+  app.use((_request, response, next) => {
     response.set('Cache-Control', 'no-store');
     next();
   });
@@ -43,6 +45,7 @@ export function createApp(context: Context, trustedProxies: number, routes?: Rou
   });
 
   app.post(['/auth/*rest', '/entitlements/*rest'], limitNetwork(context), json({ limit: API_LIMITS.jsonBytes }));
+  app.use(syncRoutes(context));
   app.use(accountRoutes(context), entitlementRoutes(context), mediaRoutes(context), deletionRoutes(context));
   if (routes) app.use(routes);
 

@@ -8,10 +8,14 @@ import type { Context } from '../context';
 import { sha256 } from '../sha256';
 import { DEFAULT_LANGUAGE, LANGUAGES } from '../texts';
 
-export async function bearerOf({ db }: Context, request: Request): Promise<Bearer> {
+export function tokenHashOf(request: Request): string {
   const [, token] = /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '') ?? [];
   if (!token) throw new ApiError('unauthorized');
-  return findBearer(db, sha256(token));
+  return sha256(token);
+}
+
+export async function bearerOf({ db }: Context, request: Request): Promise<Bearer> {
+  return findBearer(db, tokenHashOf(request));
 }
 
 export function installHashOf(request: Request): string | undefined {

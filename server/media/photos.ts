@@ -10,6 +10,10 @@ function ownPhoto({ accountId }: Bearer, name: string): SQL | undefined {
   return and(eq(photos.accountId, accountId), eq(photos.name, name));
 }
 
+export function photoKey(name: string, bytes: Buffer): string {
+  return `${name}/${sha256(bytes)}`;
+}
+
 export async function putPhoto(db: Database, bearer: Bearer, name: string, bytes: Buffer): Promise<PhotoReply> {
   const type = photoTypeOf(bytes);
   if (!type) throw new ApiError('not_an_image');
@@ -20,7 +24,7 @@ export async function putPhoto(db: Database, bearer: Bearer, name: string, bytes
       .values({ accountId: id, name, type, bytes })
       .onConflictDoUpdate({ target: [photos.accountId, photos.name], set: { type, bytes } });
   });
-  return { photoRemoteKey: `${name}/${sha256(bytes)}` };
+  return { photoRemoteKey: photoKey(name, bytes) };
 }
 
 export async function getPhoto(db: Database, bearer: Bearer, name: string): Promise<typeof photos.$inferSelect> {

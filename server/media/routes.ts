@@ -1,10 +1,10 @@
 import { promisify } from 'node:util';
 import { raw, Router } from 'express';
-import { API_LIMITS } from '@/constants/api';
+import { API_LIMITS, PHOTO_KEY_HEADER } from '@/constants/api';
 import type { Context } from '../context';
 import { bearerOf } from '../http/caller';
 import { answerBearer } from '../http/handlers';
-import { getPhoto, putPhoto, removePhoto } from './photos';
+import { getPhoto, photoKey, putPhoto, removePhoto } from './photos';
 
 const PROFILE = 'profile';
 const readBody = promisify(raw({ type: () => true, limit: API_LIMITS.photoBytes, inflate: false }));
@@ -22,7 +22,7 @@ export function mediaRoutes(context: Context): Router {
     })
     .get(async (request, response) => {
       const { type, bytes } = await getPhoto(db, await bearerOf(context, request), PROFILE);
-      response.type(type).send(bytes);
+      response.type(type).set(PHOTO_KEY_HEADER, photoKey(PROFILE, bytes)).send(bytes);
     })
     .delete(answerBearer(context, (bearer) => removePhoto(db, bearer, PROFILE)));
   return router;

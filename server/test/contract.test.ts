@@ -5,6 +5,7 @@ import { accountContract } from './contract/account';
 import { entitlementContract } from './contract/entitlements';
 import { photoContract } from './contract/photo';
 import { providerContract } from './contract/providers';
+import { pushContract } from './contract/push';
 import { signInContract } from './contract/signIn';
 import { peopleOf, testClock } from './support/people';
 import { serverForTests } from './support/server';
@@ -15,6 +16,7 @@ function contract(world) {
   describe('providers', () => providerContract(world));
   describe('entitlements', () => entitlementContract(world));
   describe('the profile photo', () => photoContract(world));
+  describe('sync: pushing', () => pushContract(world));
 }
 
 describe('the server, through the HTTP client', () => {

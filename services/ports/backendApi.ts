@@ -12,6 +12,7 @@ import type {
 import type { Entitlement, StoreReceipt } from '@/schemas/api/entitlements';
 import type { ApiErrorCode } from '@/schemas/api/errors';
 import type { PhotoReply, PhotoType } from '@/schemas/api/media';
+import type { PackedRecord, PullReply, PullRequest, PushReply } from '@/schemas/api/sync';
 
 /** `unreachable`: no connection, a timeout, or an answer that is not the server's, such as a Wi-Fi login page. */
 export type BackendErrorCode = ApiErrorCode | 'unreachable';
@@ -38,6 +39,8 @@ export interface Credentials {
 export interface RemotePhoto {
   bytes: Uint8Array;
   type: PhotoType;
+  /** The `photoRemoteKey` that its upload was answered with. */
+  key: string;
 }
 
 export interface BackendApi {
@@ -74,6 +77,11 @@ export interface BackendApi {
   putProfilePhoto(bytes: Uint8Array): Promise<PhotoReply>;
   getProfilePhoto(): Promise<RemotePhoto | null>;
   removeProfilePhoto(): Promise<void>;
+
+  /** Safe to repeat. A batch over `SYNC_LIMITS.pageRecords` or `pushBytes` fails whole, as `too_large`. */
+  push(records: PackedRecord[]): Promise<PushReply>;
+  /** Fails as `stale_cursor` after a restore of the server, and as `unreachable` once `signal` is aborted. */
+  pull(request: PullRequest, signal?: AbortSignal): Promise<PullReply>;
 }
 
 /** What an entry point hands in. The credentials are read anew for each call. */

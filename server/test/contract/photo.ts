@@ -13,11 +13,12 @@ export function photoContract(world) {
     const first = await phone.putProfilePhoto(PNG);
     assert.equal(await other.getProfilePhoto(), null);
     await other.removeProfilePhoto();
-    assert.deepEqual(await tablet.getProfilePhoto(), { bytes: PNG, type: 'image/png' });
+    assert.deepEqual(await tablet.getProfilePhoto(), { bytes: PNG, type: 'image/png', key: first.photoRemoteKey });
 
     const bytes = jpegOf(200_000);
-    assert.notEqual((await tablet.putProfilePhoto(bytes)).photoRemoteKey, first.photoRemoteKey);
-    assert.deepEqual(await phone.getProfilePhoto(), { bytes, type: 'image/jpeg' });
+    const { photoRemoteKey: key } = await tablet.putProfilePhoto(bytes);
+    assert.notEqual(key, first.photoRemoteKey);
+    assert.deepEqual(await phone.getProfilePhoto(), { bytes, type: 'image/jpeg', key });
 
     await phone.removeProfilePhoto();
     assert.equal(await tablet.getProfilePhoto(), null);

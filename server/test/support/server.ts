@@ -5,6 +5,8 @@ import { createPromoCode } from '../../entitlements/promoCodes';
 import { createLog } from '../../log';
 import { smtpMailer } from '../../mail/mailer';
 import { startServer } from '../../start';
+import { renewEpochs } from '../../sync/epochs';
+import { purgeRecords } from '../../sync/purge';
 import { createTestDatabase } from './database';
 import { peopleOf, testClock, times } from './people';
 import { startSmtp } from './smtp';
@@ -39,6 +41,8 @@ export function serverForTests({
       ...server,
       ...peopleOf(httpBackend(server.url), () => world.smtp.mails),
       createPromoCode: (days) => createPromoCode(server.context.db, { days, expiresAt: null }),
+      purgeRecords: () => purgeRecords(server.context.db, world.clock.now()),
+      renewEpochs: (accountId) => renewEpochs(server.context.db, accountId),
     };
   }
 

@@ -1,0 +1,69 @@
+import { type SQL, sql } from 'drizzle-orm';
+import { SYNC_LIMITS } from '@/constants/sync';
+import type { PackedRecord } from '@/schemas/api/sync';
+import type { Queries } from '../db/database';
+import { type AccountRow, accounts, records } from '../db/tables';
+import { announcement } from './changeFeed';
+import type { Arrival, Key, Version } from './verdicts';
+
+const STAMP = sql`"table", id, updated_at as "updatedAt", rev`;
+const RECORD = sql`${STAMP}, deleted_at as "deletedAt", replaces, data`;
+const BYTES = sql`coalesce(octet_length(data), 0)`;
+
+/** `limit 1` keeps this a look-up for each key, which the planner cannot turn into a scan of the account. */
+function byKeys(columns: SQL, accountId: string, keys: Key[]): SQL {
+  return sql`
+    select found.* from json_to_recordset(${JSON.stringify(keys.map(({ table, id }) => ({ table, id })))})
+      as wanted("table" text, id text),
+    lateral (
+      select ${columns} from ${records}
+      where account_id = ${accountId} and "table" = wanted."table" and id = wanted.id limit 1
+    ) found`;
+}
+
+export async function heldVersions(db: Queries, accountId: string, keys: Key[]): Promise<Version[]> {
+  return (await db.execute<Version>(byKeys(sql`${STAMP}, ${BYTES} as bytes`, accountId, keys))).rows;
+}
+
+export async function heldRecords(db: Queries, accountId: string, keys: Key[]): Promise<PackedRecord[]> {
+  return (await db.execute<PackedRecord>(byKeys(RECORD, accountId, keys))).rows;
+}
+
+/** Stores a batch, moves the counter and wakes the waiting devices. The caller holds the account's lock. */
+export async function storeChanges(tx: Queries, account: AccountRow, changes: Arrival[], now: Date): Promise<void> {
+  await tx.execute(sql`
+    with stored as (
+      insert into ${records}
+        (account_id, "table", id, updated_at, deleted_at, rev, replaces, data, client_id, position, received_at)
+      select ${account.id}, "table", id, "updatedAt", "deletedAt", rev, replaces, data, "clientId",
+        ${account.syncCounter} + ordinality, ${now}
+      from rows from (json_to_recordset(${JSON.stringify(changes)}) as (
+        "table" text, id text, "updatedAt" text, "deletedAt" text, rev text, replaces json, data text, "clientId" text
+      )) with ordinality
+      on conflict (account_id, "table", id) do update
+      set (updated_at, deleted_at, rev, replaces, data, client_id, position, received_at) = (
+        excluded.updated_at, excluded.deleted_at, excluded.rev, excluded.replaces, excluded.data, excluded.client_id,
+        excluded.position, excluded.received_at
+      )
+    )
+    update ${accounts} set sync_counter = sync_counter + ${changes.length} where id = ${account.id}
+    returning ${announcement(account.id)}`);
+}
+
+type PageRow = PackedRecord & { position: number };
+
+/**
+ * The limit is a subquery so that the planner cannot see it. Without fresh statistics it expects fewer rows than a page,
+ * and would read and sort all the rest of the account for each one.
+ */
+export async function readPage(db: Queries, accountId: string, after: number, upTo: number): Promise<PageRow[]> {
+  const { rows } = await db.execute<PageRow>(sql`
+    select ${RECORD}, position::float8 from (
+      select *, sum(${BYTES}) over (order by position rows unbounded preceding) - ${BYTES} as bytes_before
+      from ${records}
+      where account_id = ${accountId} and position > ${after} and position <= ${upTo}
+      order by position limit (select ${SYNC_LIMITS.pageRecords}::int)
+    ) page
+    where bytes_before <= ${SYNC_LIMITS.pageBytes} order by page.position`);
+  return rows;
+}

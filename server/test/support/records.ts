@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+
+export const at = (minute) => new Date(Date.UTC(2026, 4, 1, 10, minute)).toISOString();
+
+/** A record as a device pushes it. */
+export function record({ data = { name: 'Ana' }, ...envelope } = {}) {
+  const usual = { table: 'clients', id: randomUUID(), updatedAt: at(0), deletedAt: null, replaces: [] };
+  return { ...usual, rev: randomUUID(), ...envelope, data: data && JSON.stringify(data) };
+}
+
+export const edited = ({ table, id, rev }, minute, more) =>
+  record({ table, id, replaces: [rev], updatedAt: at(minute), data: { minute }, ...more });
+
+/** A record whose data takes exactly this many bytes. */
+export const sized = (bytes, envelope) => record({ ...envelope, data: { n: 'x'.repeat(bytes - '{"n":""}'.length) } });
+
+/** A pushed record as it comes back. */
+export const pulled = (packed) => ({ ...packed, data: JSON.parse(packed.data) });
+export const statuses = ({ results }) => results.map(({ status, reason }) => reason ?? status);
+
+/** A device of a new confirmed account with Pro. */
+export async function subscriber(world, days = 365) {
+  const user = await world.confirmed();
+  await user.redeemPromoCode(await world.createPromoCode(days));
+  return user;
+}
+
+export async function allPages(device, since) {
+  const pages = [await device.pull({ since })];
+  while (pages.at(-1).more) pages.push(await device.pull({ since: pages.at(-1).cursor }));
+  return pages;
+}
+
+export const allRecords = async (device, since) => (await allPages(device, since)).flatMap(({ records }) => records);
