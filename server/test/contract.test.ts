@@ -5,6 +5,8 @@ import { accountContract } from './contract/account';
 import { entitlementContract } from './contract/entitlements';
 import { photoContract } from './contract/photo';
 import { providerContract } from './contract/providers';
+import { pullContract } from './contract/pull';
+import { purgeContract } from './contract/purge';
 import { pushContract } from './contract/push';
 import { signInContract } from './contract/signIn';
 import { peopleOf, testClock } from './support/people';
@@ -17,6 +19,8 @@ function contract(world) {
   describe('entitlements', () => entitlementContract(world));
   describe('the profile photo', () => photoContract(world));
   describe('sync: pushing', () => pushContract(world));
+  describe('sync: pulling', () => pullContract(world));
+  describe('sync: the purge', () => purgeContract(world));
 }
 
 describe('the server, through the HTTP client', () => {

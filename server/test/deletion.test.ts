@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { standInReceipt } from '@/dev/backend/standInStore';
 import { newEmail, newProof, otherThan, PNG, refused } from './support/people';
+import { record } from './support/records';
 import { serverForTests } from './support/server';
 
 describe('deleting an account', () => {
@@ -19,6 +20,7 @@ describe('deleting an account', () => {
     await user.putProfilePhoto(PNG);
     await user.redeemPromoCode(await world.createPromoCode(30));
     await user.verifyReceipt(standInReceipt({ id: user.userId, expiresAt: world.clock.inDays(30) }));
+    await user.push([record({ id: 'in-every-account' })]);
     await world.mailedCode(user.email, 'reset');
     return user;
   }

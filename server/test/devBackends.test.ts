@@ -9,6 +9,7 @@ import { startDevServer } from '@/dev/server/start';
 import { httpBackend } from '@/platform/httpBackend';
 import { createTestDatabase } from './support/database';
 import { DAY, peopleOf, PNG, refused, testClock } from './support/people';
+import { allRecords, pulled, record } from './support/records';
 
 describe('the in-memory backend', () => {
   const { now } = testClock();
@@ -19,11 +20,14 @@ describe('the in-memory backend', () => {
     const mira = await peopleOf(first.connect, first.mailbox).confirmed();
     await mira.putProfilePhoto(PNG);
     const granted = await mira.redeemPromoCode(await first.createPromoCode(7));
+    const client = record();
+    const { span } = await mira.push([client]);
 
     const reloaded = memoryBackend({ now, state: JSON.parse(saved) }).connect(() => mira.credentials);
     assert.deepEqual(await reloaded.getAccount(), await mira.getAccount());
     assert.deepEqual((await reloaded.getProfilePhoto()).bytes, PNG);
     assert.deepEqual(await reloaded.getEntitlements(), [granted]);
+    assert.deepEqual(await allRecords(reloaded, span.from), [pulled(client)]);
   });
 
   it('is unreachable while offline', async () => {

@@ -67,7 +67,7 @@ describe('the production entry points', () => {
   });
 
   for (const [how, way] of Object.entries(WAYS)) {
-    it(`migrate, serve, mail, make a promo code and stop cleanly, ${how}`, async (t) => {
+    it(`migrate, serve, mail, make a promo code, renew epochs and stop cleanly, ${how}`, async (t) => {
       const { child, lines, url } = await start(t, way);
       assert.match(url, /^http:\/\/127\.0\.0\.1:/);
       assert.equal((await fetch(`${url}/delete-account`)).status, 200);
@@ -76,6 +76,10 @@ describe('the production entry points', () => {
       const { stdout } = await run(...commandOf(way('promo', '--days', '30'), { SMTP_URL: '' }));
       const { expiresAt, lastCheckedAt } = await mira.redeemPromoCode(stdout.trim().split('\n').at(-1));
       assert.equal(Date.parse(expiresAt) - Date.parse(lastCheckedAt), 30 * DAY);
+
+      const { cursor } = await mira.pull({});
+      await run(...commandOf(way('epoch'), { SMTP_URL: '' }));
+      await refused(mira.pull({ since: cursor }), 'stale_cursor');
 
       child.kill('SIGTERM');
       assert.deepEqual(await once(child, 'close'), [0, null]);
@@ -140,6 +144,10 @@ describe('the production entry points', () => {
       assert.equal(said.match(/^\S+/gm).join(' '), names);
       assert.doesNotMatch(said, /hunter2|Invalid/);
     }
+  });
+
+  it('show how to renew epochs when given an argument', async () => {
+    assert.match(await complaint(built('epoch', '--help')), /Usage: epoch/);
   });
 
   it('give a promo code a deadline on request, and refuse bad arguments', async () => {

@@ -1,4 +1,7 @@
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SYNC_LIMITS } from '@/constants/sync';
 
 export const at = (minute) => new Date(Date.UTC(2026, 4, 1, 10, minute)).toISOString();
 
@@ -32,3 +35,11 @@ export async function allPages(device, since) {
 }
 
 export const allRecords = async (device, since) => (await allPages(device, since)).flatMap(({ records }) => records);
+
+/** Starts a long poll and sees that it waits. It is given up before its wait ends, so only a wake-up can answer it. */
+export async function longPoll(device, signal = AbortSignal.timeout(20_000)) {
+  const { cursor } = (await allPages(device)).at(-1);
+  const reply = device.pull({ since: cursor, wait: SYNC_LIMITS.waitSeconds }, signal);
+  assert.equal(await Promise.race([reply, sleep(150, 'waiting')]), 'waiting');
+  return { reply, cursor };
+}

@@ -24,7 +24,7 @@ export function serverForTests({
   rateLimits = ONE_NETWORK,
   proxies = 0,
 } = {}) {
-  const world = { clock: testClock(), logged: [] };
+  const world = { clock: testClock(), logged: [], startInstance };
 
   async function startInstance() {
     const server = await startServer({
