@@ -1,32 +1,33 @@
 import type { PullRequest } from '@/schemas/api/sync';
-import type { Bearer } from '../accounts/tokens';
 import { ApiError } from '../apiError';
 import type { Context } from '../context';
-import { admit } from './access';
+import type { Member } from './access';
 import { positionOf, pullReplyText } from './cursors';
 import { readPage } from './recordRows';
+import type { Watch } from './waitingRoom';
 
 /** Gives the reply as JSON, or nothing once the caller is `gone`. */
 export async function pull(
-  context: Context,
-  { accountId, tokenHash }: Bearer,
+  { db, waiting }: Context,
+  admitCaller: () => Promise<Member>,
   { since, wait = 0 }: PullRequest,
   gone: AbortSignal
 ): Promise<string | undefined> {
-  // The watch starts before the first look, or a change between the two would wake nobody.
-  const watch = context.waiting.watch(accountId, wait, gone);
+  let watch: Watch | undefined;
   try {
     while (!gone.aborted) {
       // Asked at each look: during a wait the token may be revoked, or Pro may end.
-      const head = await admit(context, tokenHash);
-      const position = positionOf(head, since);
+      const member = await admitCaller();
+      const { accountId, syncCounter } = member;
+      const position = positionOf(member, since);
       if (position === undefined) throw new ApiError('stale_cursor');
-      if (position < head.syncCounter) {
-        return pullReplyText(head, await readPage(context.db, accountId, position, head.syncCounter));
-      }
-      if (!(await watch.next())) return pullReplyText(head, []);
+      if (position < syncCounter) return pullReplyText(member, await readPage(db, accountId, position, syncCounter));
+
+      // A new watch is followed by another look, since a change just before it woke nobody.
+      if (wait > 0 && !watch) watch = waiting.watch(accountId, wait, gone);
+      else if (!(await watch?.next())) return pullReplyText(member, []);
     }
   } finally {
-    watch.end();
+    watch?.end();
   }
 }

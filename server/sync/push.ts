@@ -1,5 +1,7 @@
-import { asBearer, type Bearer } from '../accounts/tokens';
+import type { Bearer } from '../accounts/tokens';
 import type { Context } from '../context';
+import { transaction } from '../db/database';
+import { lockCounter } from './access';
 import { cursorAt } from './cursors';
 import { heldRecords, heldVersions, storeChanges } from './recordRows';
 import { judge, pushReplyText, readArrival } from './verdicts';
@@ -9,12 +11,14 @@ export function push({ db, now }: Context, bearer: Bearer, records: unknown[]): 
   const arrivals = records.map((record) => readArrival(record, Buffer.byteLength));
   const sound = arrivals.filter((arrival) => typeof arrival !== 'string');
 
-  return asBearer(db, bearer, async (tx, account) => {
-    const { verdicts, changes, winners } = judge(arrivals, await heldVersions(tx, account.id, sound));
-    if (changes.length > 0) await storeChanges(tx, account, changes, now());
-    return pushReplyText(verdicts, winners.length > 0 ? await heldRecords(tx, account.id, winners) : [], {
-      from: cursorAt(account, account.syncCounter),
-      to: cursorAt(account, account.syncCounter + changes.length),
+  return transaction(db, async (tx) => {
+    const member = await lockCounter(tx, bearer);
+    const { accountId, syncCounter } = member;
+    const { verdicts, changes, winners } = judge(arrivals, await heldVersions(tx, accountId, sound));
+    if (changes.length > 0) await storeChanges(tx, member, changes, now());
+    return pushReplyText(verdicts, winners.length > 0 ? await heldRecords(tx, accountId, winners) : [], {
+      from: cursorAt(member, syncCounter),
+      to: cursorAt(member, syncCounter + changes.length),
     });
   });
 }

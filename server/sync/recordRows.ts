@@ -2,7 +2,8 @@ import { type SQL, sql } from 'drizzle-orm';
 import { SYNC_LIMITS } from '@/constants/sync';
 import type { PackedRecord } from '@/schemas/api/sync';
 import type { Queries } from '../db/database';
-import { type AccountRow, accounts, records } from '../db/tables';
+import { accounts, records } from '../db/tables';
+import type { Member } from './access';
 import { announcement } from './changeFeed';
 import type { Arrival, Key, Version } from './verdicts';
 
@@ -30,24 +31,30 @@ export async function heldRecords(db: Queries, accountId: string, keys: Key[]): 
 }
 
 /** Stores a batch, moves the counter and wakes the waiting devices. The caller holds the account's lock. */
-export async function storeChanges(tx: Queries, account: AccountRow, changes: Arrival[], now: Date): Promise<void> {
+export async function storeChanges(tx: Queries, member: Member, changes: Arrival[], now: Date): Promise<void> {
+  const { accountId, syncCounter } = member;
+  const envelopes = JSON.stringify(changes, ['table', 'id', 'updatedAt', 'deletedAt', 'rev', 'replaces', 'clientId']);
+  // A line each, which spares escaping and parsing them a second time: JSON.stringify writes no line break.
+  const contents = changes.map(({ data }) => data ?? 'null').join('\n');
   await tx.execute(sql`
     with stored as (
       insert into ${records}
         (account_id, "table", id, updated_at, deleted_at, rev, replaces, data, client_id, position, received_at)
-      select ${account.id}, "table", id, "updatedAt", "deletedAt", rev, replaces, data, "clientId",
-        ${account.syncCounter} + ordinality, ${now}
-      from rows from (json_to_recordset(${JSON.stringify(changes)}) as (
-        "table" text, id text, "updatedAt" text, "deletedAt" text, rev text, replaces json, data text, "clientId" text
-      )) with ordinality
+      select ${accountId}, "table", id, "updatedAt", "deletedAt", rev, replaces, string_to_table, "clientId",
+        ${syncCounter} + ordinality, ${now}
+      from rows from (
+        json_to_recordset(${envelopes})
+          as ("table" text, id text, "updatedAt" text, "deletedAt" text, rev text, replaces json, "clientId" text),
+        string_to_table(${contents}, chr(10), 'null')
+      ) with ordinality
       on conflict (account_id, "table", id) do update
       set (updated_at, deleted_at, rev, replaces, data, client_id, position, received_at) = (
         excluded.updated_at, excluded.deleted_at, excluded.rev, excluded.replaces, excluded.data, excluded.client_id,
         excluded.position, excluded.received_at
       )
     )
-    update ${accounts} set sync_counter = sync_counter + ${changes.length} where id = ${account.id}
-    returning ${announcement(account.id)}`);
+    update ${accounts} set sync_counter = sync_counter + ${changes.length} where id = ${accountId}
+    returning ${announcement(accountId)}`);
 }
 
 type PageRow = PackedRecord & { position: number };

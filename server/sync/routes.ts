@@ -5,8 +5,8 @@ import { GZIP, SYNC_LIMITS } from '@/constants/sync';
 import { pullRequest, pushRequest } from '@/schemas/api/sync';
 import { parse } from '../apiError';
 import type { Context } from '../context';
-import { bearerOf, tokenHashOf } from '../http/caller';
-import { admit } from './access';
+import { tokenHashOf } from '../http/caller';
+import { prepareAdmission } from './access';
 import { pull } from './pull';
 import { push } from './push';
 
@@ -22,10 +22,12 @@ async function sendJson(request: Request, response: Response, text: string): Pro
 }
 
 export function syncRoutes(context: Context): Router {
+  const admit = prepareAdmission(context);
+
   return Router()
     .post('/sync/push', async (request, response) => {
       // The caller comes first, so that a stranger's megabytes are never held in memory.
-      const member = await admit(context, tokenHashOf(request));
+      const member = await admit(tokenHashOf(request));
       if (request.is(GZIP.type)) request.headers['content-encoding'] = 'gzip';
       await readBody(request, response);
       await sendJson(request, response, await push(context, member, parse(pushRequest, request.body).records));
@@ -33,8 +35,8 @@ export function syncRoutes(context: Context): Router {
     .get('/sync/pull', async (request, response) => {
       const gone = new AbortController();
       response.on('close', () => gone.abort());
-      const bearer = await bearerOf(context, request);
-      const reply = await pull(context, bearer, parse(pullRequest, request.query), gone.signal);
+      const tokenHash = tokenHashOf(request);
+      const reply = await pull(context, () => admit(tokenHash), parse(pullRequest, request.query), gone.signal);
       // Or the device's next poll would come down the same connection, and keep a stopping server busy.
       if (context.waiting.isClosed()) response.set('Connection', 'close');
       if (reply) await sendJson(request, response, reply);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { startCluster } from './support/cluster';
+import { queryAt } from './support/database';
 import { times } from './support/people';
 import { allRecords, longPoll, record, statuses } from './support/records';
 import { addSubscribers, startServerProcess } from './support/serverProcess';
@@ -92,5 +93,15 @@ describe('sync through crashes', () => {
 
   it('loses none when PostgreSQL crashes or restarts under load', async () => {
     await survive(['immediate', 'fast', 'immediate'].map((mode) => () => cluster.restart(mode)));
+  });
+
+  it('wakes a poll after the listening connection goes silent without closing', async (t) => {
+    const device = server.deviceOf((await addSubscribers(cluster.url, 1))[0]);
+    const { reply } = await longPoll(device);
+    const [{ pid }] = await queryAt(cluster.url, `select pid from pg_stat_activity where query like 'listen %'`);
+    process.kill(pid, 'SIGSTOP');
+    t.after(() => process.kill(pid, 'SIGCONT'));
+    await device.push([record()]);
+    assert.equal((await reply).records.length, 1);
   });
 });

@@ -9,7 +9,7 @@ const user = encodeURIComponent(process.env.PGUSER ?? userInfo().username);
 const LOCAL_SERVER = `postgres://${user}@localhost/postgres${existsSync(SOCKET) ? `?host=${SOCKET}` : ''}`;
 const SERVER = process.env.DATABASE_URL || LOCAL_SERVER;
 
-async function queryAt(connectionString: string, text: string, values?: unknown[]) {
+export async function queryAt(connectionString: string, text: string, values?: unknown[]) {
   const client = new Client({ connectionString, connectionTimeoutMillis: 10_000 });
   await client.connect();
   return (await client.query(text, values).finally(() => client.end())).rows;
