@@ -6,13 +6,13 @@ import { migrate } from './migrate';
 import { purge } from './purge';
 import { Writer, type Stamper } from './writer';
 
-type CommitListener = (tables: ReadonlySet<string>) => void;
+type CommitListener = (topics: ReadonlySet<string>) => void;
 
 /** The colorist's records on this device. */
 export interface Book extends Stamper {
   today(): string;
   read<Result>(work: Work<Result>): Promise<Result>;
-  /** Commits all of the work or none of it, then announces the tables that changed. */
+  /** Commits all of the work or none of it, then announces what changed. */
   write<Result>(work: (writer: Writer) => Promise<Result>): Promise<Result>;
   onCommit(listener: CommitListener): () => void;
   /** Makes the order of names that of an alphabet. It costs nothing when it already is. */
@@ -49,12 +49,12 @@ export async function openBook(driver: SqlDriver, { now, newId }: Stamper): Prom
         return work(db);
       }),
     async write(work) {
-      const { result, tables } = await connection.transaction(async (db) => {
+      const { result, topics } = await connection.transaction(async (db) => {
         if (indexed.day !== today()) indexed.day = undefined;
         const writer = new Writer(db, { now, newId });
-        return { result: await work(writer), tables: writer.changedTables };
+        return { result: await work(writer), topics: writer.topics };
       });
-      if (tables.size > 0) listeners.forEach((listener) => listener(tables));
+      if (topics.size > 0) listeners.forEach((listener) => listener(topics));
       return result;
     },
     onCommit(listener) {

@@ -14,16 +14,34 @@ export interface KeptMembership {
   unsentReceipts: StoreReceipt[];
   /** The entitlements may be out of date, because the user signed in or out or was granted one. */
   owesCheck?: boolean;
+  /** Sync is on until it is turned off. */
+  syncEnabled?: boolean;
+}
+
+/** The account that the book belongs to, and how far sync with it has come. It outlasts signing out. */
+export interface Binding {
+  /** New whenever sync starts over, so that an answer to an earlier request can be told and dropped. */
+  id: string;
+  userId: string;
+  cursor?: string;
+  syncedAt?: string;
 }
 
 interface DeviceValues {
   membership: KeptMembership;
+  binding: Binding;
   /** The alphabet that the client index is sorted in. */
   alphabet: string;
   /** The profile photo, relative to the app's own folder. */
   photoPath: string;
   /** The photo, or the lack of one, that an account no longer needs to be sent. */
-  photoSettled: { userId: string; path?: string };
+  photoSettled: {
+    userId: string;
+    path?: string;
+    key?: string;
+    /** The server has been restored from a backup since. */
+    mayBeLost?: boolean;
+  };
 }
 
 export async function readDeviceValue<Key extends keyof DeviceValues>(

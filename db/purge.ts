@@ -1,49 +1,46 @@
-import { and, eq, exists, isNotNull, isNull, lte, notExists, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, exists, isNotNull, isNull, lte, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import { PURGE_AFTER_DAYS } from '@/constants/limits';
+import { EARLIER_VERSIONS } from '@/constants/sync';
 import { daysAfter } from '@/helpers/entitlements';
 import type { Db } from './connection';
-import { contactLinks, records } from './tables';
-import { EARLIER_VERSIONS } from './writer';
+import { columnsOf, hasLiveRecords, liveIn } from './rows';
+import { contactLinks, records, unreadable } from './tables';
 
-const STUB = { data: null, clientId: null, date: null, createdAt: null };
+const STUB = columnsOf(null);
 
 /**
  * Erases what was deleted long enough ago. The stub keeps its stamp, rev and pending mark, so the delete still syncs.
- * A deleted client who has a live record, added on another device, is left until the colorist decides.
+ * A deleted client who has a live record, added on another device, is left until the colorist decides. An earlier
+ * version has its own 30 days, since a device that was long offline can bring one of a record that is purged already.
  */
 export async function purge(db: Db, now: Date): Promise<void> {
-  const other = alias(records, 'other');
-  const others = (...conditions: SQL[]): SQLWrapper =>
-    db
-      .select({ id: other.id })
-      .from(other)
-      .where(and(...conditions));
-  const isStub = (table: SQLWrapper | string, id: SQLWrapper): SQL =>
-    exists(others(eq(other.table, table), eq(other.id, id), isNull(other.data)));
-  const cutoff = daysAfter(now, -PURGE_AFTER_DAYS).toISOString();
-
-  const erased = await db
-    .update(records)
-    .set(STUB)
-    .where(
-      and(
-        lte(records.deletedAt, cutoff),
-        isNotNull(records.data),
-        notExists(others(eq(other.clientId, records.id), isNull(other.deletedAt)))
-      )
-    )
-    .returning({ id: records.id });
-  if (erased.length === 0) return;
+  const stub = alias(records, 'stub');
+  const isStub = (table: SQLWrapper | string, id: SQLWrapper, also?: SQL): SQL =>
+    exists(
+      db
+        .select({ id: stub.id })
+        .from(stub)
+        .where(and(eq(stub.table, table), eq(stub.id, id), isNull(stub.data), also))
+    );
+  const isDue = lte(records.keptSince, daysAfter(now, -PURGE_AFTER_DAYS).toISOString());
 
   await db
     .update(records)
-    .set({ ...STUB, deletedAt: cutoff })
+    .set(STUB)
+    .where(and(isNotNull(records.deletedAt), isNotNull(records.data), isDue, not(hasLiveRecords(db))));
+  await db
+    .update(records)
+    .set({ ...STUB, deletedAt: sql`${records.updatedAt}` })
     .where(
       and(
-        eq(records.table, EARLIER_VERSIONS),
+        liveIn(EARLIER_VERSIONS),
+        isDue,
         isStub(sql`(${records.data} ->> 'table')`, sql`(${records.data} ->> 'recordId')`)
       )
     );
+  await db
+    .delete(unreadable)
+    .where(isStub(unreadable.table, unreadable.id, sql`${stub.updatedAt} > ${unreadable.record} ->> 'updatedAt'`));
   await db.delete(contactLinks).where(isStub('clients', contactLinks.clientId));
 }

@@ -1,10 +1,16 @@
-import { and, desc, eq, isNull, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, exists, isNotNull, isNull, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+import type { Content } from '@/schemas/api/sync';
 import type { CardTable, Stored, Table } from '@/schemas/records';
 import type { Db } from './connection';
-import { among } from './sqlLists';
+import { among, amongPairs } from './sqlLists';
 import { records } from './tables';
 
 export type RecordRow = typeof records.$inferSelect;
+
+export type RecordKey = Pick<RecordRow, 'table' | 'id'>;
+/** A row on its way into the book, which adds what only this device knows of it. */
+export type NewRow = Omit<RecordRow, 'keptSince' | 'rejection'>;
 
 export interface Page {
   offset: number;
@@ -13,12 +19,39 @@ export interface Page {
 
 export const storedColumns = { id: records.id, updatedAt: records.updatedAt, rev: records.rev, data: records.data };
 
-export function contentOf(row: Pick<RecordRow, 'data'> | undefined): Record<string, unknown> {
+export function contentOf(row: Pick<RecordRow, 'data'> | undefined): Content {
   return JSON.parse(row?.data ?? '{}');
 }
 
+const textOrNull = (value: unknown): string | null => (typeof value === 'string' ? value : null);
+
+/** The columns that hold content. Null makes a stub. */
+export function columnsOf(content: Content | null): Pick<RecordRow, 'data' | 'clientId' | 'date' | 'createdAt'> {
+  return {
+    data: content && JSON.stringify(content),
+    clientId: textOrNull(content?.clientId),
+    date: textOrNull(content?.date),
+    createdAt: textOrNull(content?.createdAt),
+  };
+}
+
+export const keyOf = ({ table, id }: RecordKey): string => `${table}:${id}`;
+
+export function keyedBy(keys: readonly RecordKey[], of: Record<keyof RecordKey, SQLWrapper> = records): SQL {
+  return amongPairs(
+    [of.table, of.id],
+    keys.map(({ table, id }) => [table, id])
+  );
+}
+
+/** The rows that the book has of some records, deleted ones too, by `keyOf`. */
+export async function rowsAt(db: Db, keys: readonly RecordKey[]): Promise<Map<string, RecordRow>> {
+  const rows = keys.length > 0 ? await db.select().from(records).where(keyedBy(keys)) : [];
+  return new Map(rows.map((row) => [keyOf(row), row]));
+}
+
 export function toStored<T extends Table>(row: Pick<RecordRow, keyof typeof storedColumns>): Stored<T> {
-  return { id: row.id, ...contentOf(row), updatedAt: row.updatedAt, rev: row.rev } as Stored<T>;
+  return Object.assign(contentOf(row), { id: row.id, updatedAt: row.updatedAt, rev: row.rev }) as Stored<T>;
 }
 
 export function liveIn(table: Table): SQL | undefined {
@@ -27,6 +60,22 @@ export function liveIn(table: Table): SQL | undefined {
 
 export function liveOnCard(clientId: string | SQLWrapper, table?: CardTable): SQL | undefined {
   return and(eq(records.clientId, clientId), table ? liveIn(table) : isNull(records.deletedAt));
+}
+
+/** Whether the record is a client with anything live on the card. */
+export function hasLiveRecords(db: Db): SQL {
+  const child = alias(records, 'child');
+  return exists(
+    db
+      .select({ id: child.id })
+      .from(child)
+      .where(and(eq(child.clientId, records.id), isNull(child.deletedAt)))
+  );
+}
+
+/** A client who was deleted on one device while another added to the card. */
+export function isRecovered(db: Db): SQL | undefined {
+  return and(eq(records.table, 'clients'), isNotNull(records.deletedAt), hasLiveRecords(db));
 }
 
 export const newestFirst = [desc(records.date), desc(records.createdAt), desc(records.id)];

@@ -8,6 +8,10 @@ export function among(column: SQLWrapper, values: readonly string[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 
+export function amongPairs(columns: [SQLWrapper, SQLWrapper], pairs: readonly [unknown, unknown][]): SQL {
+  return sql`${columns} in (select value ->> 0, value ->> 1 from json_each(${JSON.stringify(pairs)}))`;
+}
+
 /** Inserts rows, in one statement. Where a key is taken the row is overwritten, unless `whenTaken` says otherwise. */
 export async function putAll<T extends SQLiteTable>(
   db: Db,

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { Level } from '@/constants/trade';
+import type { Rejection } from '@/schemas/api/sync';
 import type { Client } from '@/schemas/records';
 
 /**
@@ -25,6 +26,10 @@ export const records = sqliteTable(
     createdAt: text('created_at'),
     /** Null once purged. The row stays as a stub, so a device that was long offline cannot bring the record back. */
     data: text('data'),
+    /** When this device came to hold a delete or an earlier version. The purge counts from here, trusting no other clock. */
+    keptSince: text('kept_since'),
+    /** Why the server would not take this rev. */
+    rejection: text('rejection').$type<Rejection>(),
   },
   (row) => [
     primaryKey({ columns: [row.table, row.id] }),
@@ -32,7 +37,28 @@ export const records = sqliteTable(
     index('records_to_purge')
       .on(row.deletedAt)
       .where(sql`"deleted_at" is not null and "data" is not null`),
+    index('records_to_send')
+      .on(row.pending)
+      .where(sql`"pending" = 1`),
+    index('records_rejected')
+      .on(row.rejection)
+      .where(sql`"rejection" is not null`),
+    index('records_deleted')
+      .on(row.table, row.deletedAt, row.id)
+      .where(sql`"deleted_at" is not null`),
   ]
+);
+
+/** Records from the server that break this release's rules. Each start tries them again, since an update may read them. */
+export const unreadable = sqliteTable(
+  'unreadable',
+  {
+    table: text('table_name').notNull(),
+    id: text('id').notNull(),
+    record: text('record', { mode: 'json' }).notNull(),
+    dismissed: integer('dismissed', { mode: 'boolean' }).notNull().default(false),
+  },
+  (row) => [primaryKey({ columns: [row.table, row.id] })]
 );
 
 /** One row for each live client, derived from `records`, so that the list and the card never read a history. */

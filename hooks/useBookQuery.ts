@@ -10,10 +10,10 @@ import {
 } from '@tanstack/react-query';
 import { useId } from 'react';
 import type { Page } from '@/db/rows';
-import type { Table } from '@/schemas/records';
+import type { Topic } from '@/db/writer';
 
-/** A key starts with the tables that the answer depends on, which is how a commit finds the queries to refresh. */
-export type BookKey = readonly [tables: readonly Table[], ...rest: unknown[]];
+/** A key starts with the topics that the answer depends on, which is how a commit finds the queries to refresh. */
+export type BookKey = readonly [topics: readonly Topic[], ...rest: unknown[]];
 
 /** The book is on the device: it needs no network, and is fresh until a commit says otherwise. */
 const LOCAL = { networkMode: 'always', staleTime: Infinity, retry: false } as const;

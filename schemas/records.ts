@@ -42,7 +42,6 @@ export const recordSchemas = {
   profile: z.object({
     name: text(LIMITS.name).optional(),
     email: email.optional(),
-    photoRemoteKey: z.string().optional(),
     country: z.string().length(2).optional(),
     city: shortText.optional(),
     locale: shortText.optional(),
@@ -50,6 +49,8 @@ export const recordSchemas = {
     oxidantScale: z.enum(OXIDANT_SCALES).optional(),
     currency: currency.optional(),
   }),
+  /** Apart from the profile, so that an upload in the background never competes with what the colorist typed. */
+  profilePhoto: z.object({ photoRemoteKey: z.string().optional() }),
   clients: z.object({
     ownerId: z.uuid(),
     name: requiredText(LIMITS.name, 'name'),
@@ -90,11 +91,20 @@ export const recordSchemas = {
     product: shortText.optional(),
     instructions: requiredText(LIMITS.longText),
   }),
+  earlierVersions: z.object({ table: z.string(), recordId: z.string(), fields: z.record(z.string(), z.unknown()) }),
 };
 
 export type Table = keyof typeof recordSchemas;
+export const TABLES = Object.keys(recordSchemas) as Table[];
 export type CardTable = (typeof CARD_TABLES)[number];
 export type Fields<T extends Table> = z.infer<(typeof recordSchemas)[T]>;
+
+const isKnown = (table: string): table is Table => Object.hasOwn(recordSchemas, table);
+
+/** Whether the book can hold this content. A table of a newer release is held unread, so anything in it will do. */
+export function isReadable(table: string, content: unknown): boolean {
+  return !isKnown(table) || recordSchemas[table].safeParse(content).success;
+}
 
 export interface Stamps {
   id: string;

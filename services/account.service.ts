@@ -1,17 +1,26 @@
+import { isNotNull } from 'drizzle-orm';
 import type { Book } from '@/db/book';
-import { writeDeviceValue } from '@/db/deviceValues';
+import { readDeviceValue } from '@/db/deviceValues';
+import { bind, unbind } from '@/db/sync/binding';
+import { records } from '@/db/tables';
 import type { Account, Provider, Session } from '@/schemas/api/accounts';
 import type { Membership } from './membership';
 import type { BackendApi } from './ports/backendApi';
 import type { Online } from './ports/online';
 
+export interface Entry {
+  email?: string;
+  /** Asked when the book belongs to another account. It may wipe the book first. Without a yes, nobody is signed in. */
+  mayTakeBook?(): Promise<boolean>;
+}
+
 export interface AccountService {
-  /** Signs in by any request that gives a session. */
-  enter(request: (api: BackendApi) => Promise<Session>, email?: string): Promise<void>;
+  /** Signs in by any request that gives a session, and says whether the user went through with it. */
+  enter(request: (api: BackendApi) => Promise<Session>, entry?: Entry): Promise<boolean>;
   /** Makes any request that gives the account, and keeps the answer. */
   change(request: (api: BackendApi) => Promise<Account>): Promise<void>;
   /** These two say whether the user went through with the provider's sheet. */
-  enterWith(provider: Provider): Promise<boolean>;
+  enterWith(provider: Provider, entry?: Entry): Promise<boolean>;
   link(provider: Provider): Promise<boolean>;
   /** Works offline too. The book stays on the device. */
   signOut(): Promise<void>;
@@ -24,8 +33,23 @@ export function createAccountService(
   { providers }: Online,
   catchUp: () => Promise<void>
 ): AccountService {
-  const enter: AccountService['enter'] = async (request, email) => {
+  async function takeBook(userId: string, mayTakeBook: Entry['mayTakeBook']): Promise<boolean> {
+    const { owner, hasContent } = await book.read(async (db) => ({
+      owner: (await readDeviceValue(db, 'binding'))?.userId,
+      hasContent: await db.select({ id: records.id }).from(records).where(isNotNull(records.data)).limit(1).get(),
+    }));
+    if (owner === userId) return true;
+    if (owner && hasContent && !(await mayTakeBook?.())) return false;
+    await book.write((writer) => bind(writer, userId));
+    return true;
+  }
+
+  const enter: AccountService['enter'] = async (request, { email, mayTakeBook } = {}) => {
     const { token, userId } = await membership.call(request);
+    if (!(await takeBook(userId, mayTakeBook))) {
+      membership.giveBack(token);
+      return false;
+    }
     // If the connection drops here the user is still signed in, and the next check fills in the rest.
     await membership.begin(token, {
       userId,
@@ -36,6 +60,7 @@ export function createAccountService(
       providers: [],
     });
     await catchUp();
+    return true;
   };
 
   const change: AccountService['change'] = async (request) =>
@@ -45,10 +70,9 @@ export function createAccountService(
     enter,
     change,
 
-    async enterWith(provider) {
+    async enterWith(provider, entry) {
       const proof = await providers[provider]?.();
-      if (proof) await enter((api) => api.signInWithProvider(provider, proof));
-      return !!proof;
+      return !!proof && enter((api) => api.signInWithProvider(provider, proof), entry);
     },
 
     async link(provider) {
@@ -66,8 +90,7 @@ export function createAccountService(
     async deleteAccount() {
       await membership.call((api) => api.deleteAccount());
       await membership.end({ owesWipeChoice: true, entitlements: [], ownEntitlements: [] });
-      // A photo that is kept now belongs to no account.
-      await book.write((writer) => writeDeviceValue(writer.db, 'photoSettled', undefined));
+      await book.write(unbind);
       void catchUp();
     },
   };

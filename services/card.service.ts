@@ -8,7 +8,7 @@ export interface CardService {
   page<T extends CardTable>(table: T, clientId: string, page: Page): Promise<Stored<T>[]>;
   find<T extends CardTable>(table: T, id: string): Promise<Stored<T> | undefined>;
   save<T extends CardTable>(table: T, edit: Edit<T>): Promise<Stored<T>>;
-  remove(table: CardTable, id: string): Promise<void>;
+  remove(table: CardTable, id: string, baseRev?: string): Promise<void>;
 }
 
 export function createCardService(book: Book): CardService {
@@ -16,6 +16,6 @@ export function createCardService(book: Book): CardService {
     page: (table, clientId, page) => book.read((db) => listOnCard(db, table, clientId, page)),
     find: (table, id) => book.read(async (db) => (await findLive(db, table, [id]))[0]),
     save: (table, edit) => book.write((writer) => writer.save(table, edit)),
-    remove: (table, id) => book.write((writer) => writer.remove(table, id)),
+    remove: (table, id, baseRev) => book.write((writer) => writer.remove(table, id, baseRev)),
   };
 }

@@ -1,12 +1,10 @@
-import { and, count, gt } from 'drizzle-orm';
+import { and, count, eq, gt, isNotNull, isNull, or } from 'drizzle-orm';
 import type { Book } from '@/db/book';
 import type { Db } from '@/db/connection';
-import { liveIn, storedColumns, toStored } from '@/db/rows';
-import { among } from '@/db/sqlLists';
+import { isRecovered, storedColumns } from '@/db/rows';
 import { records } from '@/db/tables';
-import type { Stored } from '@/schemas/records';
 import { openCsvExport } from './export/csvExport';
-import { EXPORTED_TABLES, type ExportedTable } from './export/exportWriter';
+import { EXPORTED_TABLES, type ExportedRow } from './export/exportWriter';
 import { openJsonExport } from './export/jsonExport';
 import type { Membership } from './membership';
 import type { Outbox } from './ports/device';
@@ -21,14 +19,18 @@ export interface ExportService {
 
 const PAGE_SIZE = 1000;
 
-async function pageAfter<T extends ExportedTable>(db: Db, table: T, lastId = ''): Promise<Stored<T>[]> {
-  const rows = await db
-    .select(storedColumns)
+/** The profile is in the file's header, and the key of its photo means nothing outside its account. */
+const LEFT_OUT = ['profile', 'profilePhoto'];
+
+/** Live records, and recovered clients, without whom some of those would have no name. */
+function pageAfter(db: Db, table: string, lastId = ''): Promise<ExportedRow[]> {
+  const isExported = or(isNull(records.deletedAt), and(isNotNull(records.data), isRecovered(db)));
+  return db
+    .select({ ...storedColumns, deletedAt: records.deletedAt, replaces: records.replaces })
     .from(records)
-    .where(and(liveIn(table), gt(records.id, lastId)))
+    .where(and(eq(records.table, table), gt(records.id, lastId), isExported))
     .orderBy(records.id)
     .limit(PAGE_SIZE);
-  return rows.map(toStored<T>);
 }
 
 export function createExportService(
@@ -49,19 +51,17 @@ export function createExportService(
 
       // One turn on the connection, so the file shows the book at one moment.
       await book.read(async (db) => {
-        const all = await db
-          .select({ total: count() })
-          .from(records)
-          .where(among(records.table, EXPORTED_TABLES))
-          .get();
+        const held = await db.select({ table: records.table, size: count() }).from(records).groupBy(records.table);
+        const total = held.reduce((sum, { size }) => sum + size, 0);
+        const others = held.map(({ table }) => table).filter((table) => !LEFT_OUT.includes(table));
         let done = 0;
-        for (const table of EXPORTED_TABLES) {
+        for (const table of new Set([...EXPORTED_TABLES, ...others])) {
           writer.startTable?.(table);
           let page = await pageAfter(db, table);
           while (page.length > 0) {
             writer.addPage(table, page);
             done += page.length;
-            onProgress?.(done / (all?.total ?? done));
+            onProgress?.(done / total);
             page = await pageAfter(db, table, page.at(-1)?.id);
           }
         }

@@ -7,11 +7,15 @@ import { createClientListService, type ClientListService } from './clientList.se
 import { createContactsService, type ContactsService } from './contacts.service';
 import { createExportService, type ExportService } from './export.service';
 import { loadMembership, type Membership } from './membership';
-import { createPhotoUploadService, type PhotoUploadService } from './photoUpload.service';
 import { createPlanService, type PlanService } from './plan.service';
 import type { Device } from './ports/device';
 import { createProService, type ProService } from './pro.service';
 import { createProfileService, type ProfileService } from './profile.service';
+import { createProfilePhotoService, type ProfilePhotoService } from './profilePhoto.service';
+import { createRecoveredService, type RecoveredService } from './recovered.service';
+import { createSetAsideService, type SetAsideService } from './setAside.service';
+import { createSyncService, type SyncService } from './sync.service';
+import { createVersionsService, type VersionsService } from './versions.service';
 import { wipe } from './wipe';
 
 export interface Services {
@@ -27,15 +31,20 @@ export interface Services {
   membership: Membership;
   account: AccountService;
   pro: ProService;
-  photoUpload: PhotoUploadService;
+  profilePhoto: ProfilePhotoService;
+  sync: SyncService;
+  versions: VersionsService;
+  recovered: RecoveredService;
+  setAside: SetAsideService;
   wipe(): Promise<void>;
 }
 
 export async function openServices(device: Device): Promise<Services> {
   const book = await openBook(await device.openDatabase(), device);
   const profile = createProfileService(book, device);
-  const membership = await loadMembership(book, device, async () => (await profile.get()).locale);
+  const membership = await loadMembership(book, device, profile.language);
   const pro = createProService(membership, device, book.now);
+  const profilePhoto = createProfilePhotoService(book, membership, profile, device.photos);
   return {
     book,
     clientList: createClientListService(book),
@@ -49,7 +58,11 @@ export async function openServices(device: Device): Promise<Services> {
     membership,
     account: createAccountService(book, membership, device, pro.checkIfDue),
     pro,
-    photoUpload: createPhotoUploadService(book, membership, profile, device.photos),
+    profilePhoto,
+    sync: createSyncService(book, membership, pro, profilePhoto),
+    versions: createVersionsService(book),
+    recovered: createRecoveredService(book),
+    setAside: createSetAsideService(book),
     wipe: () => wipe(book, profile, device.outbox),
   };
 }

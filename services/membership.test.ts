@@ -3,7 +3,7 @@ import { memoryBackend } from '@/dev/backend/memoryBackend';
 import { TEST_LOGINS, TEST_PROMO_CODES } from '@/dev/backend/seeds';
 import { standInReceipt } from '@/dev/backend/standInStore';
 import { proStanding } from '@/helpers/proStanding';
-import { memorySecrets, newClock, openSalon } from '@/test/support/salon';
+import { memoryPhotos, memorySecrets, newClock, openSalon } from '@/test/support/salon';
 import { sqliteDriver } from '@/test/support/sqlite';
 
 const jpeg = (mark) => Uint8Array.of(0xff, 0xd8, 0xff, mark);
@@ -15,26 +15,23 @@ beforeEach(() => {
 });
 
 /** A phone. `restart` keeps all that it has stored, but for the parts given. */
-async function phone({ driver = sqliteDriver(), secrets = memorySecrets(), files = new Map() } = {}) {
-  const photos = {
-    pickSquare: jest.fn(),
-    keep: async (bytes, path = randomUUID()) => files.set(path, bytes) && path,
-    read: async (path) => files.get(path),
-    remove: async (path) => files.delete(path),
-  };
+async function phone({ driver = sqliteDriver(), secrets = memorySecrets(), photos = memoryPhotos() } = {}) {
   const salon = await openSalon({ driver, secrets, photos, clock, backend: backend.connect });
   return {
     ...salon,
     secrets,
-    files,
-    restart: (parts?) => phone({ driver, secrets, files, ...parts }),
-    signIn: (login) => salon.account.enter((api) => api.signIn(login)).then(salon.photoUpload.sendIfDue),
+    files: photos.files,
+    restart: (parts?) => phone({ driver, secrets, photos, ...parts }),
+    signIn: (login) =>
+      salon.account
+        .enter((api) => api.signIn(login), { mayTakeBook: async () => true })
+        .then(salon.profilePhoto.catchUp),
     standing: () => proStanding(salon.membership.state().entitlements, clock.now).state,
     remotePhoto: async () => (await salon.membership.call((api) => api.getProfilePhoto()))?.bytes,
     async pickPhoto(bytes) {
-      photos.pickSquare.mockResolvedValue(bytes);
+      photos.pickSquare = async () => bytes;
       await salon.profile.pickPhoto();
-      await salon.photoUpload.sendIfDue();
+      await salon.profilePhoto.catchUp();
     },
   };
 }
@@ -160,13 +157,13 @@ describe('the profile photo', () => {
     await device.pickPhoto(jpeg(1));
     isOnline = true;
     const restarted = await device.restart();
-    await restarted.photoUpload.sendIfDue();
+    await restarted.profilePhoto.catchUp();
 
     const second = await phone();
     await second.signIn(TEST_LOGINS.free);
     expect([...second.files.values()]).toEqual([jpeg(1)]);
     await restarted.profile.setPhoto(undefined);
-    await restarted.photoUpload.sendIfDue();
+    await restarted.profilePhoto.catchUp();
     expect(await second.remotePhoto()).toBeUndefined();
   });
 

@@ -1,7 +1,7 @@
 import type { Book } from '@/db/book';
 import { readDeviceValue, writeDeviceValue, type KeptMembership } from '@/db/deviceValues';
 import type { Account } from '@/schemas/api/accounts';
-import { BackendError, type BackendApi } from './ports/backendApi';
+import { BackendError, type BackendApi, type Credentials } from './ports/backendApi';
 import type { Online } from './ports/online';
 
 export interface MembershipState extends KeptMembership {
@@ -18,6 +18,8 @@ export interface Membership {
   call<Result>(request: (api: BackendApi) => Promise<Result>): Promise<Result>;
   begin(token: string, account: Account): Promise<void>;
   end(why?: Partial<MembershipState>): Promise<void>;
+  /** Ends a sign-in that was never begun here. */
+  giveBack(token: string): void;
 }
 
 export async function loadMembership(
@@ -45,11 +47,15 @@ export async function loadMembership(
     }
   }
 
+  async function credentialsWith(token: string | null): Promise<Credentials> {
+    return { token, installSecret: await (installSecret ??= readInstallSecret()), language: await language() };
+  }
+
   const api = backend?.(async () => {
     const token = state.account ? await secrets.get('token') : null;
     // A book restored to a new phone comes without the secure store.
     if (state.account && !token) throw new BackendError('unauthorized');
-    return { token, installSecret: await (installSecret ??= readInstallSecret()), language: await language() };
+    return credentialsWith(token);
   });
 
   async function update(change: Partial<MembershipState>): Promise<void> {
@@ -77,6 +83,12 @@ export async function loadMembership(
     },
     update,
     end,
+
+    giveBack(token) {
+      backend?.(() => credentialsWith(token))
+        .signOut()
+        .catch(() => undefined);
+    },
 
     async begin(token, account) {
       await cleared;

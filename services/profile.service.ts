@@ -20,7 +20,9 @@ export type Profile = Fields<'profile'> & Preferences & Partial<Stamps> & { phot
 
 export interface ProfileService {
   get(): Promise<Profile>;
-  save(fields: Fields<'profile'>): Promise<void>;
+  save(fields: Fields<'profile'>, baseRev?: string): Promise<void>;
+  /** It is remembered, so that a request to the server need not wait its turn at the book. */
+  language(): Promise<LocaleTag>;
   pickPhoto(): Promise<void>;
   /** Without a path, removes the photo. */
   setPhoto(path: string | undefined): Promise<void>;
@@ -43,28 +45,28 @@ export function createProfileService(book: Book, device: Pick<Device, 'locale' |
     const oldPath = await book.write(async (writer) => {
       const current = await readDeviceValue(writer.db, 'photoPath');
       await writeDeviceValue(writer.db, 'photoPath', path);
-      writer.changedTables.add('profile');
+      writer.topics.add('profile');
       return current;
     });
     if (oldPath) await device.photos.remove(oldPath);
   }
 
-  return {
-    get: () =>
-      book.read(async (db) => {
-        const [saved] = await findLive(db, 'profile', [PROFILE_ID]);
-        const defaults = devicePreferences(device);
-        return {
-          id: PROFILE_ID,
-          ...defaults,
-          ...saved,
-          locale: closestLocale([saved?.locale ?? '', defaults.locale]),
-          photoPath: await readDeviceValue(db, 'photoPath'),
-        };
-      }),
+  let locale: LocaleTag | undefined;
+  const get: ProfileService['get'] = () =>
+    book.read(async (db) => {
+      const [saved] = await findLive(db, 'profile', [PROFILE_ID]);
+      const defaults = devicePreferences(device);
+      locale = closestLocale([saved?.locale ?? '', defaults.locale]);
+      return { id: PROFILE_ID, ...defaults, ...saved, locale, photoPath: await readDeviceValue(db, 'photoPath') };
+    });
+  book.onCommit((topics) => topics.has('profile') && (locale = undefined));
 
-    async save(fields) {
-      await book.write((writer) => writer.save('profile', { id: PROFILE_ID, fields }));
+  return {
+    get,
+    language: async () => locale ?? (await get()).locale,
+
+    async save(fields, baseRev) {
+      await book.write((writer) => writer.save('profile', { id: PROFILE_ID, fields, baseRev }));
     },
 
     async pickPhoto() {

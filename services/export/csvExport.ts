@@ -1,8 +1,10 @@
 import { Zip, ZipDeflate } from 'fflate';
+import { toStored } from '@/db/rows';
 import { decimalMarkOf } from '@/helpers/decimalMark';
+import type { Stored } from '@/schemas/records';
 import { ROWS_OF, SHEETS, type Sheet } from './csvSheets';
 import { csvText, type Cell } from './csvText';
-import type { OpenExportWriter } from './exportWriter';
+import { EXPORTED_TABLES, type ExportedTable, type OpenExportWriter } from './exportWriter';
 
 /** Without this mark Excel reads a file in the computer's old code page, and garbles every other script. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -40,6 +42,13 @@ export const openCsvExport: OpenExportWriter = ({ profile, entitlements }, write
     files.get(sheet)?.rows.push(SHEETS[sheet].map((column) => cells.find((source) => column in source)?.[column]));
   }
 
+  function addRecord<T extends ExportedTable>(table: T, record: Stored<T>): void {
+    const { id, name, clientId = '' }: { id: string; name?: string; clientId?: string } = record;
+    if (table === 'clients' && name) clientNames.set(id, name);
+    const client = { clientName: clientNames.get(clientId) };
+    ROWS_OF[table](record, (sheet, ...sources) => addRow(sheet, ...sources, client));
+  }
+
   function flush(isLast: boolean): void {
     for (const { entry, rows } of files.values()) {
       if (rows.length > 0 || isLast) entry.push(encoder.encode(csvText(rows.splice(0), decimalMark)), isLast);
@@ -50,12 +59,8 @@ export const openCsvExport: OpenExportWriter = ({ profile, entitlements }, write
   for (const entitlement of entitlements) addRow('entitlements', entitlement);
   return {
     addPage(table, page) {
-      for (const record of page) {
-        const { id, name, clientId = '' }: { id: string; name?: string; clientId?: string } = record;
-        if (table === 'clients' && name) clientNames.set(id, name);
-        const client = { clientName: clientNames.get(clientId) };
-        ROWS_OF[table](record, (sheet, ...sources) => addRow(sheet, ...sources, client));
-      }
+      const known = EXPORTED_TABLES.find((name) => name === table);
+      if (known) for (const row of page) addRecord(known, toStored(row));
       flush(false);
     },
     async finish() {

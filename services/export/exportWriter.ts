@@ -1,10 +1,13 @@
 import { CARD_TABLES } from '@/constants/book';
+import type { RecordRow } from '@/db/rows';
 import type { Entitlement } from '@/schemas/api/entitlements';
-import type { Stored } from '@/schemas/records';
 import type { Profile } from '../profile.service';
 
+/** Every export has these. JSON also has earlier versions, and the tables of newer releases. */
 export const EXPORTED_TABLES = ['clients', ...CARD_TABLES] as const;
 export type ExportedTable = (typeof EXPORTED_TABLES)[number];
+
+export type ExportedRow = Pick<RecordRow, 'id' | 'updatedAt' | 'deletedAt' | 'rev' | 'replaces' | 'data'>;
 
 export interface ExportHeader {
   exportedAt: string;
@@ -14,8 +17,8 @@ export interface ExportHeader {
 
 /** Takes the book a table at a time and a page at a time, so that no export holds all of it in memory. */
 export interface ExportWriter {
-  startTable?(table: ExportedTable): void;
-  addPage<T extends ExportedTable>(table: T, page: Stored<T>[]): void;
+  startTable?(table: string): void;
+  addPage(table: string, page: ExportedRow[]): void;
   finish(): Promise<void>;
 }
 

@@ -22,6 +22,16 @@ export function memorySecrets() {
   };
 }
 
+export function memoryPhotos() {
+  const files = new Map();
+  return {
+    files,
+    keep: async (bytes, path = randomUUID()) => files.set(path, bytes) && path,
+    read: async (path) => files.get(path),
+    remove: async (path) => void files.delete(path),
+  };
+}
+
 export const newClock = () => ({ now: new Date('2027-01-07T12:00') });
 
 /** The shipped services on real SQLite, with a clock that the test moves. It starts on 7 January 2027. */

@@ -1,0 +1,24 @@
+import { readDeviceValue, writeDeviceValue, type Binding } from '../deviceValues';
+import type { Writer } from '../writer';
+import { setPending } from './queue';
+
+/** Starts the book's sync with an account from nothing: all that it holds is to be sent, and all to be fetched. */
+export async function bind(writer: Writer, userId: string): Promise<Binding> {
+  const binding = { id: writer.newId(), userId };
+  await writeDeviceValue(writer.db, 'binding', binding);
+  await setPending(writer, true);
+  return binding;
+}
+
+/** For a server that was restored from a backup, and may lack anything that it once took. */
+export async function startOver(writer: Writer, userId: string): Promise<Binding> {
+  const photo = await readDeviceValue(writer.db, 'photoSettled');
+  if (photo) await writeDeviceValue(writer.db, 'photoSettled', { ...photo, mayBeLost: true });
+  return bind(writer, userId);
+}
+
+export async function unbind(writer: Writer): Promise<void> {
+  await writeDeviceValue(writer.db, 'binding', undefined);
+  await writeDeviceValue(writer.db, 'photoSettled', undefined);
+  writer.topics.add('sync');
+}

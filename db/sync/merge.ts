@@ -1,0 +1,70 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import { beats } from '@/helpers/lastWriter';
+import type { SyncRecord } from '@/schemas/api/sync';
+import { columnsOf, contentOf, keyedBy, keyOf, rowsAt, type NewRow, type RecordRow } from '../rows';
+import { among } from '../sqlLists';
+import { records } from '../tables';
+import { isLostTo, stampAfter } from '../versions';
+import type { Change, Writer } from '../writer';
+import { setPending } from './queue';
+
+export function rowOf({ table, id, updatedAt, deletedAt, rev, replaces, data }: SyncRecord): NewRow {
+  return { table, id, updatedAt, deletedAt, rev, replaces, pending: false, ...columnsOf(data) };
+}
+
+/** Profiles that were begun apart add up: choosing a language on a new tablet must not blank the name. */
+function unitedProfile(winner: NewRow, loser: NewRow, { newId }: Writer): NewRow | undefined {
+  if (winner.table !== 'profile' || winner.createdAt === loser.createdAt || !isLostTo(loser, winner)) return undefined;
+  const [won, lost] = [contentOf(winner), contentOf(loser)];
+  const united: typeof won = { ...lost, ...won, createdAt: lost.createdAt };
+  const hasAllOfLoser = Object.keys(lost).every((field) => lost[field] === united[field]);
+  const replaces = [...loser.replaces, ...winner.replaces, ...(hasAllOfLoser ? [loser.rev] : [])];
+  return { ...winner, ...columnsOf(united), ...stampAfter({ ...winner, replaces }, newId()) };
+}
+
+/**
+ * A client can be purged elsewhere while this device is adding to the card. The delete stands, but it gets the details
+ * back, so that every device can say whose the recovered records are.
+ */
+async function renamePurgedClients({ db, newId }: Writer, changes: Change[]): Promise<void> {
+  const purged = changes.filter(({ row, stored }) => row.table === 'clients' && !row.data && stored?.data);
+  if (purged.length === 0) return;
+  const ids = purged.map(({ row }) => row.id);
+  const unsent = await db
+    .select({ table: records.table, id: records.id, clientId: records.clientId })
+    .from(records)
+    .where(and(among(records.clientId, ids), isNull(records.deletedAt), eq(records.pending, true)));
+  const overwritten = new Set(changes.map(({ row }) => keyOf(row)));
+  const inUse = new Set(unsent.filter((row) => !overwritten.has(keyOf(row))).map(({ clientId }) => clientId));
+  for (const change of purged.filter(({ row }) => inUse.has(row.id))) {
+    change.row = { ...change.row, ...columnsOf(contentOf(change.stored)), ...stampAfter(change.row, newId()) };
+  }
+}
+
+/** Meets the server's versions of some records with the book's. The later of each pair stays, and no work is lost. */
+export async function merge(writer: Writer, incoming: readonly NewRow[]): Promise<void> {
+  const found = await rowsAt(writer.db, incoming);
+  const changes: Change[] = [];
+  const losers: NewRow[] = [];
+  const delivered: RecordRow[] = [];
+  const ahead: RecordRow[] = [];
+
+  for (const theirs of incoming) {
+    const stored = found.get(keyOf(theirs));
+    if (!stored) changes.push({ row: theirs });
+    else if (stored.rev === theirs.rev) delivered.push(stored);
+    else {
+      const [winner, loser] = beats(theirs, stored) ? [theirs, stored] : [stored, theirs];
+      const row = unitedProfile(winner, loser, writer) ?? winner;
+      if (row === stored) ahead.push(stored);
+      else changes.push({ row, stored });
+      if (row !== theirs && isLostTo(theirs, row)) losers.push(theirs);
+    }
+  }
+
+  await renamePurgedClients(writer, changes);
+  await writer.put(changes);
+  await writer.keepVersions(losers);
+  if (delivered.some((row) => row.pending)) await setPending(writer, false, keyedBy(delivered));
+  if (ahead.some((row) => !row.pending)) await setPending(writer, true, keyedBy(ahead));
+}

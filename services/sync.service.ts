@@ -1,0 +1,114 @@
+import type { Book } from '@/db/book';
+import { readDeviceValue, type Binding } from '@/db/deviceValues';
+import { bind } from '@/db/sync/binding';
+import { countQueued } from '@/db/sync/queue';
+import { retryUnreadable } from '@/db/sync/receive';
+import { inTurns } from '@/helpers/inTurns';
+import type { Membership } from './membership';
+import { BackendError } from './ports/backendApi';
+import type { ProService } from './pro.service';
+import type { ProfilePhotoService } from './profilePhoto.service';
+import { countSetAside } from './setAside.service';
+import { startLoop, type Loop, type Outcome } from './sync/loop';
+import { Round, RoundOutdated } from './sync/round';
+import { holdOf, troubleOf, type SyncActivity, type SyncLedger } from './sync/status';
+
+export interface SyncService {
+  activity(): SyncActivity;
+  subscribe(listener: () => void): () => void;
+  ledger(): Promise<SyncLedger>;
+  /** Runs one round, after any that is under way. A failure shows in the activity. */
+  now(): Promise<Outcome>;
+  /** Keeps the book in sync until it is stopped. */
+  follow(): Loop;
+  setEnabled(isEnabled: boolean): Promise<void>;
+}
+
+const ignore = (): void => undefined;
+
+export function createSyncService(
+  book: Book,
+  membership: Membership,
+  pro: ProService,
+  photo: ProfilePhotoService
+): SyncService {
+  const inTurn = inTurns();
+  const listeners = new Set<() => void>();
+  const mayGoOn = (): boolean => !holdOf(membership.state());
+  let activity: SyncActivity = { hold: holdOf(membership.state()) };
+  let loop: Loop | undefined;
+  let hasRetried = false;
+
+  function show(change: SyncActivity): void {
+    activity = { ...activity, ...change };
+    listeners.forEach((listener) => listener());
+  }
+
+  membership.subscribe(() => {
+    const hold = holdOf(membership.state());
+    if (hold === activity.hold) return;
+    show({ hold, trouble: undefined });
+    loop?.wake();
+  });
+  book.onCommit((topics) => topics.has('queue') && loop?.wake());
+
+  /** A book that was wiped has no account, and takes the one that is signed in. */
+  async function readBinding(userId: string): Promise<Binding> {
+    const binding = await book.read((db) => readDeviceValue(db, 'binding'));
+    return binding ?? book.write((writer) => bind(writer, userId));
+  }
+
+  async function round(waitUntil?: AbortSignal): Promise<Outcome> {
+    const { account } = membership.state();
+    if (!account || !mayGoOn()) return { end: 'held' };
+    try {
+      show({ isRunning: !waitUntil });
+      const binding = await readBinding(account.userId);
+      if (binding.userId !== account.userId) return { end: 'held' };
+      if (!hasRetried) await book.write(retryUnreadable);
+      hasRetried = true;
+      await new Round({ book, membership, binding, mayGoOn, onProgress: (progress) => show({ progress }) }).run(
+        waitUntil
+      );
+      show({ trouble: undefined });
+      void photo.catchUp();
+      return { end: 'synced' };
+    } catch (error) {
+      if (error instanceof RoundOutdated || waitUntil?.aborted) return { end: 'interrupted' };
+      const refusal = error instanceof BackendError ? error : undefined;
+      if (refusal?.code === 'pro_required' || refusal?.code === 'email_unconfirmed') await pro.check().catch(ignore);
+      if (!mayGoOn()) return { end: 'held' };
+      show({ trouble: troubleOf(error) });
+      return { end: 'failed', retryAfterSeconds: refusal?.retryAfterSeconds };
+    } finally {
+      show({ isRunning: false, progress: undefined });
+    }
+  }
+
+  return {
+    activity: () => activity,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    ledger: () =>
+      book.read(async (db) => ({
+        syncedAt: (await readDeviceValue(db, 'binding'))?.syncedAt,
+        waiting: await countQueued(db),
+        setAside: await countSetAside(db),
+      })),
+
+    now() {
+      loop?.wake();
+      return inTurn(async () => {
+        // Pro may have been renewed on another device.
+        if (membership.state().account && !mayGoOn()) await pro.check().catch(ignore);
+        return round();
+      });
+    },
+
+    follow: () => (loop = startLoop((waitUntil) => inTurn(() => round(waitUntil)))),
+    setEnabled: (syncEnabled) => membership.update({ syncEnabled }),
+  };
+}

@@ -1,0 +1,246 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { describe, test } from 'node:test';
+import { addPeople } from '@/dev/book/addPeople';
+import { generatePeople } from '@/dev/book/generatePeople';
+import { DAY } from '@/server/test/support/people';
+import { serverForTests } from '@/server/test/support/server';
+import { stateOf } from '@/services/sync/status';
+import { letDaysPass, openAccount, signedInDevice, syncInTurn, twoDevices } from './support/account';
+import { losingReplies, online, openDevice } from './support/device';
+
+const state = async ({ sync }) => stateOf(sync.activity(), await sync.ledger());
+const dump = ({ driver }, table) => driver.database.prepare(`select * from ${table} order by 1, 2, 3, 4, 5`).all();
+
+/** A network on which something else happens once, just before or after a call reaches the server. */
+function around(call, { before = async () => {}, after = async () => {} }) {
+  let isDue = true;
+  return async (send, name) => {
+    if (name !== call || !isDue) return send();
+    isDue = false;
+    await before();
+    return send().finally(after);
+  };
+}
+
+describe('the rules of sync', () => {
+  const world = serverForTests();
+  const foreign = (table, data, id = randomUUID()) => ({
+    ...{ table, id, updatedAt: world.clock.inDays(0), deletedAt: null, rev: randomUUID(), replaces: [] },
+    data: JSON.stringify(data),
+  });
+
+  test('a first sync reports progress, resumes after a kill, and gives an equal book', async () => {
+    const account = await openAccount(world);
+    const [phone, tablet] = [await signedInDevice(world, account), await signedInDevice(world, account)];
+    await addPeople(phone.book, generatePeople({ clients: 300, visitsEach: 10, seed: 1 }));
+    const { waiting } = await phone.sync.ledger();
+    const shown = new Set();
+    phone.sync.subscribe(() => shown.add(phone.sync.activity().progress?.total));
+    await phone.synced();
+    assert.ok(shown.has(waiting));
+
+    tablet.dieAt(() => tablet.sync.activity().progress?.done >= 2000);
+    assert.equal((await tablet.sync.now()).end, 'failed');
+    const held = dump(await tablet.restart(), 'records').length;
+    let fetched = 0;
+    tablet.network = (send) => send().then((reply) => ((fetched += reply?.records?.length ?? 0), reply));
+    await tablet.synced();
+    assert.ok(held >= 2000);
+    assert.equal(held + fetched, waiting);
+    for (const table of ['records', 'client_index', 'daily_totals'])
+      assert.deepEqual(dump(tablet, table), dump(phone, table));
+  });
+
+  test('an edit made during a push is sent after it', async () => {
+    const { phone, tablet, mira } = await twoDevices(world);
+    const first = await phone.edit('clients', mira, { notes: 'first' });
+    phone.network = around('push', { after: () => phone.edit('clients', first, { notes: 'second' }) });
+    await phone.synced();
+    assert.equal(await state(phone), 'syncing');
+    await syncInTurn(phone, tablet);
+    assert.deepEqual([(await tablet.clients.find(mira.id)).notes, await state(phone)], ['second', 'synced']);
+  });
+
+  test('a push that loses takes the winner and keeps its own version', async () => {
+    const { phone, tablet, mira } = await twoDevices(world);
+    await phone.edit('clients', mira, { notes: 'earlier' });
+    tablet.skew = DAY;
+    await tablet.edit('clients', mira, { notes: 'later' });
+    phone.network = around('push', { before: tablet.synced });
+    await phone.synced();
+    assert.equal((await phone.clients.find(mira.id)).notes, 'later');
+    assert.deepEqual(
+      (await phone.earlierVersions()).map(({ fields }) => fields.notes),
+      ['earlier']
+    );
+  });
+
+  test('equal edits, edits in turn and a lost reply leave no earlier version', async () => {
+    const { phone, tablet, mira } = await twoDevices(world);
+    await phone.edit('clients', mira, { notes: 'same', phone: '555 0100' });
+    await tablet.edit('clients', mira, { phone: '555 0100', notes: 'same' });
+    await syncInTurn(phone, tablet, phone);
+    for (const network of [losingReplies('push'), online, online]) {
+      phone.network = network;
+      await phone.edit('clients', await phone.clients.find(mira.id), { notes: randomUUID() });
+      await phone.sync.now();
+    }
+    await syncInTurn(tablet, phone);
+    assert.deepEqual(await tablet.clients.find(mira.id), await phone.clients.find(mira.id));
+    assert.deepEqual(await phone.earlierVersions(), []);
+  });
+
+  test('work from a device that was offline past the purge is recovered, with the name of its client', async () => {
+    const { phone, tablet, mira } = await twoDevices(world);
+    await tablet.addVisit(mira, '2027-01-06');
+    await phone.clients.remove(mira.id);
+    await phone.synced();
+    await letDaysPass(world, 45, phone, tablet);
+    await syncInTurn(tablet, phone);
+    await letDaysPass(world, 45, phone, tablet);
+    assert.deepEqual(
+      (await phone.recovered.list()).map(({ name, records }) => [name, records.length]),
+      [['Mira', 1]]
+    );
+    await phone.clients.remove(mira.id);
+    await syncInTurn(phone, tablet);
+    assert.deepEqual(await tablet.recovered.list(), []);
+  });
+
+  test('the purge erases a record with its earlier versions, on devices and on the server', async () => {
+    const { account, phone, tablet, mira } = await twoDevices(world);
+    await phone.edit('clients', mira, { notes: 'secret one' });
+    await tablet.edit('clients', mira, { notes: 'secret two' });
+    await syncInTurn(phone, tablet, phone);
+    await phone.clients.remove(mira.id);
+    await syncInTurn(phone, tablet);
+    await letDaysPass(world, 31, phone, tablet);
+    const copies = [
+      JSON.stringify(await account.rows()),
+      ...[phone, tablet].map((one) => one.driver.database.serialize()),
+    ];
+    assert.deepEqual(
+      copies.map((copy) => copy.includes('secret')),
+      [false, false, false]
+    );
+  });
+
+  test('a bad record, in either direction, is set aside and holds up no other', async () => {
+    const { account, phone, tablet, mira } = await twoDevices(world);
+    const broken = foreign('visits', { clientId: mira.id, bowls: 'none' });
+    await account.api.push([broken]);
+    const huge = await phone.addClient('Huge', { scan: 'x'.repeat(6_000_000) });
+    await phone.addClient('Noor');
+    await syncInTurn(phone, tablet);
+    assert.deepEqual([await tablet.names(), await state(phone)], [['Mira', 'Noor'], 'setAside']);
+    assert.deepEqual(
+      (await phone.setAside.list()).map(({ clientName, reason }) => [clientName, reason]),
+      [
+        ['Huge', 'too_large'],
+        ['Mira', 'unreadable'],
+      ]
+    );
+
+    await phone.edit('clients', huge, { scan: undefined });
+    await phone.setAside.dismiss(broken);
+    await syncInTurn(phone, tablet);
+    assert.deepEqual([await tablet.names(), await state(phone)], [['Huge', 'Mira', 'Noor'], 'synced']);
+  });
+
+  test("a newer release's fields and tables survive this one's edits, and a restore", async () => {
+    const { account, phone, mira } = await twoDevices(world);
+    const restore = await account.backUp();
+    const invoice = foreign('invoices', { clientId: { nested: true }, total: 5 });
+    await account.api.push([
+      invoice,
+      foreign('clients', { ownerId: mira.ownerId, name: 'Mira', pronouns: 'she' }, mira.id),
+    ]);
+    await phone.synced();
+    await phone.edit('clients', await phone.clients.find(mira.id), { notes: 'edited' });
+    await restore();
+    await phone.synced();
+    const held = Object.fromEntries((await account.rows()).map(({ id, data }) => [id, data]));
+    assert.equal(held[invoice.id], invoice.data);
+    assert.match(held[mira.id], /"pronouns":"she".*"notes":"edited"/);
+  });
+
+  test('when Pro lapses the queue waits, and sync resumes where it stopped', async () => {
+    const { account, phone, tablet } = await twoDevices(world);
+    await account.setPro(false);
+    await phone.addClient('Noor');
+    await phone.sync.now();
+    assert.deepEqual([await state(phone), (await phone.sync.ledger()).waiting], ['proEnded', 1]);
+    await account.setPro(true);
+    await syncInTurn(phone, tablet);
+    assert.deepEqual(await tablet.names(), ['Mira', 'Noor']);
+  });
+
+  test('a first sign-in unites the books, and the profiles field by field', async () => {
+    const { account, phone, mira } = await twoDevices(world);
+    await phone.profile.save({ name: 'Sam', city: 'Oakland' });
+    await phone.synced();
+    world.clock.advance(DAY);
+    const other = await openDevice(world);
+    await other.profile.save({ defaultUnit: 'ml' });
+    const noor = await other.addClient('Noor');
+    await other.signIn(account);
+    await syncInTurn(other, phone);
+    for (const device of [phone, other]) {
+      const { name, city, defaultUnit } = await device.profile.get();
+      assert.deepEqual([name, city, defaultUnit, await device.earlierVersions()], ['Sam', 'Oakland', 'ml', []]);
+      assert.deepEqual([await device.clients.find(mira.id), await device.clients.find(noor.id)], [mira, noor]);
+    }
+  });
+
+  test('a book that is brought along reaches the new account, without a late reply from the old one', async () => {
+    const { phone, tablet } = await twoDevices(world);
+    const next = await openAccount(world);
+    await tablet.addClient('Of the old account');
+    await tablet.synced();
+    const after = () => phone.account.signOut().then(() => phone.signIn(next, { mayTakeBook: async () => true }));
+    phone.network = around('pull', { after });
+    await phone.sync.now();
+    const other = await signedInDevice(world, next);
+    await syncInTurn(phone, other);
+    assert.deepEqual(await other.names(), ['Mira']);
+  });
+
+  test('a book whose account is deleted joins the next one whole, unasked', async () => {
+    const { account, phone } = await twoDevices(world);
+    await phone.account.deleteAccount();
+    const next = await openAccount(world);
+    await phone.signIn(next);
+    await phone.synced();
+    assert.deepEqual([(await account.rows()).length, (await next.rows()).length], [0, 2]);
+  });
+
+  test('the profile photo follows changes, two uploads at once, a restore and its removal', async () => {
+    const { account, phone, tablet } = await twoDevices(world);
+    const restore = await account.backUp();
+    const jpeg = (mark) => Uint8Array.of(0xff, 0xd8, 0xff, mark);
+    async function pick(device, bytes?) {
+      await device.profile.setPhoto(bytes && (await device.photos.keep(bytes)));
+      await device.profilePhoto.catchUp();
+    }
+    async function everywhere() {
+      for (const device of [phone, tablet, phone, tablet, phone])
+        await device.synced().then(device.profilePhoto.catchUp);
+      return [
+        ...phone.photos.files.values(),
+        ...tablet.photos.files.values(),
+        (await account.api.getProfilePhoto())?.bytes,
+      ];
+    }
+    await pick(phone, jpeg(1));
+    assert.deepEqual(await everywhere(), [1, 1, 1].map(jpeg));
+    phone.skew = DAY;
+    await pick(phone, jpeg(2));
+    await pick(tablet, jpeg(3));
+    assert.deepEqual(await everywhere(), [3, 3, 3].map(jpeg));
+    await restore();
+    assert.deepEqual(await everywhere(), [3, 3, 3].map(jpeg));
+    await pick(tablet);
+    assert.deepEqual(await everywhere(), [undefined]);
+  });
+});
