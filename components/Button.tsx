@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { ActivityIndicator, type View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import type { ColorToken } from '@/constants/palette';
 import { usePalette } from '@/hooks/usePalette';
 import { Icon, type IconName } from './Icon';
@@ -69,4 +69,9 @@ export function IconButton({ label, icon, tone = 'ink', className = '', ...rest 
       <Icon name={icon} tone={tone} size={22} />
     </Touchable>
   );
+}
+
+/** Buttons side by side, which wrap when their labels are long. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
+  return <View className="flex-row flex-wrap gap-2">{children}</View>;
 }

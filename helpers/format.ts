@@ -15,6 +15,8 @@ export interface Format {
   /** Leaves the year out when it is this year. */
   shortDay(day: string): string;
   dayOfMoment(moment: string): string;
+  /** With its time, and without its day when that is today. */
+  moment(moment: string): string;
   range(range: DayRange): string;
   /** As short as the foot of a bar in a chart. */
   barLabel(range: DayRange, span: Span): string;
@@ -52,6 +54,7 @@ export function createFormat(t: TFunction, { locale, oxidantScale, today }: Form
     number: (value) => grouped.format(value),
     total: (amount, unit) => t('units.amount', { value: grouped.format(amount), unit: t(`units.${unit}`) }),
     dayOfMoment: (moment) => print(dayOf(new Date(moment)), 'PP'),
+    moment: (moment) => format(moment, dayOf(new Date(moment)) === today ? 'p' : 'PPp', { locale: language.dates() }),
     range({ from, to }) {
       if (from === to) return print(to, 'PP');
       return `${print(from, from.slice(0, 4) === to.slice(0, 4) ? language.dayAndMonth : 'PP')} – ${print(to, 'PP')}`;

@@ -25,6 +25,8 @@ interface Props<Typed extends FieldValues, Read, Saved> extends PropsWithChildre
   subtitle?: string;
   form: UseFormReturn<Typed, unknown, Read>;
   save(values: Read): Promise<Saved>;
+  /** It opened on a saved record. Saving it untouched then writes nothing, and so undoes no change from elsewhere. */
+  isEdit: boolean;
   /** Where to go once saved. Back, unless given. */
   onSaved?(saved: Saved): void;
   /** Offered at the end of the form when it edits a record. */
@@ -35,7 +37,7 @@ interface Props<Typed extends FieldValues, Read, Saved> extends PropsWithChildre
 export function FormScreen<Typed extends FieldValues, Read, Saved>(props: Props<Typed, Read, Saved>): ReactNode {
   // react-hook-form changes its errors in place.
   'use no memo';
-  const { title, subtitle, form, save, onSaved = goBack, removal, children } = props;
+  const { title, subtitle, form, save, isEdit, onSaved = goBack, removal, children } = props;
   const { t } = useTranslation();
   const { isDirty, errors } = useFormState({ control: form.control });
   const { book } = useServices();
@@ -70,7 +72,8 @@ export function FormScreen<Typed extends FieldValues, Read, Saved>(props: Props<
     if ('date' in found) body.current?.scrollTo({ y: 0 });
   }
 
-  function submit(): Promise<unknown> {
+  function submit(): unknown {
+    if (isEdit && !isDirty) return goBack();
     return form.handleSubmit(
       (values) => writeAndLeave(() => save(values), onSaved, t('form.saveFailed')),
       showDateError

@@ -7,7 +7,11 @@ import type { MessageProps } from '../states/Message';
 export interface Question extends MessageProps {
   yes: string;
   no: string;
+  /** A third way, between the two. */
+  other?: string;
 }
+
+export type Answer = 'yes' | 'no' | 'other';
 
 export interface SheetRequest {
   title: string;
@@ -19,7 +23,7 @@ export interface SheetRequest {
 }
 
 interface Overlays {
-  dialog?: Question & { answer(yes: boolean): void };
+  dialog?: Question & { answer(answer: Answer): void };
   sheet?: SheetRequest & { id: number };
   toast?: { text: string; id: number };
 }
@@ -30,16 +34,20 @@ export const useOverlays = create<Overlays>(() => ({}));
 let lastId = 0;
 
 /** Asks in a dialog. Dismissing it is a no. */
-export function ask(question: Question): Promise<boolean> {
+export function askWhich(question: Question): Promise<Answer> {
   Keyboard.dismiss();
-  useOverlays.getState().dialog?.answer(false);
+  useOverlays.getState().dialog?.answer('no');
   return new Promise((resolve) => {
-    const answer = (yes: boolean): void => {
+    const answer = (given: Answer): void => {
       useOverlays.setState({ dialog: undefined });
-      resolve(yes);
+      resolve(given);
     };
     useOverlays.setState({ dialog: { ...question, answer } });
   });
+}
+
+export async function ask(question: Question): Promise<boolean> {
+  return (await askWhich(question)) === 'yes';
 }
 
 export function askToDelete(title: string, hint?: string): Promise<boolean> {

@@ -17,6 +17,7 @@ import { useWhileInFront } from '@/hooks/useWhileInFront';
 import { AccountFrame } from './components/AccountFrame';
 import { CodeSignIn } from './components/CodeSignIn';
 import { PasswordSignIn, type Way } from './components/PasswordSignIn';
+import { useMayTakeBook } from './useMayTakeBook';
 import { useRequest } from './useRequest';
 
 export function SignInScreen(): ReactNode {
@@ -26,6 +27,7 @@ export function SignInScreen(): ReactNode {
   const { reason } = useLocalSearchParams<{ reason?: string }>();
   const [chosen, setChosen] = useState<{ way: Way; email: string }>({ way: 'signIn', email: '' });
   const request = useRequest();
+  const mayTakeBook = useMayTakeBook();
   const whileInFront = useWhileInFront();
   const Form = chosen.way === 'code' || chosen.way === 'reset' ? CodeSignIn : PasswordSignIn;
 
@@ -60,7 +62,8 @@ export function SignInScreen(): ReactNode {
       <Card className="gap-2 p-4">
         {PROVIDERS.filter((provider) => providers[provider]).map((provider) => {
           const OwnButton = providerButtons?.[provider];
-          const enter = (): void => request.run(async () => (await account.enterWith(provider)) && entered(), provider);
+          const enter = (): void =>
+            request.run(async () => (await account.enterWith(provider, { mayTakeBook })) && entered(), provider);
           return OwnButton ? (
             <OwnButton key={provider} onPress={enter} />
           ) : (

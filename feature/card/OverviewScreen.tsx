@@ -4,6 +4,7 @@ import { Section } from '@/components/Card';
 import { CardColumn } from '@/components/layout/Screen';
 import { AdviceText } from '@/feature/care/AdviceText';
 import { StepRow } from '@/feature/plan/StepRow';
+import { VersionsLink } from '@/feature/sync/components/VersionsLink';
 import { DiagnosticTiles } from '@/feature/visits/components/DiagnosticTiles';
 import { useFormat } from '@/hooks/useFormat';
 import { ClientDetails } from './components/ClientDetails';
@@ -13,7 +14,7 @@ import { useOverview } from './useOverview';
 export function OverviewScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { diagnosticVisit, openSteps, latestCare } = useOverview();
+  const { client, diagnosticVisit, openSteps, latestCare } = useOverview();
   return (
     <CardColumn>
       <LastFormula />
@@ -35,6 +36,7 @@ export function OverviewScreen(): ReactNode {
           <AdviceText advice={latestCare} />
         </Section>
       )}
+      <VersionsLink clientId={client.id} />
     </CardColumn>
   );
 }

@@ -12,6 +12,7 @@ export interface EditorProps<T extends CardTable> {
   /** As it was when the editor opened. There is none while a record is being created. */
   record?: Stored<T>;
   editOf(fields: Partial<Fields<T>>): Edit<T> & { fields: { clientId: string } };
+  isEdit: boolean;
   title: string;
   subtitle: string;
   removal?: Removal;
@@ -45,12 +46,13 @@ export function RecordEditor<T extends CardTable>({ table, Editor }: Props<T>): 
           title={t(`records.${name}.${record ? 'edit' : 'new'}`)}
           subtitle={client.name}
           record={record}
+          isEdit={!!record}
           editOf={(fields) => ({ id: record?.id ?? newId, baseRev: record?.rev, fields: { clientId, ...fields } })}
           removal={
             record && {
               label: t(`records.${name}.delete`),
               question: t(`records.${name}.deleteQuestion`),
-              remove: () => card.remove(table, record.id),
+              remove: () => card.remove(table, record.id, record.rev),
             }
           }
         />

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
-import type { CareAdvice } from '@/schemas/records';
+import type { Fields } from '@/schemas/records';
 
-export function AdviceText({ advice }: { advice: CareAdvice }): ReactNode {
+export function AdviceText({ advice }: { advice: Fields<'careAdvice'> }): ReactNode {
   return (
     <View className="gap-1">
       {advice.product && (

@@ -28,6 +28,7 @@ function ClientForm({ client, contact }: { client?: Client; contact?: ContactPre
     <FormScreen
       title={t(client ? 'clients.edit' : 'clients.new')}
       form={form}
+      isEdit={!!client}
       save={(fields) => clients.save({ id, fields, baseRev: client?.rev }, contact?.contactId)}
       onSaved={(saved) => {
         if (client) goBack();

@@ -13,6 +13,7 @@ import { SearchField } from '@/components/SearchField';
 import { Message } from '@/components/states/Message';
 import { CLIENT_SORTS } from '@/constants/book';
 import { ExportReminder } from '@/feature/pro/ExportReminder';
+import { SyncBanners } from '@/feature/sync/components/SyncBanners';
 import { useBookPages, useBookQuery } from '@/hooks/useBookQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useServices } from '@/hooks/useServices';
@@ -52,6 +53,7 @@ const Header = memo(function Header({ onSearch }: { onSearch(text: string): void
         <SearchField placeholder={t('clients.searchHint')} onChange={(text) => onSearch(text.trim())} />
       </View>
       <ExportReminder />
+      <SyncBanners />
     </>
   );
 });

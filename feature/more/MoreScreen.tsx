@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { CardColumn, Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
+import { SyncBadge } from '@/feature/sync/components/SyncBadge';
 import { AccountTiles } from './components/AccountTiles';
 import { ProfileCard } from './components/ProfileCard';
 import { SettingTiles } from './components/SettingTiles';
@@ -12,12 +13,23 @@ import { GridTile, TileGroup } from './components/TileGroup';
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen header={<TitleBar title={t('more.title')} />}>
+    <Screen
+      header={
+        <TitleBar title={t('more.title')}>
+          <SyncBadge />
+        </TitleBar>
+      }>
       <CardColumn>
         <ProfileCard />
         <Card>
           <SettingTiles />
           <TileGroup title={t('more.yourData')}>
+            <GridTile
+              tint="accent"
+              icon="sync-outline"
+              label={t('sync.title')}
+              onPress={() => router.navigate('/sync')}
+            />
             <GridTile
               tint="accent"
               icon="share-outline"

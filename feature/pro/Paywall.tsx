@@ -15,6 +15,7 @@ import { Standing } from './components/Standing';
 import { StoreButtons } from './components/StoreButtons';
 
 const BENEFITS = [
+  ['sync', 'sync-outline'],
   ['visits', 'stats-chart-outline'],
   ['dyes', 'pie-chart-outline'],
   ['takings', 'cash-outline'],

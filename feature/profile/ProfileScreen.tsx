@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -54,9 +54,11 @@ function ProfileForm({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
   const { save } = useServices().profile;
   const form = useSchemaForm(() => [profileForm, profileToForm(profile)]);
+  // A profile that was never saved has no rev, and one that arrives meanwhile is unseen all the same.
+  const [baseRev] = useState(profile.rev ?? '');
   const { control } = form;
   return (
-    <FormScreen title={t('profile.title')} form={form} save={save}>
+    <FormScreen title={t('profile.title')} form={form} isEdit save={(fields) => save(fields, baseRev)}>
       <PhotoCard profile={profile} />
       <Card>
         <TextField {...NAME_INPUT} control={control} name="name" label={t('form.name')} autoComplete="name" />

@@ -5,6 +5,7 @@ import { PALETTES, type Scheme } from '@/constants/palette';
 import { useScheme } from '@/hooks/usePalette';
 import { CrashScreen } from './FaultScreens';
 import { useFollowMembership } from './useFollowMembership';
+import { useFollowServer } from './useFollowServer';
 
 /** Every screen draws its own header. */
 const OPTIONS = { headerShown: false };
@@ -26,6 +27,7 @@ function guarded({ children }: PropsWithChildren): ReactElement {
 
 export function AppStack(): ReactNode {
   useFollowMembership();
+  useFollowServer();
   return (
     <ThemeProvider value={THEMES[useScheme()]}>
       <Stack screenOptions={OPTIONS} screenLayout={guarded} />

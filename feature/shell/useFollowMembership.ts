@@ -14,16 +14,16 @@ function useBackgroundChecks(): void {
   const services = useServices();
   const { onReconnect } = useAdapters();
   useEffect(() => {
-    const { book, membership, pro, photoUpload } = services;
+    const { book, membership, pro, profilePhoto } = services;
     function catchUp(): void {
-      void pro.checkIfDue().then(photoUpload.sendIfDue);
+      void pro.checkIfDue().then(profilePhoto.catchUp);
     }
     const stops = [
       membership.subscribe(() => mirrorMembership(services)),
       useMembership.subscribe(
-        (now, before) => now.account?.confirmed && !before.account?.confirmed && photoUpload.sendIfDue()
+        (now, before) => now.account?.confirmed && !before.account?.confirmed && profilePhoto.catchUp()
       ),
-      book.onCommit((tables) => tables.has('profile') && photoUpload.sendIfDue()),
+      book.onCommit((tables) => tables.has('profile') && profilePhoto.catchUp()),
       asTimePasses(() => mirrorMembership(services)),
       asTimePasses(catchUp, RETRY_MINUTES),
       onReconnect(catchUp),

@@ -12,13 +12,8 @@ test.beforeEach(async ({ app }) => {
   await app.press('Sign in');
 });
 
-async function openFromMore(app, tile) {
-  await app.tab('More');
-  await app.press(new RegExp(`^${tile}`));
-}
-
 async function deleteAccount(app) {
-  await openFromMore(app, 'Delete account');
+  await app.openFromMore('Delete account');
   await app.see('What will be deleted');
   await app.press('Delete account');
   await app.press('Delete');
@@ -35,7 +30,7 @@ test('acceptance 12: after deletion, signing in fails and the remote rows are go
   await app.see('Check your mail');
   await app.typeMailedCode(SAM.email);
   await app.press('Confirm');
-  await openFromMore(app, 'Subscription');
+  await app.openFromMore('Subscription');
   await app.redeem(TEST_PROMO_CODES.valid);
   await app.see(/^Pro is on until/);
   await app.press('Back');
@@ -56,7 +51,7 @@ test('acceptance 12: after deletion, signing in fails and the remote rows are go
   await app.press('Keep my records');
   await app.see('Mira Test');
   expect(await tablesWithSam()).toEqual([]);
-  await openFromMore(app, 'Sign in');
+  await app.openFromMore('Sign in');
   await app.signIn(SAM);
   await app.see('The email or password is wrong.');
 });
@@ -86,7 +81,7 @@ test('a mailed code signs in, and another resets the password', async ({ app }) 
     await app.see(/^That code is wrong/);
     await app.typeMailedCode(free.email);
     await app.press(button);
-    await openFromMore(app, 'Sign out');
+    await app.openFromMore('Sign out');
     await app.press('Sign out', app.find('dialog', 'Sign out?'));
     await app.press('Sign in');
   }
@@ -96,7 +91,7 @@ test('a mailed code signs in, and another resets the password', async ({ app }) 
 
 test('changing the email needs the password, a free address and its code', async ({ app }) => {
   await app.signIn(free);
-  await openFromMore(app, 'Sign-in methods');
+  await app.openFromMore('Sign-in methods');
   await app.press('Change email');
   for (const [email, password, outcome] of [
     [SAM.email, 'not the one', 'That isn’t your current password.'],
@@ -118,7 +113,7 @@ test('providers are linked and unlinked, but never the last way in', async ({ ap
   await app.see(/Sign in by email, then link it/);
   await app.press('Continue with Google');
   await app.choose('google@tintkeep.test');
-  await openFromMore(app, 'Sign-in methods');
+  await app.openFromMore('Sign-in methods');
   await expect(app.group('Google')).toContainText('your only way to sign in');
 
   await app.press('Link Apple');

@@ -5,6 +5,7 @@ import { test as base, expect, type Page } from '@playwright/test';
 export function appOn(page: Page) {
   const find = (role, name, scope = page) => scope.getByRole(role, { name, exact: true });
   const app = {
+    page,
     find,
     group: (name, scope?) => find('group', name, scope),
     field: (name, scope?) => find('textbox', name, scope),
@@ -28,6 +29,10 @@ export function appOn(page: Page) {
       await app.fill({ Name: name, ...more });
       await app.press('Save');
       await app.press('Not now');
+    },
+    async openFromMore(tile) {
+      await app.tab('More');
+      await app.press(new RegExp(`^${tile}\\b`));
     },
     async setting(name, value) {
       await app.press(new RegExp(`^${name}`));
@@ -75,19 +80,27 @@ export function appOn(page: Page) {
 }
 
 /** Opens a fresh install. A console error fails the test, unless it is one that the test expects. */
+async function install({ page, expectedErrors, serverUrl }, run) {
+  await page.addInitScript((url) => {
+    localStorage['dev.switches'] ??= JSON.stringify({ state: { serverUrl: url }, version: 0 });
+  }, serverUrl);
+  const errors: string[] = [];
+  page.on('pageerror', (error) => errors.push(error.message));
+  page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+  await page.goto('/');
+  await run(appOn(page));
+  expect(errors.filter((error) => !expectedErrors.test(error))).toEqual([]);
+}
+
 export const test = base.extend({
   expectedErrors: [/$^/, { option: true }],
   serverUrl: '',
-  async app({ page, expectedErrors, serverUrl }, run) {
-    await page.addInitScript((url) => {
-      localStorage['dev.switches'] ??= JSON.stringify({ state: { serverUrl: url }, version: 0 });
-    }, serverUrl);
-    const errors: string[] = [];
-    page.on('pageerror', (error) => errors.push(error.message));
-    page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
-    await page.goto('/');
-    await run(appOn(page));
-    expect(errors.filter((error) => !expectedErrors.test(error))).toEqual([]);
+  app: install,
+  /** A second device, in a browser context of its own. */
+  async tablet({ browser, expectedErrors, serverUrl }, run) {
+    const context = await browser.newContext();
+    await install({ page: await context.newPage(), expectedErrors, serverUrl }, run);
+    await context.close();
   },
 });
 

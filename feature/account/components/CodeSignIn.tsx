@@ -10,6 +10,7 @@ import { IconLine } from '@/components/IconLine';
 import { useServices } from '@/hooks/useServices';
 import { resetPasswordRequest } from '@/schemas/api/accounts';
 import { addressForm } from '@/schemas/forms/accountForms';
+import { useMayTakeBook } from '../useMayTakeBook';
 import type { WayProps } from './PasswordSignIn';
 import { RequestForm } from './RequestForm';
 import { ResendButton } from './ResendButton';
@@ -17,6 +18,7 @@ import { ResendButton } from './ResendButton';
 function CodeForm({ way, email, onEntered }: WayProps): ReactNode {
   const { t } = useTranslation();
   const { account } = useServices();
+  const mayTakeBook = useMayTakeBook();
   const isReset = way === 'reset';
   const form = useSchemaForm(() => [
     isReset ? resetPasswordRequest : resetPasswordRequest.extend({ password: z.string() }),
@@ -28,8 +30,11 @@ function CodeForm({ way, email, onEntered }: WayProps): ReactNode {
       label={t(isReset ? 'account.setPassword' : 'auth.signIn')}
       send={(typed) =>
         account
-          .enter((api) => (isReset ? api.resetPassword(typed) : api.signInWithCode({ email, code: typed.code })), email)
-          .then(onEntered)
+          .enter((api) => (isReset ? api.resetPassword(typed) : api.signInWithCode({ email, code: typed.code })), {
+            email,
+            mayTakeBook,
+          })
+          .then((isIn) => isIn && onEntered())
       }>
       {(submit) => (
         <>

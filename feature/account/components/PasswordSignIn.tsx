@@ -9,6 +9,7 @@ import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useServices } from '@/hooks/useServices';
 import { signUpRequest } from '@/schemas/api/accounts';
 import { addressAndPasswordForm } from '@/schemas/forms/accountForms';
+import { useMayTakeBook } from '../useMayTakeBook';
 import { RequestForm } from './RequestForm';
 
 export type Way = 'signIn' | 'signUp' | 'code' | 'reset';
@@ -24,6 +25,7 @@ export interface WayProps {
 export function PasswordSignIn({ way, email, onSwitch, onEntered }: WayProps): ReactNode {
   const { t } = useTranslation();
   const { account } = useServices();
+  const mayTakeBook = useMayTakeBook();
   const isNew = way === 'signUp';
   const form = useSchemaForm(() => [isNew ? signUpRequest : addressAndPasswordForm, { email, password: '' }]);
   const switchTo = (next: Way) => () => onSwitch(next, form.getValues('email'));
@@ -34,7 +36,9 @@ export function PasswordSignIn({ way, email, onSwitch, onEntered }: WayProps): R
         form={form}
         label={t(isNew ? 'auth.signUp' : 'auth.signIn')}
         send={(typed) =>
-          account.enter((api) => (isNew ? api.signUp(typed) : api.signIn(typed)), typed.email).then(onEntered)
+          account
+            .enter((api) => (isNew ? api.signUp(typed) : api.signIn(typed)), { email: typed.email, mayTakeBook })
+            .then((isIn) => isIn && onEntered())
         }>
         {(submit) => (
           <>

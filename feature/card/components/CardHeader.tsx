@@ -5,15 +5,12 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { BackBar } from '@/components/layout/TitleBar';
 import { MenuButton } from '@/components/MenuButton';
-import { attempt } from '@/components/overlay/attempt';
-import { askToDelete, toast } from '@/components/overlay/overlays';
 import { Swatch } from '@/components/Swatch';
 import { Text } from '@/components/Text';
-import { CARD_TABLES } from '@/constants/book';
 import { initials } from '@/helpers/initials';
 import { useFormat } from '@/hooks/useFormat';
-import { useServices } from '@/hooks/useServices';
 import { openEditor } from '../routes';
+import { useDeleteClient } from '../useDeleteClient';
 import { useOverview } from '../useOverview';
 import { useReach } from '../useReach';
 
@@ -21,18 +18,9 @@ export function CardHeader(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const reach = useReach();
-  const { clients } = useServices();
+  const deleteClient = useDeleteClient(() => router.dismissTo('/'));
   const { client, level, visitCount, lastVisit } = useOverview();
   const { id: clientId, name, phone } = client;
-
-  async function deleteClient(): Promise<void> {
-    const counts = await clients.recordCounts(clientId);
-    const records = CARD_TABLES.map((table) => t(`records.${table}.count`, { count: counts[table] ?? 0 })).join(', ');
-    if (!(await askToDelete(t('card.deleteQuestion', { name }), t('card.deleteHint', { records })))) return;
-    await clients.remove(clientId);
-    router.dismissTo('/');
-    toast(t('card.deleted', { name }));
-  }
 
   return (
     <BackBar>
@@ -69,7 +57,7 @@ export function CardHeader(): ReactNode {
             icon: 'create-outline',
             onPress: () => router.navigate(`/clients/${clientId}/edit`),
           },
-          { label: t('card.delete'), icon: 'trash-outline', danger: true, onPress: () => attempt(deleteClient) },
+          { label: t('card.delete'), icon: 'trash-outline', danger: true, onPress: () => deleteClient(client) },
         ]}
       />
     </BackBar>

@@ -9,13 +9,14 @@ import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useOverview } from '../useOverview';
 import { useReach } from '../useReach';
+import { ClientFacts } from './ClientFacts';
 
 export function ClientDetails(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const reach = useReach();
   const { client, nextVisit } = useOverview();
-  const { id, phone, email, birthDate, notes } = client;
+  const { id, phone, email } = client;
   const tinted = { kind: 'tinted', compact: true, className: 'grow' } as const;
 
   const edit = (
@@ -32,10 +33,7 @@ export function ClientDetails(): ReactNode {
       {nextVisit && (
         <IconLine icon="calendar-outline" tone="accent" text={t('card.upcoming', { day: format.day(nextVisit) })} />
       )}
-      {phone && <IconLine icon="call-outline" text={phone} />}
-      {email && <IconLine icon="mail-outline" text={email} />}
-      {birthDate && <IconLine icon="gift-outline" text={t('card.born', { day: format.birthDate(birthDate) })} />}
-      {notes && <IconLine icon="document-text-outline" text={notes} />}
+      <ClientFacts client={client} />
       {phone || email ? (
         <View className="flex-row flex-wrap gap-2">
           {phone && (

@@ -1,0 +1,1 @@
+export { RecoveredScreen as default } from '@/feature/sync/RecoveredScreen';

@@ -1,0 +1,1 @@
+export { SetAsideScreen as default } from '@/feature/sync/SetAsideScreen';

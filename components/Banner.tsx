@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { TINTS, type Tint } from './tints';
+import { Touchable } from './Touchable';
+
+interface Props {
+  icon: IconName;
+  tint: Tint;
+  title: string;
+  hint: string;
+  onPress(): unknown;
+  onDismiss?(): unknown;
+}
+
+/** A note in a screen's header that leads to where the matter is dealt with. */
+export function Banner({ icon, tint, title, hint, onPress, onDismiss }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className={`mx-4 mb-3 flex-row items-center rounded-2xl ${TINTS[tint]}`}>
+      <Touchable onPress={onPress} className="flex-1 flex-row items-center gap-3 px-3 py-2.5">
+        <Icon name={icon} tone={tint} size={22} />
+        <View className="flex-1">
+          <Text variant="label" tone={tint}>
+            {title}
+          </Text>
+          <Text variant="tiny" tone={tint}>
+            {hint}
+          </Text>
+        </View>
+      </Touchable>
+      {onDismiss && <IconButton icon="close" tone={tint} label={t('pro.dismiss')} onPress={onDismiss} />}
+    </View>
+  );
+}

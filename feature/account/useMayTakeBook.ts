@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { ask, askWhich } from '@/components/overlay/overlays';
+import { useServices } from '@/hooks/useServices';
+
+/** Asks what becomes of a book that belongs to another account, and says whether signing in may go on. */
+export function useMayTakeBook(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const { exports, wipe } = useServices();
+  return async () => {
+    const answer = await askWhich({
+      icon: 'people-outline',
+      tint: 'amber',
+      title: t('sync.otherAccount.title'),
+      hint: t('sync.otherAccount.hint'),
+      yes: t('sync.otherAccount.bring'),
+      other: t('sync.otherAccount.startEmpty'),
+      no: t('common.cancel'),
+    });
+    if (answer !== 'other') return answer === 'yes';
+
+    await exports.share('json');
+    // A share sheet does not tell whether it was cancelled.
+    const isSaved = await ask({
+      icon: 'trash-outline',
+      tint: 'danger',
+      title: t('sync.otherAccount.saved'),
+      hint: t('sync.otherAccount.savedHint'),
+      yes: t('deletion.wipe'),
+      no: t('common.cancel'),
+    });
+    if (isSaved) await wipe();
+    return isSaved;
+  };
+}

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconLine } from '@/components/IconLine';
+import { useFormat } from '@/hooks/useFormat';
+import type { Fields } from '@/schemas/records';
+
+export function ClientFacts({ client }: { client: Partial<Fields<'clients'>> }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { phone, email, birthDate, notes } = client;
+  return (
+    <>
+      {phone && <IconLine icon="call-outline" text={phone} />}
+      {email && <IconLine icon="mail-outline" text={email} />}
+      {birthDate && <IconLine icon="gift-outline" text={t('card.born', { day: format.birthDate(birthDate) })} />}
+      {!!notes && <IconLine icon="document-text-outline" text={notes} />}
+    </>
+  );
+}

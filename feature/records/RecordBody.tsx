@@ -1,0 +1,54 @@
+import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconLine } from '@/components/IconLine';
+import { ClientFacts } from '@/feature/card/components/ClientFacts';
+import { AdviceText } from '@/feature/care/AdviceText';
+import { ProfileFacts } from '@/feature/profile/ProfileFacts';
+import { StrandTestFacts } from '@/feature/strandTests/StrandTestFacts';
+import { VisitFacts } from '@/feature/visits/components/VisitFacts';
+import { useFormat } from '@/hooks/useFormat';
+import type { Content } from '@/schemas/api/sync';
+import { isReadable, type CardTable, type Fields } from '@/schemas/records';
+import { day } from '@/schemas/values';
+
+type Kind = CardTable | 'clients' | 'profile';
+
+const BODIES: { [T in Kind]: ComponentType<{ fields: Fields<T> }> } = {
+  profile: ({ fields }) => <ProfileFacts profile={fields} />,
+  clients: ({ fields }) => (
+    <>
+      <IconLine icon="person-outline" text={fields.name} />
+      <ClientFacts client={fields} />
+    </>
+  ),
+  visits: ({ fields }) => <VisitFacts visit={fields} />,
+  strandTests: ({ fields }) => <StrandTestFacts test={fields} />,
+  planSteps: ({ fields }) => (
+    <IconLine icon={fields.done ? 'checkmark-circle' : 'ellipse-outline'} text={fields.text} />
+  ),
+  careAdvice: ({ fields }) => <AdviceText advice={fields} />,
+};
+
+export const kindOf = (table: string): Kind | 'unknown' => (Object.hasOwn(BODIES, table) ? (table as Kind) : 'unknown');
+
+export function RecordDate({ fields }: { fields: Content }): ReactNode {
+  const format = useFormat();
+  const date = day.safeParse(fields.date ?? fields.targetDate).data;
+  return date && <IconLine icon="calendar-outline" text={format.day(date)} />;
+}
+
+/** All that a record of any kind says, to be read and not edited. */
+export function RecordBody({ table, fields }: { table: string; fields: Content }): ReactNode {
+  const { t } = useTranslation();
+  const kind = kindOf(table);
+  if (kind === 'unknown' || !isReadable(table, fields)) {
+    return <IconLine icon="alert-circle-outline" tone="muted" text={t('setAside.reasons.unreadable')} />;
+  }
+  const Body = BODIES[kind] as ComponentType<{ fields: Content }>;
+  return (
+    <>
+      <RecordDate fields={fields} />
+      <Body fields={fields} />
+    </>
+  );
+}

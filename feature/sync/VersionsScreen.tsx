@@ -1,0 +1,82 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, ButtonRow } from '@/components/Button';
+import { Screen } from '@/components/layout/Screen';
+import { BackBar } from '@/components/layout/TitleBar';
+import { attempt } from '@/components/overlay/attempt';
+import { askToDelete, toast } from '@/components/overlay/overlays';
+import { PagedList } from '@/components/PagedList';
+import { Message } from '@/components/states/Message';
+import { Text } from '@/components/Text';
+import { RecordBody } from '@/feature/records/RecordBody';
+import { RecordCard } from '@/feature/records/RecordCard';
+import { useBookPages } from '@/hooks/useBookQuery';
+import { useFormat } from '@/hooks/useFormat';
+import { useServices } from '@/hooks/useServices';
+import { isReadable, TABLES } from '@/schemas/records';
+import type { EarlierVersion } from '@/services/versions.service';
+
+function VersionCard({ item }: { item: EarlierVersion }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { versions } = useServices();
+  const { table, fields, current, id, savedAt } = item;
+
+  async function restore(): Promise<void> {
+    await versions.restore(id, t('recovered.unnamed'));
+    toast(t('versions.restored'));
+  }
+
+  async function discard(): Promise<void> {
+    if (await askToDelete(t('versions.discardQuestion'))) await versions.discard(id);
+  }
+
+  return (
+    <RecordCard record={item}>
+      <Text variant="caption" tone="amber">
+        {t('versions.saved', { when: format.moment(savedAt) })}
+      </Text>
+      <RecordBody table={table} fields={fields} />
+      <ButtonRow>
+        {isReadable(table, fields) && (
+          <Button
+            compact
+            kind="tinted"
+            icon="arrow-undo-outline"
+            label={t('versions.restore')}
+            onPress={() => attempt(restore)}
+            className="grow"
+          />
+        )}
+        <Button
+          compact
+          kind="neutral"
+          label={t('versions.discard')}
+          onPress={() => attempt(discard)}
+          className="grow"
+        />
+      </ButtonRow>
+      <View className="gap-3 border-t border-divider pt-3">
+        <Text variant="caption" tone="muted">
+          {t('versions.current')}
+        </Text>
+        {current ? <RecordBody table={table} fields={current} /> : <Text variant="small">{t('versions.deleted')}</Text>}
+      </View>
+    </RecordCard>
+  );
+}
+
+export function VersionsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { versions } = useServices();
+  const { clientId } = useLocalSearchParams<{ clientId?: string }>();
+  const query = useBookPages([TABLES, 'versions', clientId], 6, (page) => versions.page(page, clientId));
+  const empty = <Message icon="git-branch-outline" title={t('versions.empty')} hint={t('versions.emptyHint')} />;
+  return (
+    <Screen header={<BackBar title={t('versions.title')} />}>
+      <PagedList query={query} Row={VersionCard} empty={empty} />
+    </Screen>
+  );
+}
