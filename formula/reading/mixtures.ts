@@ -1,0 +1,93 @@
+import { volToPct } from '@/constants/oxidant';
+import { digitsOf } from '@/helpers/fold';
+import { factsOf, unread } from './clause';
+import { isColor, isQuantity, isUnmeasured, ofKind } from './kinds';
+import { clausesOf, isShadeLike } from './sections';
+import type { Fact, Token } from './types';
+
+/** How the colorist writes, which tells `6g` the amount from `6g` the shade. */
+interface Habits {
+  weighs: boolean;
+  writesCapitalG: boolean;
+  amountFirst?: boolean;
+}
+
+const closesBowl = ofKind('strength', 'developer', 'noDeveloper', 'ratio', 'minutes');
+const mayBeColor = ofKind('code', 'quoted', 'amount', 'parts', 'product');
+const asShade = ({ text, start, end, doubt }: Token): Token => ({ kind: 'code', text, start, end, doubt });
+
+/** Takes each doubtful token that follows a quantity as that quantity's shade. */
+function alternate(tokens: Token[], { writesCapitalG }: Habits): Token[] {
+  let before: Token | undefined;
+  return tokens.map((token) => {
+    const isShade = token.doubt === 'grams' && (isQuantity(before) || (isShadeLike(token) && !writesCapitalG));
+    before = isShade ? asShade(token) : token;
+    return before;
+  });
+}
+
+/** `10V developer` leaves no doubt. */
+function withNamedVolumes(tokens: Token[]): Token[] {
+  if (tokens.some(ofKind('strength'))) return tokens;
+  return tokens.map((token, index) =>
+    token.doubt === 'volumes' && [tokens[index - 1], tokens[index + 1]].some(ofKind('developer'))
+      ? { ...token, kind: 'strength', value: volToPct(Number(digitsOf(token.text))), doubt: undefined }
+      : token
+  );
+}
+
+function readClause(source: string, tokens: Token[], opensBowl: boolean, habits: Habits): Fact[] | undefined {
+  const read = (reading: Token[]): Fact[] | undefined => factsOf(source, reading, opensBowl);
+  const shadesWhere = (isShade: (token: Token) => boolean): Token[] =>
+    tokens.map((token) => (token.doubt === 'grams' && isShade(token) ? asShade(token) : token));
+  const asWritten = shadesWhere(isShadeLike);
+  const plain = read(asWritten);
+  if (plain || !tokens.some(({ doubt }) => doubt)) return plain;
+
+  const amountFirst = read(alternate(tokens, habits));
+  const amountLast = read(alternate([...tokens].reverse(), habits).reverse());
+  if (amountFirst && amountLast && JSON.stringify(amountFirst) !== JSON.stringify(amountLast)) {
+    if (habits.amountFirst === undefined) return undefined;
+    return habits.amountFirst ? amountFirst : amountLast;
+  }
+  const weighed = amountFirst ?? amountLast ?? (habits.weighs ? undefined : read(shadesWhere(() => true)));
+  const volumesAt = tokens.map(({ doubt }) => doubt).lastIndexOf('volumes');
+  if (weighed || volumesAt < 1) return weighed;
+  const [before, after] = [read(asWritten.slice(0, volumesAt)), read(asWritten.slice(volumesAt))];
+  return before && after && [...before, ...after];
+}
+
+/** The facts of each mixture in a section. A color opens a new one once the last has its developer or its time. */
+export function mixturesOf(source: string, tokens: Token[]): Fact[][] {
+  const sureAmounts = tokens.filter(({ kind, doubt }) => kind === 'amount' && !doubt);
+  const habits: Habits = {
+    weighs: sureAmounts.length > 0,
+    writesCapitalG: sureAmounts.some(({ text }) => text.includes('G')),
+  };
+  const lastStrengthAt = tokens.filter(ofKind('strength')).at(-1)?.start ?? -1;
+  let mixture: Fact[] = [];
+  const mixtures = [mixture];
+  let state: 'empty' | 'open' | 'closed' = 'empty';
+  for (const { after, tokens: clause } of clausesOf(tokens)) {
+    const isCut = after === 'stop' || (after === 'comma' && lastStrengthAt > (clause[0]?.start ?? 0));
+    const mayOpen: boolean = (state === 'closed' && isCut) || (state !== 'empty' && after === 'then');
+    const opensBowl: boolean = state === 'empty' || (mayOpen && lastStrengthAt > (clause[0]?.start ?? 0));
+    const facts: Fact[] = readClause(source, withNamedVolumes(clause), opensBowl, habits) ?? [
+      unread(clause, 'notUnderstood', clause.some(mayBeColor) || (after === 'plus' && state !== 'closed')),
+    ];
+    const holdsColor = (fact: Fact): boolean =>
+      fact.kind === 'unread' ? fact.mayHoldColor && opensBowl : isColor(fact);
+    if (mayOpen && facts.some(holdsColor)) {
+      mixture = [];
+      mixtures.push(mixture);
+      state = 'empty';
+    }
+    for (const fact of facts) {
+      mixture.push(fact);
+      if (fact.kind === 'line' && !isUnmeasured(fact)) habits.amountFirst = fact.end === fact.name.at(-1)?.end;
+      if (state === 'empty' && holdsColor(fact)) state = 'open';
+      if (state === 'open' && closesBowl(fact)) state = 'closed';
+    }
+  }
+  return mixtures;
+}

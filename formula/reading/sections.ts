@@ -1,0 +1,102 @@
+import { LIMITS } from '@/constants/limits';
+import { isFiller, isQuantity, isSeparator, ofKind } from './kinds';
+import { spanOf } from './spelling';
+import type { Separator, Token } from './types';
+
+/** What stands between two separators. `after` is the strongest separator before it. */
+export interface Clause {
+  after: Separator;
+  tokens: Token[];
+}
+
+export interface Section {
+  label: Token[];
+  tokens: Token[];
+}
+
+const LONGEST_LABEL = 8;
+const BY_STRENGTH: Separator[] = ['plus', 'comma', 'stop', 'then'];
+const isPlace = ofKind('zone', 'service');
+const opensLabel = ofKind('word', 'zone', 'service', 'product', 'quoted', 'field');
+const joinsLabel = ofKind('plus', 'filler', 'mark');
+const endsMixture = ofKind('minutes', 'ratio', 'strength');
+const isJoint = (token: Token | undefined): boolean => token?.text === '/' || joinsLabel(token);
+
+/** The length of a label that ends in a colon, such as `Bowl 2:`. `Time: 35 min` and `Clear: 20 g` have none. */
+function lengthToColon(ahead: Token[]): number {
+  const length = ahead.findIndex(({ kind }) => kind === 'colon');
+  const label = ahead.slice(0, Math.max(0, length));
+  const { start, end } = spanOf(label);
+  const isName = label.every(
+    (token, index) => (index > 0 && (/^\d$/.test(token.text) || isJoint(token))) || opensLabel(token)
+  );
+  const [first, second] = ahead.slice(length + 1);
+  const namesAmount = isQuantity(first) && (!second || isSeparator(second)) && !label.some(isPlace);
+  return isName && !namesAmount && !label.every(isFiller) && end - start <= LIMITS.shortText ? length : 0;
+}
+
+/** The length of a run of known places, such as `mids and ends`. */
+function lengthOfPlaces(ahead: Token[]): number {
+  const other = ahead.findIndex((token) => !isJoint(token) && !isPlace(token));
+  const run = ahead.slice(0, other < 0 ? undefined : other);
+  return isPlace(ahead[0]) ? run.map(isPlace).lastIndexOf(true) + 1 : 0;
+}
+
+/** Cuts the text at its labels, which stand before their formula or, as in `6N on the roots`, after it. */
+export function sectionsOf(tokens: Token[]): Section[] {
+  let section: Section = { label: [], tokens: [] };
+  const sections = [section];
+  let before: Token | undefined;
+  let resumeAt = 0;
+  for (const [index, token] of tokens.entries()) {
+    if (index < resumeAt) continue;
+    const ahead = tokens.slice(index, index + LONGEST_LABEL);
+    const opensClause = !before || isSeparator(before);
+    const isFree = opensClause || endsMixture(before) || token.kind === 'zone';
+    const toColon = isFree || isPlace(token) ? lengthToColon(ahead) : 0;
+    const label = ahead.slice(0, toColon || (isFree ? lengthOfPlaces(ahead) : 0));
+    const next = tokens[index + label.length];
+    const closesClause = !next || isSeparator(next);
+    const isHeading = toColon > 0 || (opensClause ? Boolean(next) : section.label.length > 0 && !closesClause);
+    if (label.length > 0 && isHeading) {
+      section = { label, tokens: [] };
+      sections.push(section);
+    } else if (label.length > 0 && section.label.length === 0 && closesClause) {
+      section.label = label;
+      if (next?.kind !== 'plus' && !endsMixture(tokens[index + label.length + 1])) {
+        section = { label: [], tokens: [] };
+        sections.push(section);
+      }
+    } else {
+      section.tokens.push(token);
+      if (!isFiller(token)) before = token;
+      continue;
+    }
+    before = undefined;
+    resumeAt = index + label.length;
+  }
+  return sections;
+}
+
+export function clausesOf(tokens: Token[]): Clause[] {
+  let clause: Clause = { after: 'plus', tokens: [] };
+  const clauses = [clause];
+  for (const [index, token] of tokens.entries()) {
+    const joinsShades = token.kind === 'colon' && [index - 1, index + 1].every((at) => isShadeLike(tokens[at]));
+    const separator = BY_STRENGTH.find((kind) => kind === (joinsShades ? 'plus' : token.kind));
+    if (!separator) {
+      if (!isFiller(token)) clause.tokens.push(token);
+    } else if (clause.tokens.length > 0) {
+      clause = { after: separator, tokens: [] };
+      clauses.push(clause);
+    } else if (BY_STRENGTH.indexOf(separator) > BY_STRENGTH.indexOf(clause.after)) {
+      clause.after = separator;
+    }
+  }
+  return clauses.filter((each) => each.tokens.length > 0);
+}
+
+/** A code, or what only its capital tells from grams. */
+export function isShadeLike(token: Token | undefined): boolean {
+  return token?.kind === 'code' || (token?.doubt === 'grams' && /[GＧ]/.test(token.text));
+}
