@@ -1,10 +1,10 @@
-import { isOfDeveloper, isQuantity, isUnmeasured, isWord, ofKind } from './kinds';
+import { isCode, isOfDeveloper, isQuantity, isUnmeasured, isWord, ofKind } from './kinds';
 import { isLowercase, letterOf, linesOf } from './lines';
 import { spanOf } from './spelling';
 import type { Fact, Span, Token, UnreadReason } from './types';
 
 const standsAlone = ofKind('ratio', 'minutes', 'equalParts', 'noDeveloper', 'aside');
-const isCode = ofKind('code', 'quoted');
+
 
 export function unread(run: readonly Span[], reason: UnreadReason, mayHoldColor = false): Fact {
   return { kind: 'unread', reason, mayHoldColor, ...spanOf(run) };
@@ -19,7 +19,7 @@ const isTone = (token: Token | undefined, level: Token | undefined): boolean =>
 function continues(run: Token[], token: Token): boolean {
   const last = run.at(-1);
   if (isOfDeveloper(token)) return isOfDeveloper(last);
-  if (token.kind === 'additiveMark') return isWord(last) || isCode(last);
+  if (token.kind === 'additiveMark' || token.kind === 'service') return isWord(last) || isCode(last);
   if (isTone(token, last) || (run.length === 1 && last?.kind === 'quoted' && token.kind === 'quoted')) return true;
   return isWord(last) && !isTone(last, run.at(-2)) && (isWord(token) || isCode(token));
 }
@@ -43,18 +43,16 @@ function isRemark(run: Token[], index: number, runs: Token[][]): boolean {
   return isQuantity(before) ? index === 2 && runs[0]?.at(-1)?.kind === 'code' : before?.kind !== 'equalParts';
 }
 
-/** Reads the runs with the one at `amountAt`, if any, as the amount of developer. */
-function readRuns(source: string, runs: Token[][], amountAt?: number): Fact[] | undefined {
-  const lines = linesOf(
-    source,
-    runs.filter((run, index) => index !== amountAt && !isOfDeveloper(run[0]))
-  );
-  if (amountAt === undefined || !lines) return lines;
-  const quantity = runs[amountAt]?.[0];
+/** Reads the lines on either side of the developer, which takes the runs from `from` up to `to` with its amount. */
+function readAround(source: string, runs: Token[][], from: number, to: number): Fact[] | undefined {
+  const [before, after] = [linesOf(source, runs.slice(0, from)), linesOf(source, runs.slice(to))];
+  // `10% 6G` may be a share of the color.
+  if (!before || !after || after.some(isUnmeasured)) return undefined;
+  const quantity = runs.slice(from, to).flat().find(isQuantity);
+  if (!quantity) return [...before, ...after];
   // In `6N 30g 20 vol` the amount is the shade's.
-  const robsShade = isOfDeveloper(runs[amountAt + 1]?.[0]) ? amountAt > 0 : amountAt < runs.length - 1;
-  if (!isQuantity(quantity) || (robsShade && lines.some(isUnmeasured))) return undefined;
-  return [...lines, { kind: 'developerAmount', quantity, ...spanOf([quantity]) }];
+  if (before.some(isUnmeasured)) return undefined;
+  return [...before, ...after, { kind: 'developerAmount', quantity, ...spanOf([quantity]) }];
 }
 
 /** Unknown words with no amount are a product only where they open a bowl and are written as a name. */
@@ -80,8 +78,13 @@ export function factsOf(source: string, tokens: Token[], opensBowl: boolean): Fa
   // After a color, `60 g Something 6%` may be more color or the developer by its trade name.
   if (/d[^d]+d/.test(shape) || (!opensBowl && /^(qw|wq)d/.test(shape))) return undefined;
 
-  const places = shape.includes('d') ? [undefined, shape.indexOf('d') - 1, shape.lastIndexOf('d') + 1] : [undefined];
-  const [reading, rival] = places.map((place) => readRuns(source, runs, place)).filter((each) => each !== undefined);
+  const from = `${shape}d`.indexOf('d');
+  const to = Math.max(from, shape.lastIndexOf('d') + 1);
+  const [reading, rival] = [
+    readAround(source, runs, from, to),
+    shape[from - 1] === 'q' && to > from ? readAround(source, runs, from - 1, to) : undefined,
+    shape[to] === 'q' ? readAround(source, runs, from, to + 1) : undefined,
+  ].filter((each) => each !== undefined);
   if (!reading || rival || reading.some((fact) => isProse(fact, opensBowl))) return undefined;
   return [...facts, ...reading, ...tokens.filter(isOfDeveloper)].sort((a, b) => a.start - b.start);
 }

@@ -12,6 +12,8 @@ export const isSeparator = ofKind('plus', 'comma', 'stop', 'then');
 export const isWord = ofKind('word', 'product', 'additive', 'service');
 /** Tokens that state nothing of their own. */
 export const isFiller = ofKind('filler', 'field', 'mark', 'colon');
+export const isCode = ofKind('code', 'quoted');
+export const isOfFormula = ofKind('code', 'quoted', 'amount', 'parts', 'product');
 export const isOfDeveloper = ofKind('developer', 'strength');
 export const isQuantity = (token: Token | undefined): token is Token & Quantity =>
   token?.kind === 'amount' || token?.kind === 'parts';

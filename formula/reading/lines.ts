@@ -1,9 +1,12 @@
-import { isQuantity, isWord, ofKind } from './kinds';
+import { isCode, isQuantity, isWord, ofKind } from './kinds';
+import { FRACTION } from './numbers';
 import { spanOf, textAt, unquote } from './spelling';
 import type { LineFact, ReadLine, Token } from './types';
 
 const LONGEST_NAME = 6;
-const isCode = ofKind('code', 'quoted');
+/** In `1.5 6N` or `3/4 6N` the first number is more likely an amount than a second shade. */
+const MAY_BE_AMOUNT = new RegExp(`^(\\d+([.,][257]?5)?|${FRACTION})$`);
+
 const isKnown = ofKind('product', 'additive', 'service');
 const isAdditive = ofKind('additive', 'additiveMark');
 
@@ -58,7 +61,7 @@ export function linesOf(source: string, runs: Token[][]): LineFact[] | undefined
     (shape[2] === 'n' || !third.some(isLowercase));
   const isPaired = opensWithBrand || /^((q[nw])+|([nw]q)+)$/.test(shape);
   const isList =
-    /^n*$/.test(shape) && !runs.flat().some(({ text, doubt }) => doubt === 'grams' || /^\d+([.,][257]?5)?$/.test(text));
+    /^n*$/.test(shape) && runs.every((run) => run.some(isCode)) && !runs.flat().some(({ text, doubt }) => doubt === 'grams' || MAY_BE_AMOUNT.test(text));
   if (!isPaired && !isList && !/^[nw]$/.test(shape)) return undefined;
 
   const step = isPaired ? 2 : 1;

@@ -1,7 +1,7 @@
 import { volToPct } from '@/constants/oxidant';
 import { digitsOf } from '@/helpers/fold';
 import { factsOf, unread } from './clause';
-import { isColor, isQuantity, isUnmeasured, ofKind } from './kinds';
+import { isColor, isOfFormula, isQuantity, isUnmeasured, ofKind } from './kinds';
 import { clausesOf, isShadeLike } from './sections';
 import type { Fact, Token } from './types';
 
@@ -13,7 +13,7 @@ interface Habits {
 }
 
 const closesBowl = ofKind('strength', 'developer', 'noDeveloper', 'ratio', 'minutes');
-const mayBeColor = ofKind('code', 'quoted', 'amount', 'parts', 'product');
+
 const asShade = ({ text, start, end, doubt }: Token): Token => ({ kind: 'code', text, start, end, doubt });
 
 /** Takes each doubtful token that follows a quantity as that quantity's shade. */
@@ -42,6 +42,10 @@ function readClause(source: string, tokens: Token[], opensBowl: boolean, habits:
     tokens.map((token) => (token.doubt === 'grams' && isShade(token) ? asShade(token) : token));
   const asWritten = shadesWhere(isShadeLike);
   const plain = read(asWritten);
+  // Where no color is weighed, the `6g` of `6n + 6g 20 vol` is no amount of developer.
+  if (!habits.weighs && habits.amountFirst === undefined && plain?.[0]?.kind === 'developerAmount') {
+    return read(shadesWhere(() => true));
+  }
   if (plain || !tokens.some(({ doubt }) => doubt)) return plain;
 
   const amountFirst = read(alternate(tokens, habits));
@@ -69,11 +73,11 @@ export function mixturesOf(source: string, tokens: Token[]): Fact[][] {
   const mixtures = [mixture];
   let state: 'empty' | 'open' | 'closed' = 'empty';
   for (const { after, tokens: clause } of clausesOf(tokens)) {
-    const isCut = after === 'stop' || (after === 'comma' && lastStrengthAt > (clause[0]?.start ?? 0));
-    const mayOpen: boolean = (state === 'closed' && isCut) || (state !== 'empty' && after === 'then');
+    
+    const mayOpen: boolean = (state === 'closed' && after !== 'plus') || (state !== 'empty' && after === 'then');
     const opensBowl: boolean = state === 'empty' || (mayOpen && lastStrengthAt > (clause[0]?.start ?? 0));
     const facts: Fact[] = readClause(source, withNamedVolumes(clause), opensBowl, habits) ?? [
-      unread(clause, 'notUnderstood', clause.some(mayBeColor) || (after === 'plus' && state !== 'closed')),
+      unread(clause, 'notUnderstood', clause.some(isOfFormula) || (after === 'plus' && state !== 'closed')),
     ];
     const holdsColor = (fact: Fact): boolean =>
       fact.kind === 'unread' ? fact.mayHoldColor && opensBowl : isColor(fact);

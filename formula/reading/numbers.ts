@@ -6,12 +6,12 @@ import { MEASURE_WORDS } from './vocabulary';
 
 const VALUES = new Map(NUMERALS.flatMap(([value, list]) => entriesOf(list).map((word) => [word, value] as const)));
 const AND = anyOf(MEASURE_WORDS.and);
-const POINT = ` ${anyOf(MEASURE_WORDS.point)} `;
+export const POINT = ` ${anyOf(MEASURE_WORDS.point)} `;
 const HALF = anyOf(...NUMERALS.flatMap(([value, list]) => (value === 0.5 ? list : [])));
 const NUMERAL = anyOf(...NUMERALS.map(([, list]) => list));
 const SPELLED = `${NUMERAL}(?:(?: ${AND} |${POINT}|[ -])${NUMERAL}){0,5}`;
 
-export const DECIMAL = '(?:\\d{1,9}(?:[.,]\\d{1,9})?|(?<![^\\s(+:])[.,]\\d{1,9})';
+export const DECIMAL = '(?:\\d{1,9}(?:[.,]\\d{1,9})?|(?<![^-\\s(+:,;/&=])\\.\\d{1,9})';
 export const NUMBER = `(?:\\d{1,3} (?:${AND} )?${HALF}|\\d{1,3}${POINT}\\d{1,3}|(?:\\d{1,3} {1,2}| )?\\d⁄\\d{1,2}|${DECIMAL}|${SPELLED})`;
 /** Only the fractions of a measuring cup, since `7/1` and `5/4` are shades. */
 export const FRACTION = `(?:\\d{1,2}(?: ${AND} |[ -]))?(?:1/2|[12]/3|[13]/4|[1357]/8|1/16|1/32)`;

@@ -16,7 +16,8 @@ export const NUMERALS: [number, string][] = [
   [9, "nine, nueve, nove, neuf, neun, dziewięć, девять, дев'ять, dokuz"],
   [10, 'ten, diez, dez, dix, zehn, dieci, dziesięć, десять'],
   [12, 'twelve, doce, doze, douze, zwölf, dodici, dwanaście, двенадцать, дванадцять, on iki'],
-  [15, "fifteen, quince, quinze, fünfzehn, quindici, piętnaście, пятнадцать, п'ятнадцять, on beş"],
+  [13, 'thirteen, trece, treze, treize, dreizehn, tredici, trzynaście, тринадцать, тринадцять, on üç'],
+[15, "fifteen, quince, quinze, fünfzehn, quindici, piętnaście, пятнадцать, п'ятнадцять, on beş"],
   [20, 'twenty, veinte, vinte, vingt, zwanzig, venti, dwadzieścia, двадцать, двадцять, yirmi'],
   [25, 'veinticinco, fünfundzwanzig, venticinque'],
   [30, 'thirty, treinta, trinta, trente, dreißig, trenta, trzydzieści, тридцать, тридцять, otuz'],
@@ -30,7 +31,7 @@ export const NUMERALS: [number, string][] = [
   [90, "ninety, noventa, neunzig, novanta, dziewięćdziesiąt, девяносто, дев'яносто, doksan"],
   [100, 'hundred, a hundred, one hundred, cien, ciento, cem, cento, cent, hundert, sto, сто, yüz'],
   // Known only so that the number which ends them is not read alone.
-  [NaN, 'on bir, on üç, on dört, on altı, on yedi, on sekiz, on dokuz, thousand, mil, mille'],
+  [NaN, 'on bir, on dört, on altı, on yedi, on sekiz, on dokuz, thousand, mil, mille'],
   [200, 'doscientos, duzentos, dwieście, двести, двісті'],
   [300, 'trescientos, trezentos, trzysta, триста'],
 ];

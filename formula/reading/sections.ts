@@ -1,5 +1,5 @@
 import { LIMITS } from '@/constants/limits';
-import { isFiller, isQuantity, isSeparator, ofKind } from './kinds';
+import { isFiller, isOfFormula, isQuantity, isSeparator, ofKind } from './kinds';
 import { spanOf } from './spelling';
 import type { Separator, Token } from './types';
 
@@ -57,8 +57,9 @@ export function sectionsOf(tokens: Token[]): Section[] {
     const label = ahead.slice(0, toColon || (isFree ? lengthOfPlaces(ahead) : 0));
     const next = tokens[index + label.length];
     const closesClause = !next || isSeparator(next);
-    const isHeading = toColon > 0 || (opensClause ? Boolean(next) : section.label.length > 0 && !closesClause);
-    if (label.length > 0 && isHeading) {
+    const leadsFormula = ahead.some(isOfFormula) && (opensClause || (section.label.length > 0 && !closesClause));
+const isHeading = toColon > 0 || leadsFormula;
+    if (label.length > 0 && isHeading && (before || section.label.length === 0)) {
       section = { label, tokens: [] };
       sections.push(section);
     } else if (label.length > 0 && section.label.length === 0 && closesClause) {
@@ -89,7 +90,7 @@ export function clausesOf(tokens: Token[]): Clause[] {
     } else if (clause.tokens.length > 0) {
       clause = { after: separator, tokens: [] };
       clauses.push(clause);
-    } else if (BY_STRENGTH.indexOf(separator) > BY_STRENGTH.indexOf(clause.after)) {
+    } else if (token.text === '+' || BY_STRENGTH.indexOf(separator) > BY_STRENGTH.indexOf(clause.after)) {
       clause.after = separator;
     }
   }

@@ -68,6 +68,9 @@ export type WordKind =
   | 'additiveMark'
   | 'unclear';
 
+/** An `unclear` token leaves its whole clause unread, and an `aside` only itself. */
+export type PlainKind = WordKind | 'word' | 'code' | 'quoted' | 'colon' | 'mark' | 'aside';
+
 export type Quantity = { kind: 'amount'; value: number; unit: Unit } | { kind: 'parts'; value: number };
 
 /** `doubt` marks what is spelled like a shade and like something else: `6g` may be grams, and `10V` volumes. */
@@ -75,7 +78,7 @@ export type Meaning = { doubt?: 'grams' | 'volumes' } & (
   | Quantity
   | { kind: 'strength' | 'minutes'; value: number }
   | { kind: 'ratio'; terms: number[]; isSetApart: boolean }
-  | { kind: WordKind | 'word' | 'code' | 'quoted' | 'colon' | 'mark' | 'aside' }
+  | { kind: PlainKind }
 );
 
 export type Token = Meaning & Span & { text: string };

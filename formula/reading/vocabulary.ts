@@ -72,6 +72,7 @@ export const WORDS: Record<WordKind, string> = {
   unclear: `or, not, no, never, without, instead, maybe, about, approx*, around, if, was, next, last, try, each, total,
     more, less, extra, minus, than, up to, double, twice, quarter, third, thousand, dash, pinch, splash, touch of, bit,
     little, some, drop, drops, scoop*, tube, tubes, pump, pumps, cap, caps, inch*, cm, mm, kg, mg, tsp, tbsp, ribbon*,
+    gray, grey, grays, greys, canas, brancos, blancs, grau, grauanteil, bianchi, siw*, седин*, сивин*, beyaz, 白髪, 새치,
     o, ou, oder, oppure, lub, albo, или, або, чи, veya, sin, sem, sans, ohne, senza, bez, без, não, pas, nicht, non, nie,
     не, değil, cada, chaque, chacun, je, po, poco, pouco, peu, etwas, ca, circa, environ, gota*, goutte*, tropfen,
     gocc*, kropl*, tubo*, tubk*, cuchar*, colher*, löffel, см, кг, капл*, капел*, крапл*, тюбик*, ложк*, немного, чуть,
