@@ -4,7 +4,14 @@ import { printBowl, printFormula } from './printFormula';
 import { toStoredBowl } from './readBowls';
 import { readFormula, readInDetail } from './readFormula';
 
-const english = { units: { g: 'g', ml: 'ml', oz: 'oz' }, minutes: 'min', volumes: 'vol', additive: 'additive', decimalMark: '.', oxidantScale: 'pct' };
+const english = {
+  units: { g: 'g', ml: 'ml', oz: 'oz' },
+  minutes: 'min',
+  volumes: 'vol',
+  additive: 'additive',
+  decimalMark: '.',
+  oxidantScale: 'pct',
+};
 const languages = [
   english,
   { ...english, oxidantScale: 'vol' },
@@ -12,7 +19,8 @@ const languages = [
   { ...english, minutes: 'dk', additive: 'katkı', decimalMark: ',', percentFirst: true },
   { ...english, minutes: '分', additive: '添加剤' },
 ];
-const stored = (text) => readInDetail(text).map((reading) => toStoredBowl(reading, { newId: () => 'id', defaultUnit: 'g' }).bowl);
+const stored = (text) =>
+  readInDetail(text).map((reading) => toStoredBowl(reading, { newId: () => 'id', defaultUnit: 'g' }).bowl);
 const line = (shade, amount, rest = {}) => ({ brand: '', shade, amount, unit: 'g', ...rest });
 
 test('a brand is printed once, and quotes only where they are needed', () => {
@@ -27,7 +35,11 @@ test('a brand is printed once, and quotes only where they are needed', () => {
 });
 
 test('each color is printed with its own developer', () => {
-  const lines = [line('Clear', 5, { unit: 'ml' }), line('6N', 30, { developerPct: 6 }), line('8N', 20, { developerPct: 5 })];
+  const lines = [
+    line('Clear', 5, { unit: 'ml' }),
+    line('6N', 30, { developerPct: 6 }),
+    line('8N', 20, { developerPct: 5 }),
+  ];
   const text = printBowl({ lines }, languages[1]);
   expect(text).toBe('30 g 6N + 20 vol; 20 g 8N + 5%; 5 ml Clear');
   expect(readFormula(text).bowls.map((bowl) => bowl.developerPct)).toEqual([6, 5, undefined]);
@@ -35,12 +47,35 @@ test('each color is printed with its own developer', () => {
 
 test('a printed formula reads back the same', () => {
   const optional = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq: 3 });
-  const name = (...usual) => fc.oneof({ weight: 4, arbitrary: fc.constantFrom(...usual) }, fc.string().map((text) => text.trim()));
+  const name = (...usual) =>
+    fc.oneof(
+      { weight: 4, arbitrary: fc.constantFrom(...usual) },
+      fc.string().map((text) => text.trim())
+    );
   const anyLine = fc.record({
     id: fc.constant('id'),
     brand: name('', '', 'Wella', 'wella', "L'Oréal Majirel", 'Color and Co', 'Эстель'),
-    shade: name('6N', '6G', '6g', '10V', '09V', '7.10', '9,5-1', '7', '1', '20', '1/2', 'Clear', 'Olaplex', 'toner', '8 A'),
-    amount: fc.oneof(fc.integer({ min: 1, max: 60 }), fc.integer({ min: 1, max: 1e6 }).map((steps) => steps / 1000)),
+    shade: name(
+      '6N',
+      '6G',
+      '6g',
+      '10V',
+      '09V',
+      '7.10',
+      '9,5-1',
+      '7',
+      '1',
+      '20',
+      '1/2',
+      'Clear',
+      'Olaplex',
+      'toner',
+      '8 A'
+    ),
+    amount: fc.oneof(
+      fc.integer({ min: 1, max: 60 }),
+      fc.integer({ min: 1, max: 1e6 }).map((steps) => steps / 1000)
+    ),
     unit: fc.constantFrom('g', 'g', 'ml', 'oz'),
   });
   const bowl = fc
@@ -56,7 +91,10 @@ test('a printed formula reads back the same', () => {
       id: 'id',
       ...rest,
       lines: [
-        ...colors.map((color) => ({ ...color, ...(color === colors.find(({ unit }) => unit === color.unit) && { developerPct, ratio }) })),
+        ...colors.map((color) => ({
+          ...color,
+          ...(color === colors.find(({ unit }) => unit === color.unit) && { developerPct, ratio }),
+        })),
         ...additives.map((additive) => ({ ...additive, additive: true })),
       ],
     }));

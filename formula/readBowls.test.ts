@@ -2,7 +2,8 @@ import { mixtureTotals } from './mixture';
 import { toStoredBowl } from './readBowls';
 import { readInDetail } from './readFormula';
 
-const convert = (text, colorAmount?) => toStoredBowl(readInDetail(text)[0], { newId: () => 'id', defaultUnit: 'ml', colorAmount });
+const convert = (text, colorAmount?) =>
+  toStoredBowl(readInDetail(text)[0], { newId: () => 'id', defaultUnit: 'ml', colorAmount });
 
 test('the developer is stated on the first color, and an additive takes neither it nor the brand', () => {
   const { bowl } = convert('Roots: 4g Olaplex + 30g Wella 7/0 + 15g 7/1 + 60g 6%, 35 min');

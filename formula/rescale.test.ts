@@ -30,7 +30,10 @@ test('rescaled parts are whole tenths that add up and keep their proportions', (
   const weights = fc.array(fc.integer({ min: 1, max: 2000 }), { minLength: 1, maxLength: 30 });
   fc.assert(
     fc.property(weights, fc.integer({ min: 30, max: 10_000 }), (before, tenths) => {
-      const result = rescaleTo(before.map((weight) => g(weight / 10)), tenths / 10);
+      const result = rescaleTo(
+        before.map((weight) => g(weight / 10)),
+        tenths / 10
+      );
       expect(amountOfColor(result.lines).amount).toBe(tenths / 10);
       const exact = before.map((weight) => (weight * tenths) / 10 / before.reduce((a, b) => a + b));
       const raised = exact.filter((share) => share < 0.1).length;

@@ -3,8 +3,8 @@ import { isLowercase, letterOf, linesOf } from './lines';
 import { spanOf } from './spelling';
 import type { Fact, Span, Token, UnreadReason } from './types';
 
+const isProportion = ofKind('ratio', 'equalParts');
 const standsAlone = ofKind('ratio', 'minutes', 'equalParts', 'noDeveloper', 'aside');
-
 
 export function unread(run: readonly Span[], reason: UnreadReason, mayHoldColor = false): Fact {
   return { kind: 'unread', reason, mayHoldColor, ...spanOf(run) };
@@ -43,6 +43,12 @@ function isRemark(run: Token[], index: number, runs: Token[][]): boolean {
   return isQuantity(before) ? index === 2 && runs[0]?.at(-1)?.kind === 'code' : before?.kind !== 'equalParts';
 }
 
+/** The amount in `6N + 6G (2:1) 45g` may be that of all the color, so it is not given to the last shade. */
+function mayBeTotal(run: Token[], index: number, runs: Token[][]): boolean {
+  const endsClause = isQuantity(run[0]) && index === runs.length - 1;
+  return endsClause && isProportion(runs[index - 1]?.[0]) && !isOfDeveloper(runs[index - 2]?.[0]);
+}
+
 /** Reads the lines on either side of the developer, which takes the runs from `from` up to `to` with its amount. */
 function readAround(source: string, runs: Token[][], from: number, to: number): Fact[] | undefined {
   const [before, after] = [linesOf(source, runs.slice(0, from)), linesOf(source, runs.slice(to))];
@@ -69,7 +75,8 @@ function isProse(fact: Fact, opensBowl: boolean): boolean {
 export function factsOf(source: string, tokens: Token[], opensBowl: boolean): Fact[] | undefined {
   const facts: Fact[] = [];
   const runs = runsOf(tokens).filter((run, index, all) => {
-    if (run[0]?.kind === 'aside' || isRemark(run, index, all)) facts.push(unread(run, 'notUnderstood'));
+    if (run[0]?.kind === 'aside' || isRemark(run, index, all) || mayBeTotal(run, index, all))
+      facts.push(unread(run, 'notUnderstood'));
     else if (standsAlone(run[0])) facts.push(run[0]);
     else return true;
     return false;

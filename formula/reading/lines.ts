@@ -14,7 +14,7 @@ export const isLowercase = ({ text }: Token): boolean => text.charAt(0) !== text
 
 /** A number alone is a shade only where shades are numbered so: `7`, `6.35`, `000` or `613`, but not `20`. */
 const isLooseNumber = ({ text }: Token): boolean =>
-  /^(1[3-9]|[2-9]\d|\d{4,})([.,]\d+)?$/.test(text.normalize('NFKC')) && !/^(\d)\1[.,]/.test(text);
+  /^(1[3-9]|[2-9]\d|\d{4,})([.,]\d+)?$/.test(text.normalize('NFKC')) && !/^(\d)\1(?!\d)/.test(text);
 
 export function nameOf(source: string, tokens: Token[]): string {
   const text = textAt(source, spanOf(tokens));
@@ -61,7 +61,9 @@ export function linesOf(source: string, runs: Token[][]): LineFact[] | undefined
     (shape[2] === 'n' || !third.some(isLowercase));
   const isPaired = opensWithBrand || /^((q[nw])+|([nw]q)+)$/.test(shape);
   const isList =
-    /^n*$/.test(shape) && runs.every((run) => run.some(isCode)) && !runs.flat().some(({ text, doubt }) => doubt === 'grams' || MAY_BE_AMOUNT.test(text));
+    /^n*$/.test(shape) &&
+    runs.every((run) => run.some(isCode)) &&
+    !runs.flat().some(({ text, doubt }) => doubt === 'grams' || MAY_BE_AMOUNT.test(text));
   if (!isPaired && !isList && !/^[nw]$/.test(shape)) return undefined;
 
   const step = isPaired ? 2 : 1;

@@ -14,6 +14,8 @@ interface Habits {
 
 const closesBowl = ofKind('strength', 'developer', 'noDeveloper', 'ratio', 'minutes');
 
+/** After a finished bowl, `Too red` or a lone `10` is no new formula. */
+const mayBeProse = ({ kind, text }: Token): boolean => kind === 'word' || kind === 'product' || /^\d+$/.test(text);
 const asShade = ({ text, start, end, doubt }: Token): Token => ({ kind: 'code', text, start, end, doubt });
 
 /** Takes each doubtful token that follows a quantity as that quantity's shade. */
@@ -46,7 +48,7 @@ function readClause(source: string, tokens: Token[], opensBowl: boolean, habits:
   if (!habits.weighs && habits.amountFirst === undefined && plain?.[0]?.kind === 'developerAmount') {
     return read(shadesWhere(() => true));
   }
-  if (plain || !tokens.some(({ doubt }) => doubt)) return plain;
+  if (plain) return plain;
 
   const amountFirst = read(alternate(tokens, habits));
   const amountLast = read(alternate([...tokens].reverse(), habits).reverse());
@@ -55,7 +57,8 @@ function readClause(source: string, tokens: Token[], opensBowl: boolean, habits:
     return habits.amountFirst ? amountFirst : amountLast;
   }
   const weighed = amountFirst ?? amountLast ?? (habits.weighs ? undefined : read(shadesWhere(() => true)));
-  const volumesAt = tokens.map(({ doubt }) => doubt).lastIndexOf('volumes');
+  // The `10V` of `30g 6N 10V` stands apart, also once it is quoted as a shade.
+  const volumesAt = tokens.map(({ kind, doubt }) => doubt === 'volumes' || kind === 'quoted').lastIndexOf(true);
   if (weighed || volumesAt < 1) return weighed;
   const [before, after] = [read(asWritten.slice(0, volumesAt)), read(asWritten.slice(volumesAt))];
   return before && after && [...before, ...after];
@@ -73,10 +76,12 @@ export function mixturesOf(source: string, tokens: Token[]): Fact[][] {
   const mixtures = [mixture];
   let state: 'empty' | 'open' | 'closed' = 'empty';
   for (const { after, tokens: clause } of clausesOf(tokens)) {
-    
     const mayOpen: boolean = (state === 'closed' && after !== 'plus') || (state !== 'empty' && after === 'then');
     const opensBowl: boolean = state === 'empty' || (mayOpen && lastStrengthAt > (clause[0]?.start ?? 0));
-    const facts: Fact[] = readClause(source, withNamedVolumes(clause), opensBowl, habits) ?? [
+    const isAfterword: boolean = mayOpen && !opensBowl && clause.every(mayBeProse);
+    const facts: Fact[] = (isAfterword
+      ? undefined
+      : readClause(source, withNamedVolumes(clause), opensBowl, habits)) ?? [
       unread(clause, 'notUnderstood', clause.some(isOfFormula) || (after === 'plus' && state !== 'closed')),
     ];
     const holdsColor = (fact: Fact): boolean =>

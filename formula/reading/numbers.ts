@@ -1,14 +1,16 @@
 import { LIMITS } from '@/constants/limits';
 import { readDecimal } from '@/schemas/forms/typedText';
 import { NUMERALS } from './numerals';
-import { anyOf, entriesOf, LETTER } from './spelling';
+import { anyOf, entriesOf, LETTER, markNumerals } from './spelling';
 import { MEASURE_WORDS } from './vocabulary';
 
-const VALUES = new Map(NUMERALS.flatMap(([value, list]) => entriesOf(list).map((word) => [word, value] as const)));
+const VALUES = new Map(
+  NUMERALS.flatMap(([value, list]) => entriesOf(list).map((word) => [markNumerals(word), value] as const))
+);
 const AND = anyOf(MEASURE_WORDS.and);
 export const POINT = ` ${anyOf(MEASURE_WORDS.point)} `;
 const HALF = anyOf(...NUMERALS.flatMap(([value, list]) => (value === 0.5 ? list : [])));
-const NUMERAL = anyOf(...NUMERALS.map(([, list]) => list));
+const NUMERAL = `[A-Z_\\u0400-\\u042f]{2,20}(?!${LETTER})`;
 const SPELLED = `${NUMERAL}(?:(?: ${AND} |${POINT}|[ -])${NUMERAL}){0,5}`;
 
 export const DECIMAL = '(?:\\d{1,9}(?:[.,]\\d{1,9})?|(?<![^-\\s(+:,;/&=])\\.\\d{1,9})';

@@ -17,7 +17,7 @@ export const NUMERALS: [number, string][] = [
   [10, 'ten, diez, dez, dix, zehn, dieci, dziesięć, десять'],
   [12, 'twelve, doce, doze, douze, zwölf, dodici, dwanaście, двенадцать, дванадцять, on iki'],
   [13, 'thirteen, trece, treze, treize, dreizehn, tredici, trzynaście, тринадцать, тринадцять, on üç'],
-[15, "fifteen, quince, quinze, fünfzehn, quindici, piętnaście, пятнадцать, п'ятнадцять, on beş"],
+  [15, "fifteen, quince, quinze, fünfzehn, quindici, piętnaście, пятнадцать, п'ятнадцять, on beş"],
   [20, 'twenty, veinte, vinte, vingt, zwanzig, venti, dwadzieścia, двадцать, двадцять, yirmi'],
   [25, 'veinticinco, fünfundzwanzig, venticinque'],
   [30, 'thirty, treinta, trinta, trente, dreißig, trenta, trzydzieści, тридцать, тридцять, otuz'],

@@ -71,7 +71,8 @@ export function ratiosOf(facts: Fact[]): Ratios {
       else result.unread.push(unread([fact], 'noRatio'));
     } else if (fact.kind === 'equalParts') {
       if (isOpen && isComplete && !followsDeveloper) result.parts = colors.map(() => 1);
-      else if (!isOpen && hasDeveloper && (followsDeveloper || isOfDeveloper(said[index + 1]) || colors.length === 1)) state(fact, '1:1');
+      else if (!isOpen && hasDeveloper && (followsDeveloper || isOfDeveloper(said[index + 1]) || colors.length === 1))
+        state(fact, '1:1');
       else result.unread.push(unread([fact], 'notUnderstood'));
     } else if (fact.kind === 'ratio') {
       const { terms } = fact;

@@ -58,7 +58,7 @@ export function sectionsOf(tokens: Token[]): Section[] {
     const next = tokens[index + label.length];
     const closesClause = !next || isSeparator(next);
     const leadsFormula = ahead.some(isOfFormula) && (opensClause || (section.label.length > 0 && !closesClause));
-const isHeading = toColon > 0 || leadsFormula;
+    const isHeading = toColon > 0 || leadsFormula;
     if (label.length > 0 && isHeading && (before || section.label.length === 0)) {
       section = { label, tokens: [] };
       sections.push(section);

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { LIMITS } from '@/constants/limits';
-import { digitsOf, fold } from '@/helpers/fold';
+import { digitsOf } from '@/helpers/fold';
 import { bowlSchema, formulaLineSchema } from '@/schemas/records';
 import { amount, oxidantPct, ratio } from '@/schemas/values';
 import { unread } from './clause';
@@ -57,7 +57,7 @@ function checkLines(facts: Fact[], questions: Question[]): Fact[] {
 /** A brand holds for the colors after it. One that holds for them all is the bowl's. */
 function withBrands(lines: ReadLine[]): Pick<ReadBowl, 'brand' | 'lines'> {
   const [first, ...others] = lines.filter((line) => !line.additive).map((line) => line.brand);
-  const isShared = first && others.every((other) => fold(other ?? first) === fold(first));
+  const isShared = first && others.every((other) => (other ?? first) === first);
   let current: string | undefined;
   return {
     ...(isShared && { brand: first }),

@@ -18,8 +18,10 @@ const PARTS = `(?!${anyOf(WORDS.equalParts)})${anyOf(parts)}`;
 const MEASURE = `(?:${WEIGHT}|${STRENGTH}|${MINUTES}|${PARTS})`;
 const NUMBER_END = `(?![\\d⁄]|${LETTER}|[./-]\\d|,\\d(?!\\d{0,2} ?${MEASURE})| {0,3}${MEASURE})`;
 const THROUGH = `(?: ?[-~〜] ?(?=\\d)|/| ${anyOf(to)} )`;
+/** No developer is sold as 6.3, so `6.3 - 20 vol` is no range. */
+const SURELY_SHADE = '(?:[3-9]|\\d\\d)[.,](?!5\\D)';
 const TO = `(?::| : | ?(?<!\\d(?=a))(?!${STRENGTH})${anyOf(to)} ?|-to-)`;
-const RATIO = `(?:1:\\d 1/2|${NUMBER}(?:${TO}${NUMBER}){1,29}|1(?: ?\\+ ?|: )[1-4](?:[.,]5)?|2\\+1)${NUMBER_END}(?! 1/[24])`;
+const RATIO = `(?:1:\\d 1/2|${NUMBER}(?:${TO}${NUMBER}){1,29}|1(?: ?\\+ ?|: )[1-4](?:[.,]5)?|2\\+1)${NUMBER_END}(?! 1/[24]|:\\d)`;
 const BETWEEN_TERMS = new RegExp(`[:+]|(?<!${LETTER})${anyOf(to)}(?! half)`);
 const SEGMENT = `(?:[./](?=\\d{1,3},\\d\\d ?${WEIGHT})|(?:[./-]|,(?=\\d{1,3}(?!\\d|${LETTER}|[./:]\\d)))(?!${DECIMAL} ?${MEASURE}))`;
 const CODE = `\\d{1,9}(?:${SEGMENT}\\d{1,4}){0,3}(?:[-/.]?${LETTER}{1,8}(?:[-/@]${LETTER}{1,4})?|/(?= |$))?`;
@@ -62,18 +64,18 @@ export const RULES: Rule[] = [
   ['(?<![^\\n])\\d[.)] (?=\\S)', 'mark'],
 
   // Dates, times of day, prices and ranges.
-['\\d\\d?[./]\\d\\d?[./]\\d{4}|\\d{4}-\\d\\d-\\d\\d|(?<=(?:at|um|в) )\\d\\d?:\\d\\d|[$€£]\\d{1,9}', 'aside'],
-[`${NUMBER}${THROUGH}${NUMBER}${GAP}${MINUTES}`, 'aside'],
-  [`${NUMBER}${THROUGH}${NUMBER}${GAP}${STRENGTH}|\\d0[-/]\\d0v|%\\d{1,2}[-/]\\d{1,2}`, 'unclear'],
+  ['\\d\\d?[./]\\d\\d?[./]\\d{4}|\\d{4}-\\d\\d-\\d\\d|(?<=(?:at|UM|в) )\\d\\d?:\\d\\d|[$€£]\\d{1,9}', 'aside'],
+  [`${NUMBER}${THROUGH}${NUMBER}${GAP}${MINUTES}`, 'aside'],
+  [`(?!${SURELY_SHADE})${NUMBER}${THROUGH}${NUMBER}${GAP}${STRENGTH}|\\d0[-/]\\d0v|%\\d{1,2}[-/]\\d{1,2}`, 'unclear'],
   [`\\d{1,4}(?:[.,]5)?[-~〜]${DECIMAL} ?${WEIGHT}`, 'unclear'],
   // Digits that can be parted in more than one way.
-[`(?<=^|[+\\n:(] ?)(?:\\d\\d?, \\d|\\d0, \\d0) ?(?:${WEIGHT}|${STRENGTH})`, 'unclear'],
-[`(?<=[\\d ]),\\d ?${MEASURE}|\\d{1,4}['·]\\d{1,3} ?${MEASURE}|[12] \\d00 ?${WEIGHT}`, 'unclear'],
-[`\\d{1,4},\\d{1,4},\\d{1,4} ?${MEASURE}|${LETTER}{1,3}\\d{2,9}${WEIGHT}`, 'unclear'],
-  [
-    `[x×*] ?\\d(?![\\d.,/-]| ?${LETTER})|\\d ?[x×](?!${LETTER})|по(?= \\d{1,3} ?${WEIGHT})`,
-    'unclear',
-  ],
+  [`(?<=^|[+\\n:(] ?)(?:\\d\\d?, \\d|\\d0, \\d0) ?(?:${WEIGHT}|${STRENGTH})`, 'unclear'],
+  [`(?<=[\\d ]),\\d ?${MEASURE}|\\d{1,4}['·]\\d{1,3} ?${MEASURE}|[12] \\d00 ?${WEIGHT}`, 'unclear'],
+  [`\\d{1,4},\\d{1,4},\\d{1,4} ?${MEASURE}|${LETTER}{1,3}\\d{2,9}${WEIGHT}`, 'unclear'],
+  // One amount for several shades in brackets.
+  [`(?<=\\d ?${WEIGHT} ?)\\(${CODE}(?: ?\\+ ?${CODE}){1,5}\\)`, 'unclear'],
+  // Multiples, and the Russian for "each".
+  [`[x×*] ?\\d(?![\\d.,/-]| ?${LETTER})|\\d ?[x×](?!${LETTER})|по(?= \\d{1,3} ?${WEIGHT})`, 'unclear'],
 
   [`[(\\[] ?(${RATIO}) ?[)\\]]|= ?(${RATIO})`, ([, bracketed, equated]) => ratio(bracketed ?? equated, true)],
   [RATIO, ([whole]) => ratio(whole, false)],
@@ -91,9 +93,12 @@ export const RULES: Rule[] = [
   [`(${NUMBER})${GAP}${MINUTES}`, ([, number]) => ({ kind: 'minutes', value: numberIn(number) })],
   [`(${FRACTION}|${NUMBER})${GAP}${PARTS}`, ([, number]) => ({ kind: 'parts', value: numberIn(number) })],
 
-  [`${anyOf(WORDS.developer)}(?: d[ei] | ?:? ?)(${DECIMAL})${NUMBER_END}(?!,\\d(?!\\d)|${TO}|\\+\\d${NUMBER_END}|${POINT}|${GAP}(?:v|${MEASURE}))`, namedStrength],
+  [
+    `${anyOf(WORDS.developer)}(?: d[ei] | ?:? ?)(?!${RATIO})(${DECIMAL})${NUMBER_END}(?!,\\d(?!\\d)|${POINT}| ?${FRACTION}| {1,2}\\d⁄|${GAP}(?:v|${MEASURE}))`,
+    namedStrength,
+  ],
   [`([2-4]0) ${anyOf(WORDS.developer)}(?! ?[\\d%])`, namedStrength],
-[`(?:no|nr|n°|#)\\.? ?\\d${NUMBER_END}`, 'code'],
+  [`(?:no|nr|n°|#)\\.? ?\\d${NUMBER_END}`, 'code'],
   [
     `(?![aeioyz]-?\\d|${TONE_ONLY})${anyOf(...Object.values(WORDS))}(?!(?<=${LETTER})[-']${LETTER})`,
     ([word = '']) => ({ kind: KINDS.find(({ is }) => is.test(word))?.kind ?? 'unclear' }),
@@ -105,5 +110,5 @@ export const RULES: Rule[] = [
   [':', 'colon'],
   ['[-()[\\]=*【】]', 'mark'],
   ['[\\ud800-\\udbff][\\udc00-\\udfff]', 'aside'],
-[`${HIRAGANA}+|\\S`, 'unclear'],
+  [`${HIRAGANA}+|\\S`, 'unclear'],
 ];

@@ -21,7 +21,8 @@ function inContext(token: Token, earlier: Token[]): Token {
   const { text, start, end } = token;
   const before = earlier.at(-1);
   // The point of `30 gr. 7.1` ends no sentence, since the amount still lacks its shade.
-  if (text === '.' && before?.kind === 'amount' && !takesAmount(earlier.at(-2))) return { kind: 'mark', text, start, end };
+  if (text === '.' && before?.kind === 'amount' && !takesAmount(earlier.at(-2)))
+    return { kind: 'mark', text, start, end };
   if ('value' in token && Number.isNaN(token.value)) return { kind: 'unclear', text, start, end };
   // The tone of a dictated `8 A` or `6 NA` is no little word.
   const isTone = before?.kind === 'code' && /^\d+$/.test(before.text) && /^[A-Z]{1,2}$|^n?a$/.test(text);

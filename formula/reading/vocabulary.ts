@@ -7,7 +7,7 @@ export const UNIT_WORDS: Record<Unit, string> = {
   g: `g, gr, grs, gm, gms, gram, grams, gramm, gramme, grammes, gramo, gramos, grama, gramas, grammi, grammo, gramy,
     gramów, г, гр, грам*, グラム, 그램, 그람`,
   ml: 'ml, mls, cc, millilit*, mililit*, мл, миллилитр*, мілілітр*, ミリリットル, ミリ, 밀리리터, 밀리, 미리',
-  oz: 'oz, fl oz, fl. oz, ounce, ounces, onza, onzas, onça, onças, oncia, unze, unzen, uncj*, унци*, унці*, ons, オンス, 온스',
+  oz: 'oz, fl oz, fl. oz, ounce, ounces, onza, onzas, onça, onças, oncia, unze, unzen, uncj*, унц., унци*, унці*, ons, オンス, 온스',
 };
 
 export const MEASURE_WORDS = {
@@ -30,7 +30,7 @@ export const MEASURE_WORDS = {
 };
 
 export const WORDS: Record<WordKind, string> = {
-  plus: `+, &, plus, and, with, w/, mixed with, y, con, más, e, com, mais, et, avec, und, mit, più, i, z, oraz, и, с,
+  plus: `+, &, plus, and, with, w/, w, mixed with, y, con, más, e, com, mais, et, avec, und, mit, più, i, z, oraz, и, с,
     плюс, на, і, та, з, ve, ile, artı, と, プラス, 플러스, 더하기, 그리고, 와, 과, 하고, 에`,
   comma: '·, •, 、, ・, |, /',
   stop: '., ;, 。, !',
