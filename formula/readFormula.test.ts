@@ -158,6 +158,6 @@ function stepsToRead(text) {
 test.each(['30g 6N + ', '6g ', '10V ', '1', '1:', 'word ', '6N + 1:2 ', '6% ', 'roots ', '60g 6% + 6N + '])(
   'steps grow in line with the length of %j repeated',
   (piece) => {
-    expect(stepsToRead(piece.repeat(600)) / stepsToRead(piece.repeat(150))).toBeLessThan(4.5);
+    expect(stepsToRead(''.padEnd(8000, piece)) / stepsToRead(''.padEnd(2000, piece))).toBeLessThan(4.5);
   }
 );
