@@ -39,6 +39,23 @@ const missingOnHermes = [
   ),
 ];
 
+/** Words that are written into a screen: as its content, as a property that is shown or read out, or as a message. */
+const WORDS = String.raw`:matches(Literal[raw=/^['"]/][value=/\p{L}/u], TemplateLiteral:has(> TemplateElement[value.cooked=/\p{L}/u]))`;
+const SHOWN = '/(label|title|(?<!enterKey)hint|text|placeholder|question|description|message|^aside|^alt)$/i';
+const literalText = [
+  String.raw`JSXText[value=/\p{L}/u]`,
+  ...[
+    ':matches(JSXElement, JSXFragment) > JSXExpressionContainer',
+    `JSXAttribute[name.name=${SHOWN}]`,
+    `JSXAttribute[name.name=${SHOWN}] > JSXExpressionContainer`,
+    `Property[key.name=${SHOWN}]`,
+    'CallExpression[callee.name=/^(toast|askToDelete)$/]',
+  ].flatMap((place) => [
+    `${place} > ${WORDS}`,
+    `${place} > :matches(ConditionalExpression, LogicalExpression) > ${WORDS}`,
+  ]),
+].map((selector) => ({ selector, message: 'Put this text in locales/en.json, and show it with t().' }));
+
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'android', 'ios', 'db/migrations', 'test-results'] },
   expo,
@@ -56,6 +73,11 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { zones }],
       'no-restricted-properties': ['error', ...missingOnHermes],
     },
+  },
+  {
+    files: ['{app,feature,components,hooks}/**/*.{ts,tsx}', 'platform/**/*.tsx'],
+    ignores: TESTS,
+    rules: { 'no-restricted-syntax': ['error', ...literalText] },
   },
   {
     files: ['{services,db,formula,helpers,schemas,constants,locales}/**/*.ts'],
