@@ -8,9 +8,10 @@ const VARIANTS = {
   heading: 'font-bold text-base',
   strong: 'font-semibold text-base',
   body: 'font-regular text-base',
+  // eslint-disable-next-line no-restricted-syntax -- classes, not words
   label: 'font-semibold text-sm',
   small: 'font-regular text-sm',
-  caption: 'font-semibold text-xs uppercase tracking-wide',
+  caption: 'font-semibold text-xs tracking-wide',
   tinyLabel: 'font-semibold text-xs',
   tiny: 'font-regular text-xs',
 };
@@ -34,5 +35,11 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', tone = 'ink', className = '', ...props }: Props): ReactNode {
-  return <NativeText className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`} {...props} />;
+  return (
+    <NativeText
+      lineBreakStrategyIOS="hangul-word"
+      className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      {...props}
+    />
+  );
 }

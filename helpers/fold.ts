@@ -17,15 +17,17 @@ const PLAIN: Record<string, string> = {
   ʼ: "'",
 };
 const UNDECOMPOSED = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
+const KATAKANA_TO_HIRAGANA = -0x60;
 
-/** Text without case or accents, in any script. SQLite's own folding knows only ASCII. */
+/** Text without case or accents, in any script, and with one kind of kana. SQLite's own folding knows only ASCII. */
 export function fold(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\p{Mn}\p{Cf}\p{Cs}]/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
-    .replace(UNDECOMPOSED, (letter) => PLAIN[letter] ?? letter);
+    .replace(UNDECOMPOSED, (letter) => PLAIN[letter] ?? letter)
+    .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA));
 }
 
 export function digitsOf(text: string): string {

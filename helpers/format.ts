@@ -1,3 +1,4 @@
+import type { Day } from 'date-fns';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { format } from 'date-fns/format';
@@ -7,10 +8,18 @@ import { isBuiltInProcedure, type OxidantScale, type Unit } from '@/constants/tr
 import { LANGUAGES, type LocaleTag } from '@/locales';
 import { dayOf, noonOf } from './calendarDay';
 import { decimalMarkOf } from './decimalMark';
+import { initials } from './initials';
 import type { DayRange, Span } from './periods';
+
+const DAY_PARTS = ['day', 'month', 'year'] as const;
+type DayPart = (typeof DAY_PARTS)[number];
 
 /** Values as the chosen language writes them. */
 export interface Format {
+  /** The parts of a date, in the order that they are written. */
+  dayParts: DayPart[];
+  /** 0 is Sunday. */
+  firstWeekday?: Day;
   day(day: string): string;
   /** Leaves the year out when it is this year. */
   shortDay(day: string): string;
@@ -30,6 +39,9 @@ export interface Format {
   oxidant(pct: number): string;
   money(amount: number, currency: string): string;
   procedure(procedure: string): string;
+  list(items: string[]): string;
+  capitals(text: string): string;
+  initials(name: string): string;
 }
 
 interface FormatSettings {
@@ -41,26 +53,36 @@ interface FormatSettings {
 const BAR_PATTERNS: Record<Span, string> = { day: 'EEEEEE', week: 'd', month: 'LLLLL', year: 'yyyy' };
 
 export function createFormat(t: TFunction, { locale, oxidantScale, today }: FormatSettings): Format {
-  const language = LANGUAGES[locale];
+  const { wholeDay, dayAndMonth, rangeMark, listMark } = LANGUAGES[locale];
+  const dates = LANGUAGES[locale].dates();
+  const inDigits = dates.formatLong.date({ width: 'short' }).toLowerCase();
+  const dayParts = [...DAY_PARTS].sort((a, b) => inDigits.indexOf(a.charAt(0)) - inDigits.indexOf(b.charAt(0)));
   const decimalMark = decimalMarkOf(locale);
-  const print = (day: string, pattern: string): string => format(noonOf(day), pattern, { locale: language.dates() });
+  const print = (day: string, pattern: string): string => format(noonOf(day), pattern, { locale: dates });
   const typed: Format['typed'] = (value) => String(value).replaceAll('.', decimalMark);
   const grouped = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
 
   return {
+    dayParts,
+    firstWeekday: dates.options?.weekStartsOn,
     typed,
+    list: (items) => items.join(listMark),
+    capitals: (text) => text.toLocaleUpperCase(locale),
+    initials: (name) => initials(name, locale),
     number: (value) => grouped.format(value),
     total: (amount, unit) => t('units.amount', { value: grouped.format(amount), unit: t(`units.${unit}`) }),
-    dayOfMoment: (moment) => print(dayOf(new Date(moment)), 'PP'),
+    dayOfMoment: (moment) => print(dayOf(new Date(moment)), wholeDay),
     range({ from, to }) {
-      if (from === to) return print(to, 'PP');
-      return `${print(from, from.slice(0, 4) === to.slice(0, 4) ? language.dayAndMonth : 'PP')} – ${print(to, 'PP')}`;
+      if (from === to) return print(to, wholeDay);
+      // A year that both ends share is written once, on the side where the language puts it.
+      const inner = from.slice(0, 4) === to.slice(0, 4) ? dayAndMonth : wholeDay;
+      const [first, last] = dayParts[0] === 'year' ? [wholeDay, inner] : [inner, wholeDay];
+      return print(from, first) + rangeMark + print(to, last);
     },
     barLabel: ({ from, to }, span) => [...new Set([from, to].map((day) => print(day, BAR_PATTERNS[span])))].join('–'),
-    day: (day) => print(day, 'PP'),
-    shortDay: (day) => print(day, day.startsWith(today.slice(0, 4)) ? language.dayAndMonth : 'PP'),
-    birthDate: (date) =>
-      date.startsWith('-') ? print(`2000${date.slice(1)}`, language.dayAndMonth) : print(date, 'PP'),
+    day: (day) => print(day, wholeDay),
+    shortDay: (day) => print(day, day.startsWith(today.slice(0, 4)) ? dayAndMonth : wholeDay),
+    birthDate: (date) => (date.startsWith('-') ? print(`2000${date.slice(1)}`, dayAndMonth) : print(date, wholeDay)),
     monthName: (month) => print(`2000-${month}-01`, 'LLLL'),
     ago(day) {
       const days = differenceInCalendarDays(noonOf(today), noonOf(day));

@@ -3,9 +3,8 @@ import { LANGUAGES } from '@/locales';
 import { periodAround, shiftDay, splitRange } from './periods';
 
 test.each([
-  ['en-US', '2027-01-03', '2027-01-09'],
-  ['en-GB', '2026-12-28', '2027-01-03'],
-  ['ru', '2026-12-28', '2027-01-03'],
+  ...['en-US', 'pt-BR', 'ja', 'ko'].map((locale) => [locale, '2027-01-03', '2027-01-09']),
+  ...['en-GB', 'de', 'es', 'fr', 'it', 'pl', 'tr', 'ru', 'uk'].map((locale) => [locale, '2026-12-28', '2027-01-03']),
 ])('in %s the week of Sunday 3 January runs from %s to %s', (locale, from, to) => {
   expect(periodAround('2027-01-03', 'week', LANGUAGES[locale].dates())).toEqual({ from, to });
 });

@@ -23,6 +23,7 @@ export function DayPicker({ label, value, onChange, children }: DayPickerProps):
     DateTimePickerAndroid.open({
       mode: 'date',
       value: noonOf(initial),
+      firstDayOfWeek: format.firstWeekday,
       onValueChange: (_, date) => onChange(dayOf(date)),
     });
 

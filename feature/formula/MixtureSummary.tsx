@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Caption } from '@/components/Caption';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { NOTHING } from '@/constants/signs';
@@ -44,9 +45,7 @@ export function MixtureSummary({ title, lines, minutes, note }: Props): ReactNod
   return (
     <View role="group" aria-label={title} className="gap-1 rounded-2xl bg-tile p-3">
       <View className="flex-row items-center gap-1">
-        <Text variant="caption" tone="muted" className="flex-1">
-          {title}
-        </Text>
+        <Caption text={title} className="flex-1" />
         {minutes !== undefined && (
           <>
             <Icon name="time-outline" size={14} />

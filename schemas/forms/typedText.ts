@@ -17,9 +17,10 @@ export function readRatio(typed: string): string {
   return plain(typed).split(/[:+]/).map(readDecimal).join(':');
 }
 
-/** Gives percent. A typed unit wins over the scale that the field is in. */
+/** Gives percent. A typed unit wins over the scale that the field is in. Turkish writes the sign first: `%6`. */
 export function readOxidant(typed: string, scale: OxidantScale): number {
-  const [, digits = '', unit] = /^([\d.,]+)\s*(%|v|vol\.?|volumes?)?$/i.exec(plain(typed)) ?? [];
+  const text = plain(typed).replace(/^%\s*(.*)/, '$1%');
+  const [, digits = '', unit] = /^([\d.,]+)\s*(%|v|vol\.?|volumes?)?$/i.exec(text) ?? [];
   const strength = readDecimal(digits);
   return (unit ? unit === '%' : scale === 'pct') ? strength : volToPct(strength);
 }

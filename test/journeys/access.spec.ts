@@ -38,7 +38,7 @@ for (const colorScheme of ['light', 'dark']) {
     await page.goto('/account');
     await check('Change password');
     await page.goto('/more');
-    await check('Settings');
+    await check('Language');
     await app.press(/^Theme/);
     await check('Light');
   });

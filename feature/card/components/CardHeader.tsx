@@ -10,12 +10,13 @@ import { askToDelete, toast } from '@/components/overlay/overlays';
 import { Swatch } from '@/components/Swatch';
 import { Text } from '@/components/Text';
 import { CARD_TABLES } from '@/constants/book';
-import { initials } from '@/helpers/initials';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
 import { openEditor } from '../routes';
 import { useOverview } from '../useOverview';
 import { useReach } from '../useReach';
+
+const NO_BREAK_SPACE = '\u00a0';
 
 export function CardHeader(): ReactNode {
   const { t } = useTranslation();
@@ -27,7 +28,7 @@ export function CardHeader(): ReactNode {
 
   async function deleteClient(): Promise<void> {
     const counts = await clients.recordCounts(clientId);
-    const records = CARD_TABLES.map((table) => t(`records.${table}.count`, { count: counts[table] ?? 0 })).join(', ');
+    const records = format.list(CARD_TABLES.map((table) => t(`records.${table}.count`, { count: counts[table] ?? 0 })));
     if (!(await askToDelete(t('card.deleteQuestion', { name }), t('card.deleteHint', { records })))) return;
     await clients.remove(clientId);
     router.dismissTo('/');
@@ -36,14 +37,14 @@ export function CardHeader(): ReactNode {
 
   return (
     <BackBar>
-      <Swatch text={initials(name)} level={level} />
+      <Swatch text={format.initials(name)} level={level} />
       <View className="flex-1 pl-3">
         <Text role="heading" variant="title" numberOfLines={2} className="leading-6">
           {name}
         </Text>
         <Text variant="tiny" tone="muted">
           {lastVisit
-            ? t('card.visitSummary', { count: visitCount, ago: format.ago(lastVisit) })
+            ? t('card.visitSummary', { count: visitCount, ago: format.ago(lastVisit).replaceAll(' ', NO_BREAK_SPACE) })
             : t('clients.noVisits')}
         </Text>
       </View>

@@ -8,9 +8,7 @@ import { PickerField } from '@/components/form/PickerField';
 import { TextField } from '@/components/form/TextField';
 import { NOTHING } from '@/constants/signs';
 import { useFormat } from '@/hooks/useFormat';
-import { LANGUAGES } from '@/locales';
 import type { ClientFormValues } from '@/schemas/forms/clientForm';
-import { usePreferences } from '@/store/preferences';
 
 const MONTHS = Array.from({ length: 12 }, (_, index) => String(index + 1).padStart(2, '0'));
 
@@ -19,7 +17,6 @@ export function BirthDateField(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { control, getFieldState, trigger } = useFormContext<ClientFormValues>();
-  const isMonthFirst = usePreferences((state) => LANGUAGES[state.locale].dayAndMonth.startsWith('M'));
 
   // The error belongs to the three fields together, so a change to any of them checks it again.
   const typed = useWatch({ control, name: 'birthDate', compute: (parts) => Object.values(parts).join() });
@@ -27,38 +24,24 @@ export function BirthDateField(): ReactNode {
     if (getFieldState('birthDate').invalid) void trigger('birthDate');
   }, [typed, getFieldState, trigger]);
 
-  const dayAndMonth = [
-    <TextField
-      key="day"
-      narrow
-      control={control}
-      name="birthDate.day"
-      label={t('clientForm.day')}
-      inputMode="numeric"
-      className="flex-[3]"
-    />,
-    <PickerField
-      key="month"
-      control={control}
-      name="birthDate.month"
-      label={t('clientForm.month')}
-      choices={[{ value: '', label: NOTHING }, ...MONTHS.map((value) => ({ value, label: format.monthName(value) }))]}
-      className="flex-[7]"
-    />,
-  ];
+  const digits = { control, narrow: true, inputMode: 'numeric' } as const;
+  const fields = {
+    day: <TextField key="day" {...digits} name="birthDate.day" label={t('clientForm.day')} className="flex-1" />,
+    month: (
+      <PickerField
+        key="month"
+        control={control}
+        name="birthDate.month"
+        label={t('clientForm.month')}
+        choices={[{ value: '', label: NOTHING }, ...MONTHS.map((value) => ({ value, label: format.monthName(value) }))]}
+        className="flex-[2]"
+      />
+    ),
+    year: <TextField key="year" {...digits} name="birthDate.year" label={t('clientForm.year')} className="flex-1" />,
+  };
   return (
     <Section title={t('clientForm.birthDate')} aside={t('clientForm.yearOptional')}>
-      <View className="flex-row gap-2">
-        {isMonthFirst ? [...dayAndMonth].reverse() : dayAndMonth}
-        <TextField
-          narrow
-          control={control}
-          name="birthDate.year"
-          label={t('clientForm.year')}
-          inputMode="numeric"
-          className="flex-[4]"
-        />
-      </View>
+      <View className="flex-row gap-2">{format.dayParts.map((part) => fields[part])}</View>
       <RowErrors names={['birthDate']} />
     </Section>
   );

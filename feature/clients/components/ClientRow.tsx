@@ -6,7 +6,6 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Swatch } from '@/components/Swatch';
 import { Text } from '@/components/Text';
-import { initials } from '@/helpers/initials';
 import { useFormat } from '@/hooks/useFormat';
 import type { ListedClient } from '@/services/clientList.service';
 
@@ -19,7 +18,7 @@ export function ClientRow({ item }: { item: ListedClient }): ReactNode {
 
   return (
     <Card onPress={() => router.navigate(`/clients/${id}`)} className="flex-row items-center gap-3 py-2.5 pl-3 pr-2">
-      <Swatch text={initials(name)} level={level} />
+      <Swatch text={format.initials(name)} level={level} />
       <View className="flex-1">
         <Text variant="strong" numberOfLines={1}>
           {name}

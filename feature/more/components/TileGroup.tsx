@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { Caption } from '@/components/Caption';
 import { IconDisc, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import type { Tint } from '@/components/tints';
@@ -8,9 +9,7 @@ import { Touchable } from '@/components/Touchable';
 export function TileGroup({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
   return (
     <View>
-      <Text role="heading" aria-level={2} variant="caption" tone="muted">
-        {title}
-      </Text>
+      <Caption role="heading" aria-level={2} aria-label={title} text={title} />
       <View className="-mx-2 flex-row flex-wrap">{children}</View>
     </View>
   );
