@@ -12,7 +12,13 @@ interface Props<Value extends string> {
 export function Segments<Value extends string>({ choices, value, onChange }: Props<Value>): ReactNode {
   const buttons = choices.map((choice) => ({
     ...choice,
-    labelStyle: { lineHeight: 26, fontFamily: choice.value === value ? FONTS.bold : FONTS.regular },
+    // The margin takes back most of Paper's padding, which would cut a longer word short on a narrow phone.
+    labelStyle: {
+      lineHeight: 26,
+      marginHorizontal: -12,
+      maxWidth: 200,
+      fontFamily: choice.value === value ? FONTS.bold : FONTS.regular,
+    },
   }));
   return (
     <SegmentedButtons<string>

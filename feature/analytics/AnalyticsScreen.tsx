@@ -2,7 +2,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { CardColumn, Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
@@ -24,6 +24,7 @@ function Analytics(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
+  const isNarrow = useWindowDimensions().width < 360;
   const { analytics } = useServices();
   const locale = usePreferences((state) => state.locale);
   const [{ period, back, custom }, setView] = useState<{ period: Period; back: number; custom?: DayRange }>({
@@ -56,7 +57,7 @@ function Analytics(): ReactNode {
         <Button
           kind="neutral"
           compact
-          icon="calendar-outline"
+          icon={isNarrow ? undefined : 'calendar-outline'}
           label={format.range(range)}
           aria-label={`${t('analytics.range')}: ${format.range(range)}`}
           onPress={() => setView({ period, back, custom: custom ? undefined : range })}

@@ -24,14 +24,14 @@ function VisitEditor({ record, editOf, ...frame }: EditorProps<'visits'>): React
   return (
     <FormScreen {...frame} form={form} save={(fields) => card.save('visits', editOf(fields))}>
       <Card>
-        <View className="flex-row gap-2">
-          <DayField control={control} name="date" label={t('form.date')} className="flex-[3]" />
+        <View className="flex-row flex-wrap gap-2">
+          <DayField control={control} name="date" label={t('form.date')} className="grow basis-48" />
           <TextField
             control={control}
             name="price"
             label={t('visit.price', { currency: currencyOf(record, context) })}
             inputMode="decimal"
-            className="flex-[2]"
+            className="grow basis-24"
           />
         </View>
         <ProceduresField />

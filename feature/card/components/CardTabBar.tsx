@@ -12,7 +12,7 @@ export function CardTabBar({ state, descriptors, navigation }: BottomTabBarProps
     <View className="bg-card">
       <Column>
         <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow">
-          <View role="tablist" className="grow flex-row px-2">
+          <View role="tablist" className="grow flex-row px-1">
             {state.routes.map(({ key, name }, index) => {
               const selected = index === state.index;
               return (
@@ -21,7 +21,7 @@ export function CardTabBar({ state, descriptors, navigation }: BottomTabBarProps
                   role="tab"
                   aria-selected={selected}
                   onPress={() => navigation.navigate(name, { id })}
-                  className={`min-h-11 min-w-11 grow items-center justify-center border-b-[3px] px-2 ${selected ? 'border-accent' : 'border-transparent'}`}>
+                  className={`min-h-11 min-w-11 grow items-center justify-center border-b-[3px] px-1 ${selected ? 'border-accent' : 'border-transparent'}`}>
                   <Text variant="label" tone={selected ? 'accent' : 'muted'}>
                     {descriptors[key]?.options.title}
                   </Text>

@@ -22,14 +22,16 @@ export function ProfileCard(): ReactNode {
     <Card onPress={() => router.navigate('/profile')} className="flex-row items-center gap-3 p-4">
       <ProfilePhoto profile={profile} size={56} />
       <View className="flex-1">
-        <Text variant="title" numberOfLines={2}>
-          {profile?.name ?? t('profile.title')}
-        </Text>
+        <View className="flex-row items-center gap-2">
+          <Text variant="title" numberOfLines={2} className="shrink">
+            {profile?.name ?? t('profile.title')}
+          </Text>
+          {isPro && <Tag label={t('pro.badge')} />}
+        </View>
         <Text variant="small" tone="muted" numberOfLines={2}>
           {place || (profile?.email ?? account?.email ?? t('profile.hint'))}
         </Text>
       </View>
-      {isPro && <Tag label={t('pro.badge')} />}
       <Icon name="chevron-forward" size={18} />
     </Card>
   );
