@@ -3,7 +3,7 @@ const tsx = require('tsx/cjs/api');
 const { version } = require('./package.json');
 
 const { PALETTES } = tsx.require('./constants/palette.ts', __filename);
-const { LANGUAGES } = tsx.require('./locales/index.ts', __filename);
+const { LANGUAGES, LOCALE_TAGS } = tsx.require('./locales/index.ts', __filename);
 
 const promptsOf = (language) => language.catalogue().permissions;
 const prompts = promptsOf(LANGUAGES['en-US']);
@@ -68,7 +68,7 @@ module.exports = {
     ['expo-splash-screen', { ...splash('light'), imageWidth: 200, dark: splash('dark') }],
     ['expo-contacts', { contactsPermission: prompts.contacts }],
     ['expo-image-picker', { photosPermission: prompts.photos, cameraPermission: false, microphonePermission: false }],
-    'expo-localization',
+    ['expo-localization', { supportedLocales: LOCALE_TAGS }],
     'expo-sqlite',
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     require.resolve('./platform/withAndroidBackup'),

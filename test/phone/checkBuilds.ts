@@ -4,6 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
+import { LANGUAGES, LOCALE_TAGS } from '@/locales';
 
 const scratch = mkdtempSync(join(tmpdir(), 'tintkeep-builds-'));
 const read = (path: string) => readFileSync(join(scratch, path), 'utf8');
@@ -42,6 +43,18 @@ function checkNativeProjects() {
   ]);
 }
 
+function checkLanguages() {
+  const [, onIos] = /CFBundleLocalizations<\/key>(.*?)<\/array>/s.exec(read('ios/Tintkeep/Info.plist'));
+  assert.deepEqual(onIos.match(/(?<=<string>)[\w-]+/g), LOCALE_TAGS);
+  assert.deepEqual(read('android/app/src/main/res/xml/locales_config.xml').match(/(?<=name=")[\w-]+/g), LOCALE_TAGS);
+  assert.match(read('android/app/src/main/AndroidManifest.xml'), /@xml\/locales_config/);
+  for (const tag of LOCALE_TAGS) {
+    // Expo escapes nothing in this file, so a straight quote in a prompt would end it early.
+    const prompts = read(`ios/Tintkeep/Supporting/${tag}.lproj/InfoPlist.strings`).match(/(?<=Description = ")[^"]+/g);
+    assert.deepEqual(prompts?.sort(), Object.values(LANGUAGES[tag].catalogue().permissions).sort());
+  }
+}
+
 function checkBundles() {
   const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
   expo(
@@ -69,6 +82,7 @@ function checkBundles() {
 
 try {
   checkNativeProjects();
+  checkLanguages();
   checkBundles();
   console.log('The native projects ask only for what the app uses, and the bundles hold nothing from dev/.');
 } finally {
