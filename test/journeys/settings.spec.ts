@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@/locales';
 import { expect, test } from '../support/app';
 
 test('acceptance 11: the theme follows Dark, then System, at once', async ({ app, page }) => {
@@ -24,6 +25,53 @@ test('Russian changes words, plurals, numbers and units, and is remembered', asy
   await app.press(/Elena/);
   await app.see('6 визитов · 6 недель назад');
   await expect(app.group('Toner')).toContainText('1,9%Оксид 1:260 г');
+});
+
+test('each language is listed in its own name, takes effect at once, and changes no record', async ({ app }) => {
+  async function exportedRecords() {
+    await app.press(/^Export/);
+    const { exportedAt, profile, ...records } = JSON.parse((await app.download('Export JSON')).bytes);
+    await app.press('Back');
+    return records;
+  }
+  await app.loadSampleBook();
+  await app.tab('More');
+  const before = await exportedRecords();
+  let setting = 'Language';
+  for (const { name, catalogue } of [...Object.values(LANGUAGES), LANGUAGES['en-US']]) {
+    await app.press(new RegExp(`^${setting}`));
+    await app.choose(name);
+    await expect(app.find('tab', catalogue().clients.title)).toBeVisible();
+    setting = catalogue().settings.language;
+  }
+  expect(before.visits).not.toHaveLength(0);
+  expect(await exportedRecords()).toEqual(before);
+});
+
+test.describe('on a Turkish device', () => {
+  test.use({ locale: 'tr-TR' });
+
+  test('the two kinds of i, the percent sign and the lira are Turkish', async ({ app }) => {
+    for (const name of ['ipek', 'Zeynep', 'Çağla', 'Işıl', 'Cemre']) {
+      await app.press('Yeni');
+      await app.fill({ 'Ad soyad': name });
+      await app.press('Kaydet');
+      await app.press('Şimdi değil');
+      await app.press('Geri');
+    }
+    // The list moves its rows on screen and not in the document, so their order is read from a fresh one.
+    await app.reloadAt('/');
+    await expect(app.find('button', /Ziyaret yok/)).toContainText(['Cemre', 'Çağla', 'IIşıl', 'İipek', 'Zeynep']);
+    await app.press(/ipek/);
+    await app.press('Yeni ziyaret');
+    await app.fill({ 'Kullanım yeri': 'Dip', Ton: '7.1', Miktar: '22,5', 'Ücret, TRY': '1.250' });
+    await app.choose('%6');
+    await app.choose('1:2');
+    await app.press('Kaydet');
+    await expect(app.group('Dip')).toHaveText('DİP7.122,5 g%6Oksidan 1:245 g');
+    await app.tab('Geçmiş');
+    await app.see('₺1.250');
+  });
 });
 
 test('the unit, oxidant scale and currency apply to new visits, and rewrite no old one', async ({ app }) => {
