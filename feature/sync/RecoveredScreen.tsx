@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ButtonRow } from '@/components/Button';
+import { Caption } from '@/components/Caption';
 import { Section } from '@/components/Card';
 import { CardColumn, Screen } from '@/components/layout/Screen';
 import { BackBar } from '@/components/layout/TitleBar';
@@ -40,9 +41,7 @@ function RecoveredCard({ client }: { client: RecoveredClient }): ReactNode {
       </ButtonRow>
       {client.records.map(({ id, table, fields }) => (
         <View key={id} className="gap-3 border-t border-divider pt-3">
-          <Text variant="caption" tone="muted">
-            {t(`records.${kindOf(table)}.name`)}
-          </Text>
+          <Caption text={t(`records.${kindOf(table)}.name`)} />
           <RecordBody table={table} fields={fields} />
         </View>
       ))}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ButtonRow } from '@/components/Button';
+import { Caption } from '@/components/Caption';
 import { Screen } from '@/components/layout/Screen';
 import { BackBar } from '@/components/layout/TitleBar';
 import { attempt } from '@/components/overlay/attempt';
@@ -35,9 +36,7 @@ function VersionCard({ item }: { item: EarlierVersion }): ReactNode {
 
   return (
     <RecordCard record={item}>
-      <Text variant="caption" tone="amber">
-        {t('versions.saved', { when: format.moment(savedAt) })}
-      </Text>
+      <Caption text={t('versions.saved', { when: format.moment(savedAt) })} />
       <RecordBody table={table} fields={fields} />
       <ButtonRow>
         {isReadable(table, fields) && (
@@ -59,9 +58,7 @@ function VersionCard({ item }: { item: EarlierVersion }): ReactNode {
         />
       </ButtonRow>
       <View className="gap-3 border-t border-divider pt-3">
-        <Text variant="caption" tone="muted">
-          {t('versions.current')}
-        </Text>
+        <Caption text={t('versions.current')} />
         {current ? <RecordBody table={table} fields={current} /> : <Text variant="small">{t('versions.deleted')}</Text>}
       </View>
     </RecordCard>

@@ -32,7 +32,7 @@ test('axe finds nothing serious on the main screens', async ({ app, page }) => {
   await page.goto('/account');
   await check('Change password');
   await page.goto('/more');
-  await check('Settings');
+  await check('Theme');
   await app.press(/^Theme/);
   await check('Light');
 });

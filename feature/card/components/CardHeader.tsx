@@ -7,12 +7,13 @@ import { BackBar } from '@/components/layout/TitleBar';
 import { MenuButton } from '@/components/MenuButton';
 import { Swatch } from '@/components/Swatch';
 import { Text } from '@/components/Text';
-import { initials } from '@/helpers/initials';
 import { useFormat } from '@/hooks/useFormat';
 import { openEditor } from '../routes';
 import { useDeleteClient } from '../useDeleteClient';
 import { useOverview } from '../useOverview';
 import { useReach } from '../useReach';
+
+const NO_BREAK_SPACE = '\u00a0';
 
 export function CardHeader(): ReactNode {
   const { t } = useTranslation();
@@ -24,14 +25,14 @@ export function CardHeader(): ReactNode {
 
   return (
     <BackBar>
-      <Swatch text={initials(name)} level={level} />
+      <Swatch text={format.initials(name)} level={level} />
       <View className="flex-1 pl-3">
         <Text role="heading" variant="title" numberOfLines={2} className="leading-6">
           {name}
         </Text>
         <Text variant="tiny" tone="muted">
           {lastVisit
-            ? t('card.visitSummary', { count: visitCount, ago: format.ago(lastVisit) })
+            ? t('card.visitSummary', { count: visitCount, ago: format.ago(lastVisit).replaceAll(' ', NO_BREAK_SPACE) })
             : t('clients.noVisits')}
         </Text>
       </View>
