@@ -75,3 +75,8 @@ export function IconButton({ label, icon, tone = 'ink', className = '', ...rest 
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
   return <View className="flex-row flex-wrap gap-2">{children}</View>;
 }
+
+/** Plain buttons at the foot of a card, lined up with its text. */
+export function QuietRow({ children }: { children: ReactNode }): ReactNode {
+  return <View className="-m-2 flex-row flex-wrap justify-between">{children}</View>;
+}

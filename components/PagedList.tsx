@@ -9,6 +9,7 @@ interface Props<Item> {
   query: UseInfiniteQueryResult<Item[]>;
   Row: ComponentType<{ item: Item }>;
   empty: ReactNode;
+  header?: ReactNode;
   ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -21,7 +22,7 @@ const FOLLOW_THE_TOP = { disabled: true };
 const FIRST_DRAW = { initialDrawBatchSize: 12 };
 
 /** A list of cards that reads more as it is scrolled, and ends clear of the floating buttons. */
-export function PagedList<Item extends { id: string }>({ query, Row, empty, ref }: Props<Item>): ReactNode {
+export function PagedList<Item extends { id: string }>({ query, Row, empty, header, ref }: Props<Item>): ReactNode {
   const paddingBottom = useBottomClearance();
   const renderItem = useCallback(
     ({ item }: { item: Item }) => (
@@ -41,6 +42,7 @@ export function PagedList<Item extends { id: string }>({ query, Row, empty, ref 
           <FlashList
             ref={ref}
             data={items}
+            ListHeaderComponent={header ? <Column className="px-4">{header}</Column> : undefined}
             keyExtractor={idOf}
             renderItem={renderItem}
             onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}

@@ -10,4 +10,4 @@ export const THEMES = ['light', 'dark', 'system'] as const;
 export type ThemePreference = (typeof THEMES)[number];
 
 /** The tables whose records belong to a client's card. */
-export const CARD_TABLES = ['visits', 'strandTests', 'planSteps', 'careAdvice'] as const;
+export const CARD_TABLES = ['visits', 'strandTests', 'planSteps', 'careAdvice', 'allergyTests', 'cautions'] as const;

@@ -35,3 +35,10 @@ export function isBuiltInProcedure(procedure: string): procedure is Procedure {
 
 export const USUAL_OXIDANTS_PCT = [1.9, 3, 6, 9, 12] as const;
 export const USUAL_RATIOS = ['1:1', '1:1.5', '1:2', '1:3'] as const;
+
+export const ALLERGY_RESULTS = ['pending', 'noReaction', 'reaction'] as const;
+
+/** An allergy, or something that was done to the hair and changes how color takes. */
+export const CAUTION_KINDS = ['allergy', 'boxDye', 'henna', 'keratin', 'perm', 'other'] as const;
+
+export const ALLERGY_TEST = { waitHours: 48, usualMonths: 6, monthChoices: [1, 2, 3, 6, 12], youngestAge: 16 } as const;

@@ -1,6 +1,7 @@
 import { dayOf } from '@/helpers/calendarDay';
 import { moveIndexToDay, sortIndexIn } from './clientIndex';
 import { connect, type Work } from './connection';
+import { deriveAfresh } from './derived';
 import type { SqlDriver } from './driver';
 import { migrate } from './migrate';
 import { purge } from './purge';
@@ -23,18 +24,18 @@ export interface Book extends Stamper {
 }
 
 export async function openBook(driver: SqlDriver, { now, newId }: Stamper): Promise<Book> {
+  const connection = connect(driver);
+  const today = (): string => dayOf(now());
   try {
     // Without secure_delete, purged text would stay readable in the file's free pages.
     await driver.execute('pragma secure_delete = on');
-    await migrate(driver);
+    await migrate(driver, () => connection.alone((db) => deriveAfresh(db, today())));
   } catch (error) {
     await driver.close().catch(() => undefined);
     throw error;
   }
 
-  const connection = connect(driver);
   const listeners = new Set<CommitListener>();
-  const today = (): string => dayOf(now());
   const indexed: { day?: string; alphabet?: string } = {};
 
   return {
@@ -63,7 +64,7 @@ export async function openBook(driver: SqlDriver, { now, newId }: Stamper): Prom
     },
     async sortIn(alphabet) {
       if (indexed.alphabet === alphabet) return;
-      await connection.transaction((db) => sortIndexIn(db, alphabet, today()));
+      await connection.transaction((db) => sortIndexIn(db, alphabet));
       indexed.alphabet = alphabet;
     },
     idle: () => connection.alone(async () => undefined),

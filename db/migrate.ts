@@ -2,13 +2,19 @@ import { inTransaction } from './connection';
 import { BookUnavailableError, type SqlDriver } from './driver';
 import bundled from './migrations/migrations';
 
-/** Applies each migration that the file has not had, whole or not at all. `user_version` counts them. */
-export async function migrate(driver: SqlDriver, scripts: string[] = Object.values(bundled.migrations)): Promise<void> {
+/** Applies the migrations that the file has not had, and then `finish`: all or nothing. `user_version` counts them. */
+export async function migrate(
+  driver: SqlDriver,
+  finish?: () => Promise<void>,
+  scripts: string[] = Object.values(bundled.migrations)
+): Promise<void> {
   const [version] = await driver.query('pragma user_version', []);
   const applied = Number(version?.[0]);
   if (applied > scripts.length) throw new BookUnavailableError('newerRelease');
+  if (applied === scripts.length) return;
 
-  for (const [index, script] of [...scripts.entries()].slice(applied)) {
-    await inTransaction(driver, () => driver.execute(`${script}\npragma user_version = ${index + 1};`));
-  }
+  await inTransaction(driver, async () => {
+    await driver.execute([...scripts.slice(applied), `pragma user_version = ${scripts.length};`].join('\n'));
+    await finish?.();
+  });
 }

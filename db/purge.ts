@@ -1,11 +1,11 @@
-import { and, eq, exists, isNotNull, isNull, lte, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, exists, isNotNull, isNull, lte, not, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import { PURGE_AFTER_DAYS } from '@/constants/limits';
 import { EARLIER_VERSIONS } from '@/constants/sync';
 import { daysAfter } from '@/helpers/entitlements';
 import type { Db } from './connection';
 import { columnsOf, hasLiveRecords, liveIn } from './rows';
-import { contactLinks, records, unreadable } from './tables';
+import { contactLinks, drafts, records, unreadable } from './tables';
 
 const STUB = columnsOf(null);
 
@@ -23,7 +23,8 @@ export async function purge(db: Db, now: Date): Promise<void> {
         .from(stub)
         .where(and(eq(stub.table, table), eq(stub.id, id), isNull(stub.data), also))
     );
-  const isDue = lte(records.keptSince, daysAfter(now, -PURGE_AFTER_DAYS).toISOString());
+  const cutoff = daysAfter(now, -PURGE_AFTER_DAYS).toISOString();
+  const isDue = lte(records.keptSince, cutoff);
 
   await db
     .update(records)
@@ -42,5 +43,8 @@ export async function purge(db: Db, now: Date): Promise<void> {
   await db
     .delete(unreadable)
     .where(isStub(unreadable.table, unreadable.id, sql`${stub.updatedAt} > ${unreadable.record} ->> 'updatedAt'`));
+  await db
+    .delete(drafts)
+    .where(and(lte(drafts.typedAt, cutoff), or(isStub(drafts.table, drafts.id), isStub('clients', drafts.clientId))));
   await db.delete(contactLinks).where(isStub('clients', contactLinks.clientId));
 }

@@ -1,5 +1,6 @@
-import { and, desc, eq, exists, isNotNull, isNull, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, exists, isNotNull, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
+import type { Level } from '@/constants/trade';
 import type { Content } from '@/schemas/api/sync';
 import type { CardTable, Stored, Table } from '@/schemas/records';
 import type { Db } from './connection';
@@ -77,6 +78,9 @@ export function hasLiveRecords(db: Db): SQL {
 export function isRecovered(db: Db): SQL | undefined {
   return and(eq(records.table, 'clients'), isNotNull(records.deletedAt), hasLiveRecords(db));
 }
+
+export const currentLevel = sql<Level>`${records.data} ->> '$.diagnostic.currentLevel'`;
+export const hasFormula = sql`exists (select 1 from json_each(${records.data}, '$.bowls') where json_array_length(value, '$.lines') > 0)`;
 
 export const newestFirst = [desc(records.date), desc(records.createdAt), desc(records.id)];
 

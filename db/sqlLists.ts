@@ -12,6 +12,13 @@ export function amongPairs(columns: [SQLWrapper, SQLWrapper], pairs: readonly [u
   return sql`${columns} in (select value ->> 0, value ->> 1 from json_each(${JSON.stringify(pairs)}))`;
 }
 
+/** For `putAll`: where a key is taken, these columns get the new row's values. */
+export function overwriting(columns: Record<string, SQLiteColumn>): Record<string, SQL> {
+  return Object.fromEntries(
+    Object.entries(columns).map(([field, { name }]) => [field, sql`excluded.${sql.identifier(name)}`])
+  );
+}
+
 /** Inserts rows, in one statement. Where a key is taken the row is overwritten, unless `whenTaken` says otherwise. */
 export async function putAll<T extends SQLiteTable>(
   db: Db,
@@ -32,8 +39,6 @@ export async function putAll<T extends SQLiteTable>(
     .select(sql`select ${cells} from json_each(${JSON.stringify(tuples)}) where true`)
     .onConflictDoUpdate({
       target: key,
-      set:
-        whenTaken ??
-        Object.fromEntries(overwritten.map(([name, column]) => [name, sql`excluded.${sql.identifier(column.name)}`])),
+      set: whenTaken ?? overwriting(Object.fromEntries(overwritten)),
     });
 }

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { Level } from '@/constants/trade';
 import type { Rejection } from '@/schemas/api/sync';
-import type { Client } from '@/schemas/records';
+import type { CardTable, Client } from '@/schemas/records';
 
 /**
  * Every record of the book, in the envelope that sync sends. Content is JSON, so a visit and its bowls change as one,
@@ -79,11 +79,21 @@ export const clientIndex = sqliteTable(
     lastVisitId: text('last_visit_id'),
     formulaVisitId: text('formula_visit_id'),
     diagnosticVisitId: text('diagnostic_visit_id'),
+    /** Each brand and shade that the client has had, folded, with a space in front. */
+    dyeText: text('dye_text').notNull().default(''),
+    alert: text('alert', { enum: ['reaction', 'allergy'] }),
   },
   // Both sort orders carry the searched columns, so a search reads one index from end to end and nothing else.
   (row) => [
-    index('clients_by_name').on(row.sortKey, row.id, row.phoneDigits, row.searchText),
-    index('clients_by_last_visit').on(sql`"last_visit" desc`, row.sortKey, row.id, row.phoneDigits, row.searchText),
+    index('clients_by_name').on(row.sortKey, row.id, row.phoneDigits, row.searchText, row.dyeText),
+    index('clients_by_last_visit').on(
+      sql`"last_visit" desc`,
+      row.sortKey,
+      row.id,
+      row.phoneDigits,
+      row.searchText,
+      row.dyeText
+    ),
     index('clients_by_next_visit').on(row.nextVisit),
     index('clients_by_added').on(row.addedAt),
   ]
@@ -102,6 +112,44 @@ export const dailyTotals = sqliteTable(
     thousandths: integer('thousandths').notNull(),
   },
   (row) => [primaryKey({ columns: [row.day, row.measure, row.unit, row.brand, row.shade] })]
+);
+
+/**
+ * How often each dye was used in live visits and strand tests, derived from `records`. The rows of a client serve the
+ * search. Those with an empty client are of the whole book, also tell the developer, and serve suggestions.
+ */
+export const dyeUses = sqliteTable(
+  'dye_uses',
+  {
+    clientId: text('client_id').notNull(),
+    brand: text('brand').notNull(),
+    shade: text('shade').notNull(),
+    developerPct: real('developer_pct').notNull(),
+    ratio: text('ratio').notNull(),
+    brandText: text('brand_text').notNull(),
+    shadeText: text('shade_text').notNull(),
+    uses: integer('uses').notNull(),
+  },
+  (row) => [primaryKey({ columns: [row.clientId, row.brand, row.shade, row.developerPct, row.ratio] })]
+);
+
+/** What is typed into an editor and not saved yet. It never syncs. */
+export const drafts = sqliteTable(
+  'drafts',
+  {
+    clientId: text('client_id').notNull(),
+    table: text('table_name').$type<CardTable>().notNull(),
+    /** `new` while the record is being created. */
+    recordId: text('record_id').notNull(),
+    /** The id of what a new record was copied from, or empty. */
+    from: text('copied_from').notNull(),
+    /** The id that it will be saved under, and the rev that its editor loaded. */
+    id: text('id').notNull(),
+    baseRev: text('base_rev'),
+    values: text('form_values', { mode: 'json' }).$type<object>().notNull(),
+    typedAt: text('typed_at').notNull(),
+  },
+  (row) => [primaryKey({ columns: [row.clientId, row.table, row.recordId, row.from] })]
 );
 
 /** Which entry of this device's address book a client is. It never syncs. */

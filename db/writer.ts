@@ -3,9 +3,8 @@ import { EARLIER_VERSIONS } from '@/constants/sync';
 import { dayOf } from '@/helpers/calendarDay';
 import { mergeFields } from '@/helpers/mergeFields';
 import { recordSchemas, type Fields, type Stored, type Table } from '@/schemas/records';
-import { indexRows } from './clientIndex';
 import type { Db } from './connection';
-import { moveTotals } from './dailyTotals';
+import { derive } from './derived';
 import { columnsOf, contentOf, keyedBy, keyOf, rowsAt, toStored, type NewRow, type RecordRow } from './rows';
 import { putAll } from './sqlLists';
 import { records } from './tables';
@@ -25,7 +24,7 @@ export interface Edit<T extends Table> {
 }
 
 /** What a commit announces: its tables, `queue` when it left something to send, and `sync` when sync got further. */
-export type Topic = Table | 'queue' | 'sync';
+export type Topic = Table | 'drafts' | 'queue' | 'sync';
 
 export interface Change {
   row: NewRow;
@@ -102,11 +101,11 @@ export class Writer {
       rejection: null,
     }));
     await putAll(this.db, records, [records.table, records.id], rows);
-    await indexRows(this.db, rows, dayOf(this.now));
-    await moveTotals(
+    await derive(
       this.db,
       changes.flatMap(({ stored }) => stored ?? []),
-      rows
+      rows,
+      dayOf(this.now)
     );
     for (const { table, pending } of rows) {
       this.topics.add(table);

@@ -23,7 +23,7 @@ export interface MixtureTotal {
 // Sums are taken in whole thousandths, so 0.1 + 0.2 is 0.3.
 const STEPS = 10 ** LIMITS.amount.decimals;
 const sumInSteps = (amounts: number[]): number => amounts.reduce((sum, amount) => sum + Math.round(amount * STEPS), 0);
-const sum = (amounts: number[]): number => sumInSteps(amounts) / STEPS;
+export const sum = (amounts: number[]): number => sumInSteps(amounts) / STEPS;
 
 /** What a line with no oxidant or ratio of its own takes: the first one stated in its bowl in the same unit. */
 export function firstStated<Line extends { unit: Unit }, Key extends keyof Line>(

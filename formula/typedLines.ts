@@ -2,6 +2,7 @@ import { hasFormula, type LineFormValues } from '@/schemas/forms/mixtureForm';
 import { readDecimal, readRatio } from '@/schemas/forms/typedText';
 import { formulaLineSchema } from '@/schemas/records';
 import { firstStated, type MeasuredLine } from './mixture';
+import type { Rescaled } from './rescale';
 
 /** The fields that a line takes from its bowl when it has none of its own. */
 export type SharedField = 'developerPct' | 'ratio';
@@ -20,6 +21,17 @@ export function measureTyped(lines: LineFormValues[]): MeasuredLine[] {
     ratio: areReadable ? ratios[index]?.data : undefined,
     additive: line.additive || undefined,
   }));
+}
+
+/** Rescales the lines that are filled in, each of which keeps its place. One without a sound amount stops it. */
+export function rescaleTyped(
+  lines: LineFormValues[],
+  rescale: <Line extends MeasuredLine>(measured: Line[]) => Rescaled<Line>
+): Rescaled<{ index: number; amount: number }> {
+  const filled = measureTyped(lines)
+    .map((line, index) => ({ ...line, index }))
+    .filter(({ index }) => lines[index] && hasFormula(lines[index]));
+  return filled.every(({ amount }) => amount > 0) ? rescale(filled) : { problem: 'noColor' };
 }
 
 /** The oxidant or ratio that each color of the bowl ends up with. */

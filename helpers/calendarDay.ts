@@ -8,5 +8,14 @@ export function dayOf(moment: Date): string {
 
 /** Local noon of a day, for pickers and formatters. No time zone or clock change moves it to another day. */
 export function noonOf(day: string): Date {
-  return parseISO(`${day}T12:00`);
+  return momentOf(day, '12:00');
+}
+
+/** The time that the device's clock shows at a moment, as `HH:MM`. */
+export function timeOf(moment: Date): string {
+  return formatISO(moment, { representation: 'time' }).slice(0, 5);
+}
+
+export function momentOf(day: string, time: string): Date {
+  return parseISO(`${day}T${time}`);
 }

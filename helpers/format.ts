@@ -4,9 +4,9 @@ import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { format } from 'date-fns/format';
 import type { TFunction } from 'i18next';
 import { pctToVol } from '@/constants/oxidant';
-import { isBuiltInProcedure, type OxidantScale, type Unit } from '@/constants/trade';
+import { isBuiltInProcedure, type OxidantScale, type Unit, type Zone } from '@/constants/trade';
 import { LANGUAGES, type LocaleTag } from '@/locales';
-import { dayOf, noonOf } from './calendarDay';
+import { dayOf, momentOf, noonOf } from './calendarDay';
 import { decimalMarkOf } from './decimalMark';
 import { initials } from './initials';
 import type { DayRange, Span } from './periods';
@@ -26,6 +26,8 @@ export interface Format {
   dayOfMoment(moment: string): string;
   /** With its time, and without its day when that is today. */
   moment(moment: string): string;
+  time(time: string): string;
+  shortMonth(day: string): string;
   range(range: DayRange): string;
   /** As short as the foot of a bar in a chart. */
   barLabel(range: DayRange, span: Span): string;
@@ -41,6 +43,7 @@ export interface Format {
   oxidant(pct: number): string;
   money(amount: number, currency: string): string;
   procedure(procedure: string): string;
+  zones(zones: Zone[]): string;
   list(items: string[]): string;
   capitals(text: string): string;
   initials(name: string): string;
@@ -68,6 +71,7 @@ export function createFormat(t: TFunction, { locale, oxidantScale, today }: Form
     dayParts,
     firstWeekday: dates.options?.weekStartsOn,
     typed,
+    zones: (zones) => zones.map((zone) => t(`zones.${zone}`)).join(listMark),
     list: (items) => items.join(listMark),
     capitals: (text) => text.toLocaleUpperCase(locale),
     initials: (name) => initials(name, locale),
@@ -75,6 +79,8 @@ export function createFormat(t: TFunction, { locale, oxidantScale, today }: Form
     total: (amount, unit) => t('units.amount', { value: grouped.format(amount), unit: t(`units.${unit}`) }),
     dayOfMoment: (moment) => print(dayOf(new Date(moment)), wholeDay),
     moment: (moment) => format(moment, dayOf(new Date(moment)) === today ? 'p' : `${wholeDay} p`, { locale: dates }),
+    time: (time) => format(momentOf('2000-01-01', time), 'p', { locale: dates }),
+    shortMonth: (day) => print(day, 'LLL'),
     range({ from, to }) {
       if (from === to) return print(to, wholeDay);
       // A year that both ends share is written once, on the side where the language puts it.

@@ -6,9 +6,10 @@ import type { Device } from '@/services/ports/device';
 
 export interface DayPickerProps {
   label: string;
-  /** `YYYY-MM-DD`, or empty. */
+  mode: 'date' | 'time';
+  /** `YYYY-MM-DD` or `HH:MM`. A date may be empty. */
   value: string;
-  onChange(day: string): void;
+  onChange(value: string): void;
   /** The field's face, which opens the picker when pressed. */
   children: ReactNode;
 }

@@ -3,28 +3,31 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { showNativeControl } from '@/components/overlay/nativeControl';
 import { Touchable } from '@/components/Touchable';
-import { dayOf, noonOf } from '@/helpers/calendarDay';
+import { dayOf, momentOf, noonOf, timeOf } from '@/helpers/calendarDay';
 import type { DayPickerProps } from '@/hooks/useAdapters';
 import { useFormat } from '@/hooks/useFormat';
 import { usePalette, useScheme } from '@/hooks/usePalette';
 import { usePreferences } from '@/store/preferences';
 import { useToday } from '@/store/today';
 
-/** Android's date dialog, or iOS's calendar in a sheet. */
-export function DayPicker({ label, value, onChange, children }: DayPickerProps): ReactNode {
+/** Android's dialog, or iOS's calendar or wheels in a sheet. */
+export function DayPicker({ label, mode, value, onChange, children }: DayPickerProps): ReactNode {
   const format = useFormat();
   const scheme = useScheme();
   const { accent } = usePalette();
   const locale = usePreferences((state) => state.locale);
   const today = useToday();
   const initial = value || today;
+  const toDate = (text: string): Date => (mode === 'date' ? noonOf(text) : momentOf(today, text));
+  const toText = mode === 'date' ? dayOf : timeOf;
 
   const openDialog = (): void =>
     DateTimePickerAndroid.open({
-      mode: 'date',
-      value: noonOf(initial),
+      mode,
+      value: toDate(initial),
+      is24Hour: format.time('23:00').includes('23'),
       firstDayOfWeek: format.firstWeekday,
-      onValueChange: (_, date) => onChange(dayOf(date)),
+      onValueChange: (_, date) => onChange(toText(date)),
     });
 
   const openCalendar = (): void =>
@@ -32,16 +35,16 @@ export function DayPicker({ label, value, onChange, children }: DayPickerProps):
       title: label,
       initial,
       onChange,
-      render: (day, change) => (
+      render: (chosen, change) => (
         <DateTimePicker
-          mode="date"
-          display="inline"
+          mode={mode}
+          display={mode === 'date' ? 'inline' : 'spinner'}
           locale={locale}
           themeVariant={scheme}
           accentColor={accent}
           style={{ alignSelf: 'center' }}
-          value={noonOf(day)}
-          onValueChange={(_, date) => change(dayOf(date))}
+          value={toDate(chosen)}
+          onValueChange={(_, date) => change(toText(date))}
         />
       ),
     });
@@ -49,7 +52,7 @@ export function DayPicker({ label, value, onChange, children }: DayPickerProps):
   return (
     <Touchable
       aria-label={label}
-      aria-valuetext={value && format.day(value)}
+      aria-valuetext={value && (mode === 'date' ? format.day : format.time)(value)}
       onPress={Platform.OS === 'android' ? openDialog : openCalendar}>
       {children}
     </Touchable>

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 import type { Outbox } from '@/services/ports/device';
 
 const folder = (): Directory => new Directory(Paths.cache, 'outbox');
@@ -10,6 +11,7 @@ function clear(): void {
 
 export const outbox: Outbox = {
   clear,
+  shareText: (message) => Share.share({ message }),
   create(name, mimeType) {
     // The receiving app may read a file after the share sheet has closed, so each is cleared only by the next.
     clear();

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { CARD_TABLES } from '@/constants/book';
 import { LIMITS } from '@/constants/limits';
-import { LEVELS, OXIDANT_SCALES, POROSITIES, UNITS, ZONES } from '@/constants/trade';
+import { ALLERGY_RESULTS, CAUTION_KINDS, LEVELS, OXIDANT_SCALES, POROSITIES, UNITS, ZONES } from '@/constants/trade';
 import { amount, birthDate, day, email, oxidantPct, phone, price, ratio, requiredText, text, whole } from './values';
 
 const shortText = text(LIMITS.shortText);
@@ -48,6 +48,7 @@ export const recordSchemas = {
     defaultUnit: z.enum(UNITS).optional(),
     oxidantScale: z.enum(OXIDANT_SCALES).optional(),
     currency: currency.optional(),
+    allergyTestMonths: whole({ min: 1, max: 120 }).optional(),
   }),
   /** Apart from the profile, so that an upload in the background never competes with what the colorist typed. */
   profilePhoto: z.object({ photoRemoteKey: z.string().optional() }),
@@ -91,6 +92,22 @@ export const recordSchemas = {
     product: shortText.optional(),
     instructions: requiredText(LIMITS.longText),
   }),
+  allergyTests: z.object({
+    clientId: z.uuid(),
+    date: day,
+    /** `HH:MM` on the salon's clock. */
+    time: z.iso.time({ precision: -1 }),
+    product: requiredText(LIMITS.shortText),
+    result: z.enum(ALLERGY_RESULTS),
+    notes: longText.optional(),
+  }),
+  /** One allergy, or one entry of the chemical history. Each is a record, so that no edit of the card can drop it. */
+  cautions: z.object({
+    clientId: z.uuid(),
+    kind: z.enum(CAUTION_KINDS),
+    text: longText.optional(),
+    date: day.optional(),
+  }),
   earlierVersions: z.object({ table: z.string(), recordId: z.string(), fields: z.record(z.string(), z.unknown()) }),
 };
 
@@ -121,4 +138,6 @@ export type Client = Stored<'clients'>;
 export type Visit = Stored<'visits'>;
 export type StrandTest = Stored<'strandTests'>;
 export type PlanStep = Stored<'planSteps'>;
+export type AllergyTest = Stored<'allergyTests'>;
+export type Caution = Stored<'cautions'>;
 export type CareAdvice = Stored<'careAdvice'>;

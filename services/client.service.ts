@@ -5,7 +5,7 @@ import { summaryColumns, type VisitSummary } from '@/db/clientIndex';
 import { findLive, listOnCard, liveIn, liveOnCard, storedColumns, toStored } from '@/db/rows';
 import { clientIndex, contactLinks, records } from '@/db/tables';
 import type { Edit } from '@/db/writer';
-import type { CardTable, CareAdvice, Client, PlanStep, Visit } from '@/schemas/records';
+import type { AllergyTest, CardTable, CareAdvice, Caution, Client, PlanStep, Visit } from '@/schemas/records';
 import { linkContact } from './contacts.service';
 import { readPlan } from './plan.service';
 
@@ -19,6 +19,9 @@ export interface ClientOverview extends VisitSummary {
   nextTimeNotes: string[];
   openSteps: PlanStep[];
   latestCare?: CareAdvice;
+  /** The newest first. */
+  allergyTests: AllergyTest[];
+  cautions: Caution[];
 }
 
 export interface ClientService {
@@ -50,6 +53,7 @@ export function createClientService(book: Book): ClientService {
         const visits = await findLive(db, 'visits', visitIds);
         const visit = (visitId: string | null): Visit | undefined => visits.find((found) => found.id === visitId);
         const steps = await readPlan(db, id);
+        const tests = await listOnCard(db, 'allergyTests', id);
         const [latestCare] = await listOnCard(db, 'careAdvice', id, { offset: 0, limit: 1 });
         return {
           ...row.summary,
@@ -59,6 +63,8 @@ export function createClientService(book: Book): ClientService {
           nextTimeNotes: [...new Set([row.last, row.formula].flatMap((visitId) => visit(visitId)?.nextTime ?? []))],
           openSteps: steps.filter((step) => !step.done),
           latestCare,
+          allergyTests: tests.sort((a, b) => (b.date + b.time).localeCompare(a.date + a.time)),
+          cautions: await listOnCard(db, 'cautions', id),
         };
       }),
 

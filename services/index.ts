@@ -5,7 +5,9 @@ import { createCardService, type CardService } from './card.service';
 import { createClientService, type ClientService } from './client.service';
 import { createClientListService, type ClientListService } from './clientList.service';
 import { createContactsService, type ContactsService } from './contacts.service';
+import { createDraftsService, type DraftsService } from './drafts.service';
 import { createExportService, type ExportService } from './export.service';
+import { createHistoryService, type HistoryService } from './history.service';
 import { loadMembership, type Membership } from './membership';
 import { createPlanService, type PlanService } from './plan.service';
 import type { Device } from './ports/device';
@@ -14,6 +16,7 @@ import { createProfileService, type ProfileService } from './profile.service';
 import { createProfilePhotoService, type ProfilePhotoService } from './profilePhoto.service';
 import { createRecoveredService, type RecoveredService } from './recovered.service';
 import { createSetAsideService, type SetAsideService } from './setAside.service';
+import { createSuggestionsService, type SuggestionsService } from './suggestions.service';
 import { createSyncService, type SyncService } from './sync.service';
 import { createVersionsService, type VersionsService } from './versions.service';
 import { wipe } from './wipe';
@@ -23,6 +26,9 @@ export interface Services {
   clientList: ClientListService;
   clients: ClientService;
   card: CardService;
+  history: HistoryService;
+  suggestions: SuggestionsService;
+  drafts: DraftsService;
   plan: PlanService;
   contacts: ContactsService;
   profile: ProfileService;
@@ -50,6 +56,9 @@ export async function openServices(device: Device): Promise<Services> {
     clientList: createClientListService(book),
     clients: createClientService(book),
     card: createCardService(book),
+    history: createHistoryService(book),
+    suggestions: createSuggestionsService(book),
+    drafts: createDraftsService(book),
     plan: createPlanService(book),
     contacts: createContactsService(book, device.addressBook),
     profile,

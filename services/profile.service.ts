@@ -1,5 +1,5 @@
 import { PROFILE_ID, PROFILE_PHOTO_SIZE } from '@/constants/book';
-import type { OxidantScale, Unit } from '@/constants/trade';
+import { ALLERGY_TEST, type OxidantScale, type Unit } from '@/constants/trade';
 import type { Book } from '@/db/book';
 import { readDeviceValue, writeDeviceValue } from '@/db/deviceValues';
 import { findLive } from '@/db/rows';
@@ -13,6 +13,7 @@ export interface Preferences {
   defaultUnit: Unit;
   oxidantScale: OxidantScale;
   currency: string;
+  allergyTestMonths: number;
 }
 
 /** A profile that was never saved has no stamps. */
@@ -36,6 +37,7 @@ export function devicePreferences(device: Pick<Device, 'locale'>): Preferences {
     defaultUnit: 'g',
     oxidantScale: 'pct',
     currency: currencyOfRegion(region),
+    allergyTestMonths: ALLERGY_TEST.usualMonths,
   };
 }
 

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { ClientSort, ThemePreference } from '@/constants/book';
+import { ALLERGY_TEST } from '@/constants/trade';
 import type { Preferences } from '@/services/profile.service';
 import { speak } from './i18n';
 
@@ -24,6 +25,7 @@ export const usePreferences = create<PreferencesState>()(
       defaultUnit: 'g',
       oxidantScale: 'pct',
       currency: 'USD',
+      allergyTestMonths: ALLERGY_TEST.usualMonths,
     }),
     {
       name: 'preferences',
@@ -45,7 +47,7 @@ export async function loadPreferences(deviceDefaults: Preferences): Promise<void
   speak(usePreferences.getState().locale);
 }
 
-export function mirrorProfile({ locale, defaultUnit, oxidantScale, currency }: Preferences): void {
+export function mirrorProfile({ locale, defaultUnit, oxidantScale, currency, allergyTestMonths }: Preferences): void {
   speak(locale);
-  usePreferences.setState({ locale, defaultUnit, oxidantScale, currency });
+  usePreferences.setState({ locale, defaultUnit, oxidantScale, currency, allergyTestMonths });
 }

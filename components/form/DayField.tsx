@@ -9,6 +9,7 @@ import { FieldFace, FieldFrame, type FieldProps } from './FieldFrame';
 
 interface InputProps {
   label: string;
+  mode?: 'date' | 'time';
   day: string;
   onChange(day: string): void;
   error?: string;
@@ -16,7 +17,7 @@ interface InputProps {
   className?: string;
 }
 
-export function DayInput({ label, day, onChange, error, optional, className }: InputProps): ReactNode {
+export function DayInput({ label, mode = 'date', day, onChange, error, optional, className }: InputProps): ReactNode {
   const { t } = useTranslation();
   const { DayPicker } = useAdapters();
   const format = useFormat();
@@ -24,8 +25,12 @@ export function DayInput({ label, day, onChange, error, optional, className }: I
     <FieldFrame label={label} invalid={!!error} error={error} className={className}>
       <View className="flex-row items-center">
         <View className="flex-1">
-          <DayPicker label={label} value={day} onChange={onChange}>
-            <FieldFace text={day && format.day(day)} icon="calendar-outline" invalid={!!error} />
+          <DayPicker label={label} mode={mode} value={day} onChange={onChange}>
+            <FieldFace
+              text={day && (mode === 'date' ? format.day : format.time)(day)}
+              icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
+              invalid={!!error}
+            />
           </DayPicker>
         </View>
         {optional && day !== '' && (
@@ -40,7 +45,7 @@ export function DayField<Values extends FieldValues>({
   control,
   name,
   ...look
-}: FieldProps<Values> & Pick<InputProps, 'optional'>): ReactNode {
+}: FieldProps<Values> & Pick<InputProps, 'optional' | 'mode'>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return <DayInput {...look} day={field.value} onChange={field.onChange} error={fieldState.error?.message} />;
 }

@@ -12,6 +12,7 @@ import { Notice } from '../Notice';
 import { askToDelete } from '../overlay/overlays';
 import { Text } from '../Text';
 import { FormBody } from './FormBody';
+import { useDraft, type DraftStore } from './useDraft';
 import { useLeaveGuard } from './useLeaveGuard';
 
 export interface Removal {
@@ -31,17 +32,21 @@ interface Props<Typed extends FieldValues, Read, Saved> extends PropsWithChildre
   onSaved?(saved: Saved): void;
   /** Offered at the end of the form when it edits a record. */
   removal?: Removal;
+  draft?: DraftStore;
+  /** A last chance to finish a field before the form is checked. */
+  beforeSave?(): unknown;
 }
 
 /** A Cancel / title / Save bar over a form. It saves once however often Save is pressed, and keeps the form on failure. */
 export function FormScreen<Typed extends FieldValues, Read, Saved>(props: Props<Typed, Read, Saved>): ReactNode {
   // react-hook-form changes its errors in place.
   'use no memo';
-  const { title, subtitle, form, save, isEdit, onSaved = goBack, removal, children } = props;
+  const { title, subtitle, form, save, isEdit, onSaved = goBack, removal, draft, beforeSave, children } = props;
   const { t } = useTranslation();
   const { isDirty, errors } = useFormState({ control: form.control });
   const { book } = useServices();
-  const liftGuard = useLeaveGuard(isDirty);
+  const endDraft = useDraft(form, draft);
+  const liftGuard = useLeaveGuard(isDirty, endDraft);
   const body = useRef<KeyboardAwareScrollViewRef>(null);
   const isWriting = useRef(false);
   const [failure, setFailure] = useState<string>();
@@ -59,6 +64,7 @@ export function FormScreen<Typed extends FieldValues, Read, Saved>(props: Props<
       const result = await write();
       // Takes its turn after the reads that the write set off, so the screen underneath never shows the old record.
       await book.idle();
+      void endDraft();
       liftGuard();
       leave(result);
     } catch {
@@ -72,8 +78,9 @@ export function FormScreen<Typed extends FieldValues, Read, Saved>(props: Props<
     if ('date' in found) body.current?.scrollTo({ y: 0 });
   }
 
-  function submit(): unknown {
-    if (isEdit && !isDirty) return goBack();
+  async function submit(): Promise<unknown> {
+    if (isEdit && !isDirty) return writeAndLeave(endDraft, goBack, t('form.saveFailed'));
+    await beforeSave?.();
     return form.handleSubmit(
       (values) => writeAndLeave(() => save(values), onSaved, t('form.saveFailed')),
       showDateError
@@ -111,7 +118,12 @@ export function FormScreen<Typed extends FieldValues, Read, Saved>(props: Props<
   return (
     <FormProvider {...form}>
       <Screen header={header}>
-        <FormBody>
+        <FormBody ref={body}>
+          {draft?.values && (
+            <Card className="p-1">
+              <Notice tint="blue" icon="refresh-outline" text={t('drafts.resumed')} />
+            </Card>
+          )}
           {children}
           {removal && (
             <Card>

@@ -57,5 +57,7 @@ export function TextField<Values extends FieldValues>({
 }: FieldProps<Values> & Options): ReactNode {
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange } = field;
-  return <Input {...options} inputRef={ref} value={value} onChangeText={onChange} error={fieldState.error?.message} />;
+  return (
+    <Input {...options} inputRef={ref} value={value ?? ''} onChangeText={onChange} error={fieldState.error?.message} />
+  );
 }

@@ -6,7 +6,7 @@ import { useAdapters } from '@/hooks/useAdapters';
 import { ask } from '../overlay/overlays';
 
 /** Asks before a changed form is left, by any way out. The function that it gives lifts the guard after a save. */
-export function useLeaveGuard(isChanged: boolean): () => void {
+export function useLeaveGuard(isChanged: boolean, onDiscard: () => unknown): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLifted = useRef(false);
@@ -24,7 +24,9 @@ export function useLeaveGuard(isChanged: boolean): () => void {
         yes: t('form.discard.yes'),
         no: t('form.discard.no'),
       }));
-    if (mayLeave) navigation.dispatch(data.action);
+    if (!mayLeave) return;
+    if (!isLifted.current) onDiscard();
+    navigation.dispatch(data.action);
   });
 
   return () => {

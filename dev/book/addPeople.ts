@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { PROFILE_ID } from '@/constants/book';
-import { ZONES } from '@/constants/trade';
+import { LEVELS, ZONES } from '@/constants/trade';
 import type { Book } from '@/db/book';
 import type { Edit } from '@/db/writer';
 import { dayOf } from '@/helpers/calendarDay';
@@ -11,7 +11,11 @@ const PEOPLE_AT_ONCE = 200;
 
 type Add = <T extends Table>(table: T, fields: Fields<T>) => string;
 
-function addPerson(book: Book, { history, strandResults, plan = [], care, ...details }: Person, add: Add): void {
+function addPerson(
+  book: Book,
+  { history, strandResults, plan = [], care, allergyTest, caution, ...details }: Person,
+  add: Add
+): void {
   const inDays = (days: number): string => dayOf(addDays(book.now(), days));
   const mix = ({ brand, shades, pct, ratio, minutes }: Recipe): Bowl => ({
     id: book.newId(),
@@ -37,6 +41,7 @@ function addPerson(book: Book, { history, strandResults, plan = [], care, ...det
       bowls: recipes.map((recipe) => ({ ...mix(recipe), label: recipe.label })),
       price,
       currency: 'USD',
+      diagnostic: { currentLevel: LEVELS[Math.max(0, level - 1 - (index >> 1))] },
       ...(index === 0 && {
         diagnostic: { ...history.diagnostic, currentLevel: level },
         resultNotes: history.result,
@@ -55,6 +60,11 @@ function addPerson(book: Book, { history, strandResults, plan = [], care, ...det
   plan.forEach((text, order) =>
     add('planSteps', { clientId, text, order, done: order === 0, targetDate: inDays(order * 42) })
   );
+  if (caution) add('cautions', { clientId, ...caution });
+  if (allergyTest) {
+    const [daysAgo, product, result] = allergyTest;
+    add('allergyTests', { clientId, date: inDays(-daysAgo), time: '10:30', product, result });
+  }
   if (care) add('careAdvice', { clientId, date, product: care[0], instructions: care[1] });
 }
 

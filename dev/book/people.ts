@@ -1,6 +1,6 @@
 import type { Level, Procedure } from '@/constants/trade';
 import type { ClientDetails } from '@/schemas/forms/clientForm';
-import type { Diagnostic } from '@/schemas/records';
+import type { Diagnostic, Fields } from '@/schemas/records';
 
 export interface Recipe {
   label: string;
@@ -76,6 +76,8 @@ export interface Person extends ClientDetails {
   /** Their usual service, and how many days ago they had it each time. */
   history?: { service: Service; daysAgo: number[]; diagnostic: Diagnostic; result?: string; nextTime?: string };
   /** What a test of the lightener gave on roots, mid-lengths and ends. */
+  allergyTest?: [daysAgo: number, product: string, result: Fields<'allergyTests'>['result']];
+  caution?: Pick<Fields<'cautions'>, 'kind' | 'text'>;
   strandResults?: [string, string, string];
   plan?: string[];
   care?: [product: string, instructions: string];
@@ -103,6 +105,8 @@ export const PEOPLE: Person[] = [
       diagnostic: { naturalLevel: 7, porosity: 'high', undertone: 'Pale yellow' },
       result: 'Clean pearl blonde, bright around the face.',
     },
+    allergyTest: [210, 'Koleston 6/0', 'reaction'],
+    caution: { kind: 'allergy', text: 'PPD' },
     care: ['Violet shampoo', 'Once a week, for three minutes at most.'],
   },
   {
@@ -118,6 +122,7 @@ export const PEOPLE: Person[] = [
       result: 'Even coverage, a little warm at the temples.',
       nextTime: '5 g more ash at the temples',
     },
+    allergyTest: [201, 'Koleston 7/0', 'noReaction'],
     strandResults: ['Level 9, pale yellow', 'Level 8, some orange left', 'Lifted fast, feels dry'],
     plan: ['Bond treatment', 'Lift the ends to level 9', 'Blend the gray with fine highlights'],
     care: ['Bond repair mask', 'Ten minutes, once a week. Heat protection before every blow-dry.'],
@@ -127,6 +132,8 @@ export const PEOPLE: Person[] = [
     phone: '(415) 555-0122',
     birthDate: '--09-03',
     history: { service: SERVICES.chocolate, daysAgo: [5, 70], diagnostic: { naturalLevel: 2, undertone: 'Red' } },
+    allergyTest: [72, 'Igora Royal 4-68', 'noReaction'],
+    caution: { kind: 'boxDye', text: 'Black, on the ends' },
     strandResults: ['Level 6, orange', 'Level 5, red-orange', 'Barely moved: old box dye'],
     plan: ['Color remover on the ends', 'Caramel balayage'],
   },

@@ -12,12 +12,12 @@ const UNSEEN = {
 } as const;
 
 /** The browser's own date input, laid unseen over the field's face. */
-export function DayPicker({ label, value, onChange, children }: DayPickerProps): ReactNode {
+export function DayPicker({ label, mode, value, onChange, children }: DayPickerProps): ReactNode {
   return (
     <View>
       {children}
       <input
-        type="date"
+        type={mode}
         aria-label={label}
         value={value}
         max="9999-12-31"

@@ -4,6 +4,11 @@ import type { Outbox, Photos } from '@/services/ports/device';
 /** Sharing a file is a download here, which leaves no copy behind. */
 export const outbox: Outbox = {
   clear: () => undefined,
+  shareText(text) {
+    const file = outbox.create('shared.txt', 'text/plain');
+    file.write(new TextEncoder().encode(text));
+    return file.share();
+  },
   create(name, type) {
     const parts: BlobPart[] = [];
     return {

@@ -5,11 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { onlyWhenFocused } from '@/components/layout/onlyWhenFocused';
 import { Screen } from '@/components/layout/Screen';
 import { Found } from '@/components/states/Found';
-import { useBookQuery } from '@/hooks/useBookQuery';
-import { useServices } from '@/hooks/useServices';
 import { CardHeader } from './components/CardHeader';
 import { CardTabBar } from './components/CardTabBar';
-import { OverviewContext } from './useOverview';
+import { OverviewContext, useOverviewQuery } from './useOverview';
 
 const TAB_OPTIONS = {
   headerShown: false,
@@ -19,9 +17,8 @@ const TAB_OPTIONS = {
 
 export function CardLayout(): ReactNode {
   const { t } = useTranslation();
-  const { clients } = useServices();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useBookQuery([['clients', 'visits', 'planSteps', 'careAdvice'], id], () => clients.overview(id));
+  const query = useOverviewQuery(id);
 
   return (
     <Found query={query} missingTitle={t('faults.missing.client')}>

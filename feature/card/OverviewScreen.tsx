@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/Card';
 import { CardColumn } from '@/components/layout/Screen';
+import { LinkRow } from '@/components/LinkRow';
+import { AllergyLink } from '@/feature/allergy/components/AllergyLink';
 import { AdviceText } from '@/feature/care/AdviceText';
 import { StepRow } from '@/feature/plan/StepRow';
 import { VersionsLink } from '@/feature/sync/components/VersionsLink';
@@ -9,15 +11,22 @@ import { DiagnosticTiles } from '@/feature/visits/components/DiagnosticTiles';
 import { useFormat } from '@/hooks/useFormat';
 import { ClientDetails } from './components/ClientDetails';
 import { LastFormula } from './components/LastFormula';
+import { useDraftOffers } from './useDraftOffers';
 import { useOverview } from './useOverview';
 
 export function OverviewScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { client, diagnosticVisit, openSteps, latestCare } = useOverview();
+  const { client, alert, diagnosticVisit, openSteps, latestCare } = useOverview();
+  const drafts = useDraftOffers().filter(({ clientId }) => clientId === client.id);
   return (
     <CardColumn>
+      {drafts.map(({ id, title, open }) => (
+        <LinkRow key={id} icon="create-outline" tint="blue" title={title} onPress={open} />
+      ))}
+      {alert && <AllergyLink clientId={client.id} />}
       <LastFormula />
+      {!alert && <AllergyLink clientId={client.id} />}
       <ClientDetails />
       {diagnosticVisit?.diagnostic && (
         <Section title={t('diagnostic.title')} aside={format.day(diagnosticVisit.date)}>

@@ -6,8 +6,19 @@ const SEGMENTS: Record<CardTable, string> = {
   strandTests: 'strand-test',
   planSteps: 'step',
   careAdvice: 'advice',
+  allergyTests: 'allergy-test',
+  cautions: 'caution',
 };
 
-export function openEditor(table: CardTable, { clientId, id = 'new' }: { clientId: string; id?: string }): void {
-  router.navigate(`/clients/${clientId}/${SEGMENTS[table]}/${id}`);
+/** `from` is the id of a visit or strand test that a new visit starts as a copy of. */
+export function openEditor(
+  table: CardTable,
+  { clientId, id = 'new' }: { clientId: string; id?: string },
+  from?: string
+): void {
+  router.navigate(`/clients/${clientId}/${SEGMENTS[table]}/${id}${from ? `?from=${from}` : ''}`);
+}
+
+export function repeat({ clientId, id }: { clientId: string; id: string }): void {
+  openEditor('visits', { clientId }, id);
 }

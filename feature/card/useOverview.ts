@@ -1,5 +1,16 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { createContext, use } from 'react';
+import { useBookQuery } from '@/hooks/useBookQuery';
+import { useServices } from '@/hooks/useServices';
 import type { ClientOverview } from '@/services/client.service';
+
+const TOPICS = ['clients', 'visits', 'planSteps', 'careAdvice', 'allergyTests', 'cautions'] as const;
+
+/** A screen that is opened from the card shares the card's answer. */
+export function useOverviewQuery(clientId: string): UseQueryResult<ClientOverview | null> {
+  const { clients } = useServices();
+  return useBookQuery([TOPICS, clientId], () => clients.overview(clientId));
+}
 
 export const OverviewContext = createContext<ClientOverview | null>(null);
 

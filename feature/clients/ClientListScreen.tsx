@@ -18,10 +18,11 @@ import { useBookPages, useBookQuery } from '@/hooks/useBookQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useServices } from '@/hooks/useServices';
 import { LANGUAGES } from '@/locales';
-import type { ListedClient } from '@/services/clientList.service';
+import type { ListedClient } from '@/db/clientSearch';
 import { useMembership } from '@/store/membership';
 import { usePreferences } from '@/store/preferences';
 import { ClientRow } from './components/ClientRow';
+import { DraftBanner } from './components/DraftBanner';
 import { useContacts } from './useContacts';
 
 const ROWS_ON_A_SCREEN = 16;
@@ -50,8 +51,9 @@ const Header = memo(function Header({ onSearch }: { onSearch(text: string): void
         />
       </TitleBar>
       <View className="px-4 pb-3">
-        <SearchField placeholder={t('clients.searchHint')} onChange={(text) => onSearch(text.trim())} />
+        <SearchField placeholder={t('clients.searchFor')} onChange={(text) => onSearch(text.trim())} />
       </View>
+      <DraftBanner />
       <ExportReminder />
       <SyncBanners />
     </>
@@ -89,8 +91,10 @@ function Results({ search }: { search: string }): ReactNode {
   const isSignedIn = useMembership((state) => !!state.account);
   const list = useRef<FlashListRef<ListedClient>>(null);
   const isEmpty = useBookQuery([['clients'], 'isEmpty'], clientList.isEmpty).data;
-  const query = useBookPages([['clients', 'visits'], search, sort, alphabet], ROWS_ON_A_SCREEN, (page) =>
-    clientList.page({ search, sort, alphabet, ...page })
+  const query = useBookPages(
+    [['clients', 'visits', 'strandTests', 'allergyTests', 'cautions'], search, sort, alphabet],
+    ROWS_ON_A_SCREEN,
+    (page) => clientList.page({ search, sort, alphabet, ...page })
   );
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search, sort]);
 

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useId, type ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, View } from 'react-native';
@@ -14,6 +14,7 @@ import { readOxidant } from '@/schemas/forms/typedText';
 import { oxidantPct } from '@/schemas/values';
 import { usePreferences } from '@/store/preferences';
 import type { MixtureHost, MixturePath } from './mixturePath';
+import { Suggestions, useCursor } from './Suggestions';
 
 interface Props {
   control: Control<MixtureHost>;
@@ -32,6 +33,8 @@ export const LineEditor = memo(function LineEditor({ control, path, index, onRem
   const { fontScale } = useWindowDimensions();
   const line = `${path}.lines.${index}` as const;
   const title = t('formula.line', { number: index + 1 });
+  const lineId = useId();
+  const typingIn = useCursor((cursor) => cursor.lineId === lineId && cursor.field);
   const { field: additive } = useController({ control, name: `${line}.additive` });
   const inherited = useWatch({
     control,
@@ -48,7 +51,8 @@ export const LineEditor = memo(function LineEditor({ control, path, index, onRem
     return pct === undefined ? typed : format.oxidant(pct);
   }
 
-  const narrow = { control, narrow: true, autoCorrect: false };
+  const cursorIn = (field?: 'brand' | 'shade') => () => useCursor.setState({ lineId, field });
+  const narrow = { control, narrow: true, autoCorrect: false, onFocus: cursorIn() };
   return (
     <View role="group" aria-label={title} className={`gap-1.5 ${index > 0 ? 'border-t border-divider pt-2' : ''}`}>
       <View className="flex-row items-end gap-2">
@@ -56,6 +60,7 @@ export const LineEditor = memo(function LineEditor({ control, path, index, onRem
           {...narrow}
           name={`${line}.brand`}
           label={t('formula.brand')}
+          onFocus={cursorIn('brand')}
           autoCapitalize="words"
           className="flex-[3]"
         />
@@ -63,6 +68,7 @@ export const LineEditor = memo(function LineEditor({ control, path, index, onRem
           {...narrow}
           name={`${line}.shade`}
           label={t('formula.shade')}
+          onFocus={cursorIn('shade')}
           autoCapitalize="characters"
           className="flex-[2]"
         />
@@ -80,6 +86,7 @@ export const LineEditor = memo(function LineEditor({ control, path, index, onRem
         />
       </View>
       <RowErrors names={[`${line}.brand`, `${line}.shade`]} />
+      {typingIn && <Suggestions key={typingIn} line={line} field={typingIn} />}
       <View className="flex-row flex-wrap gap-x-2 gap-y-1.5">
         <View className="max-w-full grow flex-row gap-2" style={{ flexBasis: 132 * fontScale }}>
           <TextField

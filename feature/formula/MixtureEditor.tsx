@@ -1,19 +1,17 @@
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '@/components/Button';
+import { Button, QuietRow } from '@/components/Button';
 import { toast } from '@/components/overlay/overlays';
 import { LIMITS } from '@/constants/limits';
-import { USUAL_OXIDANTS_PCT, USUAL_RATIOS } from '@/constants/trade';
 import { withoutLine } from '@/formula/typedLines';
 import { blankLine, hasFormula } from '@/schemas/forms/mixtureForm';
-import { readOxidant, readRatio } from '@/schemas/forms/typedText';
+import { DeveloperChips } from './DeveloperChips';
 import { LineEditor } from './LineEditor';
 import { LiveTotals } from './LiveTotals';
 import type { MixtureHost, MixturePath } from './mixturePath';
+import { RescalePanel } from './RescalePanel';
 import { useEditorContext } from './useEditorContext';
-import { UsualValues } from './UsualValues';
 
 interface Props {
   path: MixturePath;
@@ -24,7 +22,7 @@ interface Props {
 /** The lines of one bowl or strand zone, with their totals. */
 export function MixtureEditor({ path, copy }: Props): ReactNode {
   const { t } = useTranslation();
-  const { newId, defaultUnit, oxidantScale, print } = useEditorContext();
+  const { newId, defaultUnit } = useEditorContext();
   const { control, getValues } = useFormContext<MixtureHost>();
   const { fields, append, replace } = useFieldArray({ control, name: `${path}.lines` });
   const canCopy = useWatch({
@@ -32,6 +30,13 @@ export function MixtureEditor({ path, copy }: Props): ReactNode {
     name: [`${path}.lines`, `${copy?.from ?? path}.lines`],
     compute: ([own, other]) => !own.some(hasFormula) && other.some(hasFormula),
   });
+
+  const hasAmounts = useWatch({
+    control,
+    name: `${path}.lines`,
+    compute: (lines) => lines.some((line) => line.amount),
+  });
+  const [isRescaling, setIsRescaling] = useState(false);
 
   const removeLine = useCallback(
     (index: number) => replace(withoutLine(getValues(`${path}.lines`), index)),
@@ -50,7 +55,7 @@ export function MixtureEditor({ path, copy }: Props): ReactNode {
       {fields.map(({ id }, index) => (
         <LineEditor key={id} control={control} path={path} index={index} onRemove={removeLine} />
       ))}
-      <View className="-mx-2 -my-2 flex-row flex-wrap justify-between">
+      <QuietRow>
         <Button kind="plain" compact icon="add" label={t('formula.addLine')} onPress={addLine} />
         {copy && canCopy && (
           <Button
@@ -61,26 +66,21 @@ export function MixtureEditor({ path, copy }: Props): ReactNode {
             onPress={() => replace(getValues(`${copy.from}.lines`).map((line) => ({ ...line, id: newId() })))}
           />
         )}
-      </View>
+        {hasAmounts && (
+          <Button
+            kind="plain"
+            compact
+            icon={isRescaling ? 'chevron-up' : 'resize-outline'}
+            label={t('rescale.title')}
+            onPress={() => setIsRescaling(!isRescaling)}
+          />
+        )}
+      </QuietRow>
+      {hasAmounts && isRescaling && <RescalePanel path={path} />}
       {fields.length > 0 && (
         <>
           <LiveTotals control={control} path={path} />
-          <UsualValues<number>
-            path={path}
-            field="developerPct"
-            title={t('formula.usualOxidants')}
-            values={USUAL_OXIDANTS_PCT}
-            print={print.oxidant}
-            read={(typed) => readOxidant(typed, oxidantScale)}
-          />
-          <UsualValues<string>
-            path={path}
-            field="ratio"
-            title={t('formula.usualRatios')}
-            values={USUAL_RATIOS}
-            print={print.typed}
-            read={readRatio}
-          />
+          <DeveloperChips path={path} />
         </>
       )}
     </>

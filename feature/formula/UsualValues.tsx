@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { Chip } from '@/components/Chip';
-import { Text } from '@/components/Text';
+import { ChipGroup } from '@/components/form/ChipsField';
 import { statedOnce, valuesInEffect, type SharedField } from '@/formula/typedLines';
 import type { MixtureHost, MixturePath } from './mixturePath';
 
@@ -30,21 +29,16 @@ export function UsualValues<Value>({ path, field, title, values, print, read }: 
   }
 
   return (
-    <View role="radiogroup" aria-label={title} className="gap-1">
-      <Text aria-hidden variant="tiny" tone="muted" className="px-1">
-        {title}
-      </Text>
-      <View className="flex-row flex-wrap gap-1.5">
-        {values.map((value) => (
-          <Chip
-            key={print(value)}
-            role="radio"
-            label={print(value)}
-            selected={isChosen(value)}
-            onPress={() => choose(value)}
-          />
-        ))}
-      </View>
-    </View>
+    <ChipGroup label={title}>
+      {values.map((value) => (
+        <Chip
+          key={print(value)}
+          role="radio"
+          label={print(value)}
+          selected={isChosen(value)}
+          onPress={() => choose(value)}
+        />
+      ))}
+    </ChipGroup>
   );
 }

@@ -1,6 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconLine } from '@/components/IconLine';
+import { AllergyTestFacts, CautionFacts } from '@/feature/allergy/components/AllergyFacts';
 import { ClientFacts } from '@/feature/card/components/ClientFacts';
 import { AdviceText } from '@/feature/care/AdviceText';
 import { ProfileFacts } from '@/feature/profile/ProfileFacts';
@@ -27,6 +28,8 @@ const BODIES: { [T in Kind]: ComponentType<{ fields: Fields<T> }> } = {
     <IconLine icon={fields.done ? 'checkmark-circle' : 'ellipse-outline'} text={fields.text} />
   ),
   careAdvice: ({ fields }) => <AdviceText advice={fields} />,
+  allergyTests: AllergyTestFacts,
+  cautions: CautionFacts,
 };
 
 export const kindOf = (table: string): Kind | 'unknown' => (Object.hasOwn(BODIES, table) ? (table as Kind) : 'unknown');
@@ -47,7 +50,7 @@ export function RecordBody({ table, fields }: { table: string; fields: Content }
   const Body = BODIES[kind] as ComponentType<{ fields: Content }>;
   return (
     <>
-      <RecordDate fields={fields} />
+      {kind !== 'allergyTests' && kind !== 'cautions' && <RecordDate fields={fields} />}
       <Body fields={fields} />
     </>
   );

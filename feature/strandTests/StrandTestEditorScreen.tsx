@@ -10,8 +10,11 @@ import { ZONES } from '@/constants/trade';
 import { RecordEditor, type EditorProps } from '@/feature/card/RecordEditor';
 import { MixtureEditor } from '@/feature/formula/MixtureEditor';
 import { useEditorContext } from '@/feature/formula/useEditorContext';
+import { TypeItButton } from '@/feature/typing/TypeItButton';
+import { TypingSection } from '@/feature/typing/TypingSection';
 import { useServices } from '@/hooks/useServices';
 import { strandTestForm, strandTestToForm } from '@/schemas/forms/strandTestForm';
+import { useTypingIntoZones } from './useTypingIntoZones';
 
 function StrandTestEditor({ record, editOf, ...frame }: EditorProps<'strandTests'>): ReactNode {
   const { t } = useTranslation();
@@ -19,16 +22,20 @@ function StrandTestEditor({ record, editOf, ...frame }: EditorProps<'strandTests
   const context = useEditorContext();
   const form = useSchemaForm(() => [strandTestForm(context), strandTestToForm(context, record)]);
   const { control } = form;
+  const typing = useTypingIntoZones(form);
 
   return (
     <FormScreen
       {...frame}
       form={form}
+      beforeSave={typing.adoptIfClear}
       save={(fields) => card.save('strandTests', editOf(fields))}
       onSaved={({ clientId }) => router.dismissTo(`/clients/${clientId}/strand-tests`)}>
-      <Card>
-        <DayField control={control} name="date" label={t('form.date')} />
+      <Card className="flex-row flex-wrap items-end gap-2 p-4">
+        <DayField control={control} name="date" label={t('form.date')} className="grow-[9] basis-48" />
+        <TypeItButton className="mb-0.5 grow" />
       </Card>
+      <TypingSection hasZones onUse={typing.adopt} />
       {ZONES.map((zone, index) => (
         <Section key={zone} title={t(`zones.${zone}`)}>
           <MixtureEditor

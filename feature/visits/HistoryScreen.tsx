@@ -1,16 +1,44 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, QuietRow } from '@/components/Button';
 import { DatedCard, RecordTab } from '@/feature/card/components/RecordTab';
-import type { Visit } from '@/schemas/records';
+import { repeat } from '@/feature/card/routes';
+import { useOverview } from '@/feature/card/useOverview';
+import { ShareFormulaButton } from '@/feature/formula/ShareFormulaButton';
+import { useBookQuery } from '@/hooks/useBookQuery';
+import { useServices } from '@/hooks/useServices';
+import type { VisitInHistory } from '@/services/history.service';
+import { FormulaChanges } from './components/FormulaChanges';
+import { LevelHistory } from './components/LevelHistory';
 import { VisitFacts } from './components/VisitFacts';
 
-function VisitCard({ item: visit }: { item: Visit }): ReactNode {
+const LEVELS_IN_A_ROW = 6;
+
+function VisitCard({ item: visit }: { item: VisitInHistory }): ReactNode {
+  const { t } = useTranslation();
   return (
     <DatedCard table="visits" record={visit}>
-      <VisitFacts visit={visit} />
+      <VisitFacts visit={visit}>
+        {visit.changes && <FormulaChanges changes={visit.changes} namesBowls={visit.bowls.length > 1} />}
+      </VisitFacts>
+      <QuietRow>
+        <Button kind="plain" compact icon="repeat" label={t('visit.repeat')} onPress={() => repeat(visit)} />
+        {visit.bowls.length > 0 && <ShareFormulaButton date={visit.date} bowls={visit.bowls} />}
+      </QuietRow>
     </DatedCard>
   );
 }
 
 export function HistoryScreen(): ReactNode {
-  return <RecordTab table="visits" Row={VisitCard} />;
+  const { history } = useServices();
+  const { id } = useOverview().client;
+  const { data: levels } = useBookQuery([['visits'], 'levels', id], () => history.levels(id, LEVELS_IN_A_ROW));
+  return (
+    <RecordTab
+      table="visits"
+      Row={VisitCard}
+      read={history.page}
+      header={levels?.length ? <LevelHistory levels={levels} /> : undefined}
+    />
+  );
 }

@@ -6,23 +6,52 @@ import { DayField } from '@/components/form/DayField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { toast } from '@/components/overlay/overlays';
+import { LIMITS } from '@/constants/limits';
+import { AllergyLink } from '@/feature/allergy/components/AllergyLink';
 import { RecordEditor, type EditorProps } from '@/feature/card/RecordEditor';
 import { useEditorContext } from '@/feature/formula/useEditorContext';
+import { TypingSection } from '@/feature/typing/TypingSection';
+import { useTyping } from '@/feature/typing/useTyping';
+import { repeatOf } from '@/formula/repeat';
+import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
-import { currencyOf, visitForm, visitToForm } from '@/schemas/forms/visitForm';
+import { bowlToForm, currencyOf, isBlankBowl, visitForm, visitToForm } from '@/schemas/forms/visitForm';
 import { BowlSections } from './components/BowlSections';
 import { DiagnosticSection } from './components/DiagnosticSection';
+import { NextTimeNotes } from './components/NextTimeNotes';
 import { ProceduresField } from './components/ProceduresField';
 
-function VisitEditor({ record, editOf, ...frame }: EditorProps<'visits'>): ReactNode {
+function VisitEditor({ record, editOf, clientId, source, ...frame }: EditorProps<'visits'>): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   const { card } = useServices();
   const context = useEditorContext();
-  const form = useSchemaForm(() => [visitForm(context, record), visitToForm(context, record)]);
-  const { control } = form;
+  const form = useSchemaForm(() => [
+    visitForm(context, record),
+    visitToForm(context, record ?? (source && repeatOf(source, context.newId, format.zones))),
+  ]);
+  const { control, getValues, setValue } = form;
+
+  const typing = useTyping(form, (typed) => {
+    const bowls = [
+      ...getValues('bowls').filter((bowl) => !isBlankBowl(bowl)),
+      ...typed.map((bowl) => bowlToForm(bowl, context)),
+    ];
+    const isRoom = bowls.length <= LIMITS.bowls;
+    if (isRoom) setValue('bowls', bowls, { shouldDirty: true });
+    else toast(t('formula.tooManyBowls', { max: LIMITS.bowls }));
+    return isRoom;
+  });
 
   return (
-    <FormScreen {...frame} form={form} save={(fields) => card.save('visits', editOf(fields))}>
+    <FormScreen
+      {...frame}
+      form={form}
+      beforeSave={typing.adoptIfClear}
+      save={(fields) => card.save('visits', editOf(fields))}>
+      <AllergyLink clientId={clientId} />
+      {!record && <NextTimeNotes clientId={clientId} source={source} />}
       <Card>
         <View className="flex-row flex-wrap gap-2">
           <DayField control={control} name="date" label={t('form.date')} className="grow basis-48" />
@@ -36,6 +65,7 @@ function VisitEditor({ record, editOf, ...frame }: EditorProps<'visits'>): React
         </View>
         <ProceduresField />
       </Card>
+      <TypingSection onUse={typing.adopt} />
       <BowlSections />
       <DiagnosticSection />
       <Section title={t('visit.result')}>

@@ -1,4 +1,4 @@
-import type { Unit } from '@/constants/trade';
+import type { Unit, Zone } from '@/constants/trade';
 import type { WordKind } from './types';
 
 // Lists are comma-separated and blind to case and accents. A closing * stands for any ending.
@@ -29,6 +29,17 @@ export const MEASURE_WORDS = {
   particle: '은, 는, 을, 를, 에, 에는, 로, 으로, 와, 과, 랑, 이랑, 하고',
 };
 
+const ALL_OVER = 'all over, 全体, 전체';
+
+export const ZONE_WORDS: Record<Zone, string> = {
+  roots: `root, roots, regrowth, raíz, raíces, raízes, racine, racines, ansatz, radici, radice, ricrescita, odrost*,
+    корни, корені, коріння, dip, dipler, 根元, 根本, リタッチ, 뿌리, ${ALL_OVER}`,
+  mids: `mids, midlengths, mid-lengths, lengths, medios, largos, comprimento, longueurs, längen, lunghezze, długość,
+    długości, длина, длину, длине, довжина, boy, boylar, 中間, 중간, ${ALL_OVER}`,
+  ends: `ends, puntas, pontas, pointes, spitzen, punte, końce, końcówki, концы, кінці, кінчики, uçlar, 毛先, 모발끝,
+    ${ALL_OVER}`,
+};
+
 export const WORDS: Record<WordKind, string> = {
   plus: `+, &, plus, and, with, w/, w, mixed with, y, con, más, e, com, mais, et, avec, und, mit, più, i, z, oraz, и, с,
     плюс, на, і, та, з, ve, ile, artı, と, プラス, 플러스, 더하기, 그리고, 와, 과, 하고, 에`,
@@ -43,11 +54,15 @@ export const WORDS: Record<WordKind, string> = {
     zeit, einwirkzeit, ewz, einwirken, verhältnis, im verhältnis, mischung, mischungsverhältnis, posa, rapporto,
     czas, proporcj*, время, выдержк*, пропорци*, соотношени*, час, витримк*, пропорці*, süre, bekleme, oran*,
     放置時間, 自然放置, 放置, 比率, 방치, 자연방치, 비율`,
-  zone: `root, roots, regrowth, mids, midlengths, mid-lengths, lengths, ends, all over, hairline, nape, raíz, raíces,
-    raízes, medios, largos, puntas, comprimento, pontas, racine, racines, longueurs, pointes, ansatz, längen,
-    spitzen, radici, radice, ricrescita, lunghezze, punte, odrost*, długość, długości, końce, końcówki, корни,
-    длина, длину, длине, концы, корені, коріння, довжина, кінці, кінчики, dip, dipler, boy, boylar, uçlar, 根元, 根本,
-    中間, 毛先, リタッチ, 全体, 뿌리, 중간, 모발끝, 전체`,
+  zone: [
+    ...new Set(
+      Object.values(ZONE_WORDS)
+        .join()
+        .split(/\s*,\s*/)
+    ),
+    'hairline',
+    'nape',
+  ].join(', '),
   service: `toner, toning, gloss, glaze, highlights, lowlights, foils, balayage, root smudge, root shadow, root melt,
     matiz, mechas, tonalizante, patine, mèches, glossing, strähnen, tönung, tonalizzante, tonowanie, тонирование,
     тонировка, мелирование, осветление, тонування, освітлення, cila, トナー, 토너`,

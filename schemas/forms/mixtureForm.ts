@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import type { OxidantScale, Unit } from '@/constants/trade';
+import type { OxidantScale, Unit, Zone } from '@/constants/trade';
 import { bowlSchema, formulaLineSchema, type Bowl, type FormulaLine } from '../records';
+import { problem } from '../problem';
 import { field } from './field';
 import { readDecimal, readOxidant, readRatio } from './typedText';
 
@@ -21,6 +22,21 @@ export interface MixtureFormValues {
   minutes: string;
   lines: LineFormValues[];
 }
+
+/** A formula that is being typed as text, with the answers given for each of its bowls. */
+export interface TypedFormula {
+  isOpen: boolean;
+  text: string;
+  amounts: (string | null)[];
+  zones: (Zone[] | null)[];
+}
+
+export const NOTHING_TYPED: TypedFormula = { isOpen: false, text: '', amounts: [], zones: [] };
+
+/** Text that has not become bowls would be lost by a save. */
+export const typedFormulaForm: z.ZodType<unknown, TypedFormula> = z
+  .custom<TypedFormula>()
+  .refine(({ text }) => !text.trim(), { path: ['text'], error: problem('unusedText') });
 
 /** What an editor needs to know about the colorist to turn a record into text and back. */
 export interface EditorContext {

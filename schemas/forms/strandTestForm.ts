@@ -2,13 +2,23 @@ import { z } from 'zod';
 import { ZONES, type Zone } from '@/constants/trade';
 import { recordSchemas, strandZoneSchema, type Fields, type StrandTest } from '../records';
 import { field } from './field';
-import { linesForm, minutesForm, mixtureToForm, type EditorContext, type MixtureFormValues } from './mixtureForm';
+import {
+  linesForm,
+  minutesForm,
+  mixtureToForm,
+  NOTHING_TYPED,
+  typedFormulaForm,
+  type TypedFormula,
+  type EditorContext,
+  type MixtureFormValues,
+} from './mixtureForm';
 import { dayWithinAYearOf } from './visitForm';
 
 export interface StrandTestFormValues {
   date: string;
   zones: (MixtureFormValues & { zone: Zone; result: string })[];
   notes: string;
+  typed: TypedFormula;
 }
 
 export function strandTestForm(
@@ -19,11 +29,14 @@ export function strandTestForm(
     lines: linesForm(context.oxidantScale),
     result: field(strandZoneSchema.shape.result),
   });
-  return z.object({
-    date: dayWithinAYearOf(context.today),
-    zones: z.array(zone),
-    notes: field(recordSchemas.strandTests.shape.notes),
-  });
+  return z
+    .object({
+      date: dayWithinAYearOf(context.today),
+      zones: z.array(zone),
+      notes: field(recordSchemas.strandTests.shape.notes),
+      typed: typedFormulaForm,
+    })
+    .transform(({ typed, ...fields }) => fields);
 }
 
 export function strandTestToForm(context: EditorContext, test?: StrandTest): StrandTestFormValues {
@@ -35,5 +48,6 @@ export function strandTestToForm(context: EditorContext, test?: StrandTest): Str
       result: test?.zones[index]?.result ?? '',
     })),
     notes: test?.notes ?? '',
+    typed: NOTHING_TYPED,
   };
 }

@@ -4,7 +4,17 @@ import { problem } from '../problem';
 import { bowlSchema, diagnosticSchema, recordSchemas, type Bowl, type Fields, type Visit } from '../records';
 import { day } from '../values';
 import { field } from './field';
-import { linesForm, minutesForm, mixtureToForm, type EditorContext, type MixtureFormValues } from './mixtureForm';
+import {
+  linesForm,
+  minutesForm,
+  mixtureToForm,
+  NOTHING_TYPED,
+  typedFormulaForm,
+  type TypedFormula,
+  hasFormula,
+  type EditorContext,
+  type MixtureFormValues,
+} from './mixtureForm';
 import { readDecimal, readPrice } from './typedText';
 
 export interface BowlFormValues extends MixtureFormValues {
@@ -24,6 +34,7 @@ export interface VisitFormValues {
     undertone: string;
     porosity: string;
   };
+  typed: TypedFormula;
   bowls: BowlFormValues[];
   resultNotes: string;
   nextTime: string;
@@ -74,11 +85,12 @@ export function visitForm(
       procedures: shape.procedures,
       otherProcedure: shape.procedures.element,
       diagnostic: diagnosticForm,
+      typed: typedFormulaForm,
       bowls: z.array(bowl),
       resultNotes: field(shape.resultNotes),
       nextTime: field(shape.nextTime),
     })
-    .transform(({ otherProcedure, ...fields }) => ({
+    .transform(({ otherProcedure, typed, ...fields }) => ({
       ...fields,
       procedures: [...new Set([...fields.procedures, otherProcedure])].filter(Boolean),
       bowls: fields.bowls.filter(isUsed),
@@ -90,7 +102,11 @@ export function bowlToForm(bowl: Bowl | undefined, context: EditorContext): Bowl
   return { ...mixtureToForm(bowl, context), label: bowl?.label ?? '', note: bowl?.note ?? '' };
 }
 
-export function visitToForm(context: EditorContext, visit?: Visit): VisitFormValues {
+export function isBlankBowl({ lines, label, note, minutes }: BowlFormValues): boolean {
+  return !lines.some(hasFormula) && !label && !note && !minutes;
+}
+
+export function visitToForm(context: EditorContext, visit?: Partial<Visit>): VisitFormValues {
   const { diagnostic = {}, bowls = [], procedures = [] } = visit ?? {};
   const otherProcedure = procedures.find((procedure) => !isBuiltInProcedure(procedure)) ?? '';
   return {
@@ -105,6 +121,7 @@ export function visitToForm(context: EditorContext, visit?: Visit): VisitFormVal
       undertone: diagnostic.undertone ?? '',
       porosity: diagnostic.porosity ?? '',
     },
+    typed: NOTHING_TYPED,
     bowls: (bowls.length > 0 ? bowls : [undefined]).map((bowl) => bowlToForm(bowl, context)),
     resultNotes: visit?.resultNotes ?? '',
     nextTime: visit?.nextTime ?? '',

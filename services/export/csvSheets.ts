@@ -5,7 +5,19 @@ const STAMPS = ['createdAt', 'updatedAt'];
 
 /** The columns of each file in the zip. */
 export const SHEETS = {
-  profile: ['id', 'name', 'email', 'country', 'city', 'locale', 'defaultUnit', 'oxidantScale', 'currency', 'updatedAt'],
+  profile: [
+    'id',
+    'name',
+    'email',
+    'country',
+    'city',
+    'locale',
+    'defaultUnit',
+    'oxidantScale',
+    'currency',
+    'allergyTestMonths',
+    'updatedAt',
+  ],
   clients: ['id', 'name', 'phone', 'email', 'birthDate', 'notes', 'ownerId', ...STAMPS],
   visits: [
     ...['id', 'clientId', 'clientName', 'date', 'procedures'],
@@ -21,6 +33,8 @@ export const SHEETS = {
   strandZones: ['id', 'testId', 'clientName', 'date', 'zone', 'minutes', 'result'],
   planSteps: ['id', 'clientId', 'clientName', 'order', 'text', 'targetDate', 'done', ...STAMPS],
   careAdvice: ['id', 'clientId', 'clientName', 'date', 'product', 'instructions', ...STAMPS],
+  allergyTests: ['id', 'clientId', 'clientName', 'date', 'time', 'product', 'result', 'notes', ...STAMPS],
+  cautions: ['id', 'clientId', 'clientName', 'kind', 'text', 'date', ...STAMPS],
   entitlements: ['source', 'productId', 'status', 'expiresAt', 'autoRenew', 'lastCheckedAt'],
 };
 
@@ -54,4 +68,6 @@ export const ROWS_OF: { [T in ExportedTable]: (record: Stored<T>, add: AddRow) =
   },
   planSteps: (step, add) => add('planSteps', step),
   careAdvice: (advice, add) => add('careAdvice', advice),
+  allergyTests: (test, add) => add('allergyTests', test),
+  cautions: (caution, add) => add('cautions', caution),
 };

@@ -36,6 +36,7 @@ export interface OutgoingFile {
 
 export interface Outbox {
   create(name: string, mimeType: string): OutgoingFile;
+  shareText(text: string): Promise<unknown>;
   /** Removes the copy that the last share left behind. */
   clear(): void;
 }

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '@/components/Button';
+import { Button, ButtonRow, QuietRow } from '@/components/Button';
 import { Section } from '@/components/Card';
 import { IconLine } from '@/components/IconLine';
 import { Text } from '@/components/Text';
 import { BowlSummaries } from '@/feature/formula/MixtureSummary';
+import { ShareFormulaButton } from '@/feature/formula/ShareFormulaButton';
 import { useFormat } from '@/hooks/useFormat';
-import { openEditor } from '../routes';
+import { openEditor, repeat } from '../routes';
 import { useOverview } from '../useOverview';
 
 export function LastFormula(): ReactNode {
@@ -15,6 +15,11 @@ export function LastFormula(): ReactNode {
   const format = useFormat();
   const { client, formulaVisit, nextTimeNotes } = useOverview();
   const clientId = client.id;
+  const newTest = {
+    icon: 'flask-outline',
+    label: t('card.newTest'),
+    onPress: () => openEditor('strandTests', { clientId }),
+  } as const;
   return (
     <Section title={t('card.lastFormula')} aside={formulaVisit && format.day(formulaVisit.date)}>
       {formulaVisit ? (
@@ -27,21 +32,25 @@ export function LastFormula(): ReactNode {
       {nextTimeNotes.map((note) => (
         <IconLine key={note} icon="bulb-outline" tone="muted" text={t('visit.nextTimeIs', { note })} />
       ))}
-      <View className="flex-row flex-wrap gap-2">
+      <ButtonRow>
+        {formulaVisit && (
+          <Button icon="repeat" label={t('visit.repeat')} onPress={() => repeat(formulaVisit)} className="grow" />
+        )}
         <Button
+          kind={formulaVisit ? 'tinted' : 'primary'}
           icon="add"
           label={t('records.visits.new')}
           onPress={() => openEditor('visits', { clientId })}
           className="grow"
         />
-        <Button
-          kind="tinted"
-          icon="flask-outline"
-          label={t('card.newTest')}
-          onPress={() => openEditor('strandTests', { clientId })}
-          className="grow"
-        />
-      </View>
+        {!formulaVisit && <Button kind="tinted" {...newTest} className="grow" />}
+      </ButtonRow>
+      {formulaVisit && (
+        <QuietRow>
+          <Button kind="plain" compact {...newTest} />
+          <ShareFormulaButton date={formulaVisit.date} bowls={formulaVisit.bowls} />
+        </QuietRow>
+      )}
     </Section>
   );
 }

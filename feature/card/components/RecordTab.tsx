@@ -1,4 +1,5 @@
-import { memo, useMemo, type FunctionComponent, type ReactNode } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, useMemo, type FunctionComponent, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/Button';
 import { Section } from '@/components/Card';
@@ -6,6 +7,7 @@ import type { IconName } from '@/components/Icon';
 import { FloatingBar } from '@/components/layout/FloatingBar';
 import { PagedList } from '@/components/PagedList';
 import { Message } from '@/components/states/Message';
+import type { Page } from '@/db/rows';
 import { useBookPages } from '@/hooks/useBookQuery';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
@@ -13,16 +15,19 @@ import type { CardTable, Stored } from '@/schemas/records';
 import { openEditor } from '../routes';
 import { useOverview } from '../useOverview';
 
-const ICONS: Record<CardTable, IconName> = {
+const ICONS = {
   visits: 'color-palette-outline',
   strandTests: 'flask-outline',
   planSteps: 'flag-outline',
   careAdvice: 'leaf-outline',
-};
+} satisfies Partial<Record<CardTable, IconName>>;
+
+/** The tables that have a tab of the card. */
+type TabTable = keyof typeof ICONS;
 
 const CARDS_ON_A_SCREEN = 6;
 
-export function NoRecords({ table }: { table: CardTable }): ReactNode {
+export function NoRecords({ table }: { table: TabTable }): ReactNode {
   const { t } = useTranslation();
   return <Message icon={ICONS[table]} title={t(`records.${table}.empty`)} hint={t(`records.${table}.emptyHint`)} />;
 }
@@ -62,22 +67,28 @@ export function DatedCard({ table, record, children }: DatedCardProps): ReactNod
   );
 }
 
-/** A tab of the card that lists one kind of record, newest first. */
-export function RecordTab<T extends CardTable>({
-  table,
-  Row,
-}: {
+interface TabProps<T extends TabTable> {
   table: T;
   Row: FunctionComponent<{ item: Stored<T> }>;
-}): ReactNode {
+  /** For rows that need more than the record itself. */
+  read?(clientId: string, page: Page): Promise<Stored<T>[]>;
+  header?: ReactElement;
+}
+
+/** A tab of the card that lists one kind of record, newest first. */
+export function RecordTab<T extends TabTable>({ table, Row, read, header }: TabProps<T>): ReactNode {
   const { card } = useServices();
   const { id } = useOverview().client;
-  const query = useBookPages([[table], 'pages', id], CARDS_ON_A_SCREEN, (page) => card.page(table, id, page));
+  const query = useBookPages(
+    [[table], 'pages', id],
+    CARDS_ON_A_SCREEN,
+    (page) => read?.(id, page) ?? card.page(table, id, page)
+  );
   // A new record on top moves every other one down, and none of those needs drawing again.
-  const RowOfRev = useMemo(() => memo(Row, (a, b) => a.item.rev === b.item.rev), [Row]);
+  const SteadyRow = useMemo(() => memo(Row, isEqual), [Row]);
   return (
     <>
-      <PagedList query={query} Row={RowOfRev} empty={<NoRecords table={table} />} />
+      <PagedList query={query} Row={SteadyRow} header={header} empty={<NoRecords table={table} />} />
       <AddRecordButton table={table} />
     </>
   );

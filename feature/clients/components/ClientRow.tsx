@@ -7,12 +7,12 @@ import { Icon } from '@/components/Icon';
 import { Swatch } from '@/components/Swatch';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
-import type { ListedClient } from '@/services/clientList.service';
+import type { ListedClient } from '@/db/clientSearch';
 
 export function ClientRow({ item }: { item: ListedClient }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, name, phone, level, lastVisit, nextVisit } = item;
+  const { id, name, phone, level, lastVisit, nextVisit, alert, found } = item;
   const notInYet = (): string =>
     nextVisit ? t('clients.due', { day: format.shortDay(nextVisit) }) : t('clients.noVisits');
 
@@ -23,6 +23,14 @@ export function ClientRow({ item }: { item: ListedClient }): ReactNode {
         <Text variant="strong" numberOfLines={1}>
           {name}
         </Text>
+        {alert && (
+          <View className="flex-row items-center gap-1">
+            <Icon name="warning" tone="danger" size={14} />
+            <Text variant="tinyLabel" tone="danger">
+              {t(alert === 'reaction' ? 'allergy.results.reaction' : 'allergy.kinds.allergy')}
+            </Text>
+          </View>
+        )}
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           {phone && (
             <Text variant="small" tone="muted" numberOfLines={1}>
@@ -33,6 +41,11 @@ export function ClientRow({ item }: { item: ListedClient }): ReactNode {
             {lastVisit ? format.shortDay(lastVisit) : notInYet()}
           </Text>
         </View>
+        {found && (
+          <Text variant="tiny" tone="accent" numberOfLines={1}>
+            {t(`clients.found.${found.in}`, { text: found.text })}
+          </Text>
+        )}
       </View>
       <Icon name="chevron-forward" size={18} />
     </Card>

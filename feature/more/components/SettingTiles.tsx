@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { attempt } from '@/components/overlay/attempt';
 import { offerChoices, type Choice } from '@/components/overlay/choices';
 import { THEMES } from '@/constants/book';
-import { OXIDANT_SCALES, UNITS } from '@/constants/trade';
+import { ALLERGY_TEST, OXIDANT_SCALES, UNITS } from '@/constants/trade';
 import { currencyCodes, currencyName } from '@/helpers/regions';
 import { useServices } from '@/hooks/useServices';
 import { LANGUAGES, LOCALE_TAGS } from '@/locales';
@@ -78,6 +78,14 @@ export function SettingTiles(): ReactNode {
         values={currencyCodes()}
         describe={(code) => ({ label: code, hint: currencyName(code, current.locale) })}
         onChoose={(currency) => save({ currency })}
+      />
+      <Setting
+        label={t('allergy.setting')}
+        icon="medkit-outline"
+        selected={String(current.allergyTestMonths)}
+        values={ALLERGY_TEST.monthChoices.map(String)}
+        describe={(months) => ({ label: t('allergy.every', { count: Number(months) }) })}
+        onChoose={(months) => save({ allergyTestMonths: Number(months) })}
       />
     </TileGroup>
   );

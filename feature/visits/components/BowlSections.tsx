@@ -10,8 +10,8 @@ import { askToDelete, toast } from '@/components/overlay/overlays';
 import { LIMITS } from '@/constants/limits';
 import { MixtureEditor } from '@/feature/formula/MixtureEditor';
 import { useEditorContext } from '@/feature/formula/useEditorContext';
-import { hasFormula } from '@/schemas/forms/mixtureForm';
-import { bowlToForm, type VisitFormValues } from '@/schemas/forms/visitForm';
+import { TypeItButton } from '@/feature/typing/TypeItButton';
+import { bowlToForm, isBlankBowl, type VisitFormValues } from '@/schemas/forms/visitForm';
 
 export function BowlSections(): ReactNode {
   const { t } = useTranslation();
@@ -25,8 +25,7 @@ export function BowlSections(): ReactNode {
   }
 
   async function removeBowl(index: number): Promise<void> {
-    const { lines, label, note } = getValues(`bowls.${index}`);
-    const isEmpty = !lines.some(hasFormula) && !label && !note;
+    const isEmpty = isBlankBowl(getValues(`bowls.${index}`));
     if (isEmpty || (await askToDelete(t('formula.removeBowlQuestion', { number: index + 1 })))) remove(index);
   }
 
@@ -38,15 +37,18 @@ export function BowlSections(): ReactNode {
           key={`${id}:${index}`}
           title={t('formula.bowl', { number: index + 1 })}
           aside={
-            fields.length > 1 && (
-              <IconButton
-                icon="trash-outline"
-                tone="muted"
-                label={t('formula.removeBowl')}
-                onPress={() => removeBowl(index)}
-                className="-m-2.5"
-              />
-            )
+            <View className="-my-2 flex-row items-center">
+              {index === 0 && <TypeItButton />}
+              {fields.length > 1 && (
+                <IconButton
+                  icon="trash-outline"
+                  tone="muted"
+                  label={t('formula.removeBowl')}
+                  onPress={() => removeBowl(index)}
+                  className="-mr-2.5"
+                />
+              )}
+            </View>
           }>
           <MixtureEditor path={`bowls.${index}`} />
           <View className="flex-row gap-2">

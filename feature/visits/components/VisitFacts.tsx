@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Tag } from '@/components/Chip';
@@ -10,7 +10,8 @@ import type { Fields } from '@/schemas/records';
 import { useToday } from '@/store/today';
 import { DiagnosticTiles } from './DiagnosticTiles';
 
-export function VisitFacts({ visit }: { visit: Fields<'visits'> }): ReactNode {
+/** Children go under the formula. */
+export function VisitFacts({ visit, children }: PropsWithChildren<{ visit: Fields<'visits'> }>): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const isUpcoming = visit.date > useToday();
@@ -27,6 +28,7 @@ export function VisitFacts({ visit }: { visit: Fields<'visits'> }): ReactNode {
         </View>
       )}
       <BowlSummaries bowls={visit.bowls} />
+      {children}
       {diagnostic && <DiagnosticTiles diagnostic={diagnostic} />}
       {!!resultNotes && <Text variant="small">{resultNotes}</Text>}
       {!!nextTime && <IconLine icon="bulb-outline" tone="muted" text={t('visit.nextTimeIs', { note: nextTime })} />}

@@ -1,0 +1,1 @@
+export { AllergyTestEditorScreen as default } from '@/feature/allergy/AllergyTestEditorScreen';

@@ -1,0 +1,1 @@
+export { CautionEditorScreen as default } from '@/feature/allergy/CautionEditorScreen';

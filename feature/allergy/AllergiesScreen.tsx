@@ -1,0 +1,108 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, ButtonRow, IconButton } from '@/components/Button';
+import { Section } from '@/components/Card';
+import { CardColumn, Screen } from '@/components/layout/Screen';
+import { BackBar } from '@/components/layout/TitleBar';
+import { attempt } from '@/components/overlay/attempt';
+import { Found } from '@/components/states/Found';
+import { Text } from '@/components/Text';
+import { openEditor } from '@/feature/card/routes';
+import { useOverviewQuery } from '@/feature/card/useOverview';
+import { useServices } from '@/hooks/useServices';
+import type { AllergyTest } from '@/schemas/records';
+import { AllergyTestFacts, CautionFacts } from './components/AllergyFacts';
+import { AllergyNotices } from './components/AllergyNotices';
+
+interface Place {
+  table: 'allergyTests' | 'cautions';
+  clientId: string;
+}
+
+function Entries({ table, clientId, title, children }: PropsWithChildren<Place & { title: string }>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Section title={title}>
+      <Text variant="small" tone="muted">
+        {t(`records.${table}.emptyHint`)}
+      </Text>
+      <Button
+        kind="tinted"
+        icon="add"
+        label={t(`records.${table}.new`)}
+        onPress={() => openEditor(table, { clientId })}
+      />
+      {children}
+    </Section>
+  );
+}
+
+function Entry({ table, clientId, id, children }: PropsWithChildren<Place & { id: string }>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row gap-3 border-t border-divider pt-3">
+      <View className="flex-1 gap-2">{children}</View>
+      <IconButton
+        icon="create-outline"
+        tone="accent"
+        label={t(`records.${table}.edit`)}
+        onPress={() => openEditor(table, { clientId, id })}
+        className="-m-2.5"
+      />
+    </View>
+  );
+}
+
+function ResultButtons({ id }: Pick<AllergyTest, 'id'>): ReactNode {
+  const { t } = useTranslation();
+  const { card } = useServices();
+  return (
+    <ButtonRow>
+      {(['noReaction', 'reaction'] as const).map((result) => (
+        <Button
+          key={result}
+          compact
+          kind={result === 'reaction' ? 'danger' : 'neutral'}
+          label={t(`allergy.results.${result}`)}
+          onPress={() => attempt(() => card.save('allergyTests', { id, fields: { result } }))}
+          className="grow"
+        />
+      ))}
+    </ButtonRow>
+  );
+}
+
+export function AllergiesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id: clientId } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Found query={useOverviewQuery(clientId)} missingTitle={t('faults.missing.client')}>
+      {({ client, allergyTests, cautions }) => (
+        <Screen header={<BackBar title={t('allergy.title')} />}>
+          <CardColumn>
+            <Section title={client.name}>
+              <AllergyNotices clientId={clientId} />
+            </Section>
+            <Entries table="allergyTests" clientId={clientId} title={t('allergy.tests')}>
+              {allergyTests.map((test) => (
+                <Entry key={test.id} table="allergyTests" clientId={clientId} id={test.id}>
+                  <AllergyTestFacts fields={test} />
+                  {test.result === 'pending' && <ResultButtons id={test.id} />}
+                </Entry>
+              ))}
+            </Entries>
+            <Entries table="cautions" clientId={clientId} title={t('allergy.cautions')}>
+              {cautions.map((caution) => (
+                <Entry key={caution.id} table="cautions" clientId={clientId} id={caution.id}>
+                  <CautionFacts fields={caution} />
+                </Entry>
+              ))}
+            </Entries>
+          </CardColumn>
+        </Screen>
+      )}
+    </Found>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip } from '@/components/Chip';
+import { ZONES, type Zone } from '@/constants/trade';
+import type { TypingHost } from './useTyping';
+
+export function ZoneChips({ index, zones }: { index: number; zones: Zone[] }): ReactNode {
+  const { t } = useTranslation();
+  const { setValue } = useFormContext<TypingHost>();
+  const toggle = (pressed: Zone): void =>
+    setValue(
+      `typed.zones.${index}`,
+      ZONES.filter((zone) => zones.includes(zone) !== (zone === pressed))
+    );
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      {ZONES.map((zone) => (
+        <Chip
+          key={zone}
+          role="checkbox"
+          label={t(`zones.${zone}`)}
+          selected={zones.includes(zone)}
+          onPress={() => toggle(zone)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Section } from '@/components/Card';
+import { Swatch } from '@/components/Swatch';
+import { Text } from '@/components/Text';
+import type { Level } from '@/constants/trade';
+import { useFormat } from '@/hooks/useFormat';
+
+/** A swatch for each visit, as tall as its level is light. */
+export function LevelHistory({ levels }: { levels: { id: string; date: string; level: Level }[] }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <View className="pb-2">
+      <Section title={t('history.levels')}>
+        <View className="flex-row items-end gap-1">
+          {levels.map(({ id, date, level }) => (
+            <View
+              key={id}
+              accessible
+              role="img"
+              aria-label={t('history.levelOn', { level, day: format.day(date) })}
+              className="max-w-16 flex-1">
+              <View style={{ height: 26 + level * 3 }}>
+                <Swatch text={String(level)} level={level} className="flex-1 rounded-xl" />
+              </View>
+              <Text variant="tiny" tone="muted" maxFontSizeMultiplier={1.1} className="-mx-1 mt-1 text-center">
+                {`${format.shortMonth(date)}\n${date.slice(0, 4)}`}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </Section>
+    </View>
+  );
+}

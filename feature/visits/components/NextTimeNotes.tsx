@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/Card';
+import { IconLine } from '@/components/IconLine';
+import { useOverviewQuery } from '@/feature/card/useOverview';
+import { useFormat } from '@/hooks/useFormat';
+import type { StrandTest, Visit } from '@/schemas/records';
+
+/** Over a new visit: what it is a copy of, and what the colorist meant to do next time. */
+export function NextTimeNotes({ clientId, source }: { clientId: string; source?: Visit | StrandTest }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const latest = useOverviewQuery(clientId).data?.nextTimeNotes ?? [];
+  const notes = new Set([...(source && 'nextTime' in source ? [source.nextTime] : []), ...latest]);
+  if (!source && notes.size === 0) return null;
+  return (
+    <Card className="gap-2 px-4 py-3">
+      {source && <IconLine icon="repeat" tone="muted" text={t('visit.copiedFrom', { day: format.day(source.date) })} />}
+      {[...notes].map((note) => (
+        <IconLine key={note} icon="bulb-outline" tone="accent" text={t('visit.nextTimeIs', { note })} />
+      ))}
+    </Card>
+  );
+}

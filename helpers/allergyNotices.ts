@@ -1,0 +1,53 @@
+import { addMonths } from 'date-fns/addMonths';
+import { millisecondsInHour } from 'date-fns/constants';
+import { ALLERGY_TEST } from '@/constants/trade';
+import type { AllergyTest, Caution, Client } from '@/schemas/records';
+import { dayOf, momentOf } from './calendarDay';
+
+/** Where the latest allergy alert test stands. None of these says that coloring is safe. */
+export type TestStanding =
+  | { state: 'missing' }
+  | { state: 'tooRecent'; test: AllergyTest; readyAt: Date }
+  | { state: 'due' | 'pending' | 'noReaction' | 'reaction'; test: AllergyTest };
+
+export interface AllergyNotices {
+  /** All of them, however old, and whatever later tests showed. */
+  reactions: AllergyTest[];
+  allergies: Caution[];
+  chemicalHistory: Caution[];
+  isUnder16: boolean;
+  standing: TestStanding;
+}
+
+export interface AllergyFacts {
+  client: Pick<Client, 'birthDate'>;
+  /** The newest first. */
+  allergyTests: AllergyTest[];
+  cautions: Caution[];
+}
+
+function standingOf(test: AllergyTest | undefined, now: Date, months: number): TestStanding {
+  if (!test) return { state: 'missing' };
+  if (test.result === 'reaction') return { state: 'reaction', test };
+  const appliedAt = momentOf(test.date, test.time);
+  const readyAt = new Date(appliedAt.getTime() + ALLERGY_TEST.waitHours * millisecondsInHour);
+  if (now < readyAt) return { state: 'tooRecent', test, readyAt };
+  return { state: now > addMonths(appliedAt, months) ? 'due' : test.result, test };
+}
+
+export function allergyNotices(
+  { client, allergyTests, cautions }: AllergyFacts,
+  now: Date,
+  months: number
+): AllergyNotices {
+  const today = dayOf(now);
+  // A birth date without its year starts with a dash, which sorts before any year.
+  const bornBy = `${Number(today.slice(0, 4)) - ALLERGY_TEST.youngestAge}${today.slice(4)}`;
+  return {
+    reactions: allergyTests.filter(({ result }) => result === 'reaction'),
+    allergies: cautions.filter(({ kind }) => kind === 'allergy'),
+    chemicalHistory: cautions.filter(({ kind }) => kind !== 'allergy'),
+    isUnder16: (client.birthDate ?? '') > bornBy,
+    standing: standingOf(allergyTests[0], now, months),
+  };
+}
