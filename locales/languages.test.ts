@@ -27,7 +27,9 @@ test.each(LOCALE_TAGS)('%s loads its own words and dates, and has each plural fo
   }
 });
 
-test('mail has the languages of the app', () => expect(Object.keys(CATALOGUES)).toEqual(CODES));
+test('mail has the languages of the app, with English first as the default', () => {
+  expect(Object.keys(CATALOGUES)).toEqual([...new Set(['en', ...CODES])]);
+});
 
 test('starting in one language evaluates no other, and no country names', () => {
   const evaluated = [];

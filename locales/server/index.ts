@@ -11,5 +11,8 @@ import ru from './ru.json';
 import tr from './tr.json';
 import uk from './uk.json';
 
-/** The words of mail and of the deletion page. The codes name no region, so that every region finds its language. */
-export const CATALOGUES = { de, en, es, fr, it, pl, pt, tr, ru, uk, ja, ko };
+/**
+ * The words of mail and of the deletion page. The codes name no region, so that every region finds its language.
+ * A request that names no language gets the first.
+ */
+export const CATALOGUES = { en, de, es, fr, it, pl, pt, tr, ru, uk, ja, ko };
