@@ -23,6 +23,8 @@ interface ChoiceRequest<Value extends string> {
 }
 
 const SEARCH_ABOVE = 20;
+/** As many rows as a small phone shows. In a longer list the chosen one comes first, to be in view. */
+const ROWS_IN_VIEW = 6;
 
 function ChoiceRow({ choice, selected, onPress }: { choice: Choice; selected: boolean; onPress(): void }): ReactNode {
   return (
@@ -91,9 +93,9 @@ export function offerChoices<Value extends string>({ title, choices, selected, o
           }}
         />
       );
-      if (!tall) return choices.map(row);
+      if (choices.length <= ROWS_IN_VIEW) return choices.map(row);
       const chosenFirst = [...choices].sort((a, b) => Number(b.value === selected) - Number(a.value === selected));
-      return <SearchableList items={chosenFirst} row={row} />;
+      return tall ? <SearchableList items={chosenFirst} row={row} /> : chosenFirst.map(row);
     },
   });
 }

@@ -27,7 +27,7 @@ test('Russian changes words, plurals, numbers and units, and is remembered', asy
   await expect(app.group('Toner')).toContainText('1,9%Оксид 1:260 г');
 });
 
-test('each language is listed in its own name, takes effect at once, and changes no record', async ({ app }) => {
+test('each language is listed in its own name, takes effect at once, and changes no record', async ({ app, page }) => {
   async function exportedRecords() {
     await app.press(/^Export/);
     const { exportedAt, profile, ...records } = JSON.parse((await app.download('Export JSON')).bytes);
@@ -37,6 +37,7 @@ test('each language is listed in its own name, takes effect at once, and changes
   await app.loadSampleBook();
   await app.tab('More');
   const before = await exportedRecords();
+  await page.setViewportSize({ width: 320, height: 568 });
   let setting = 'Language';
   for (const { name, catalogue } of [...Object.values(LANGUAGES), LANGUAGES['en-US']]) {
     await app.press(new RegExp(`^${setting}`));
