@@ -13,9 +13,9 @@ test('acceptance 6: a strand test is created, edited and deleted', async ({ app 
 
   await expect(app.find('button', 'Edit strand test')).toHaveCount(1);
   await expect(app.group(/^(Roots|Mid-lengths|Ends)$/)).toHaveText([
-    'RootsPale yellow',
-    'Mid-lengths—',
-    'EndsStill orange',
+    'ROOTSPale yellow',
+    'MID-LENGTHS—',
+    'ENDSStill orange',
   ]);
 
   await app.press('Edit strand test');

@@ -63,7 +63,7 @@ test('a full visit with two bowls survives a reload, then is edited and deleted'
   await expect(app.field('Shade')).toHaveValue('09T');
   await app.fill({ 'Price, USD': '', 'Gray, %': '' });
   await app.press('Save');
-  await expect(app.group('Bowl 1', visit)).toHaveText('Bowl 109T10 g1.9%Developer 1:220 g');
+  await expect(app.group('Bowl 1', visit)).toHaveText('BOWL 109T10 g1.9%Developer 1:220 g');
   await expect(visit).not.toContainText(/Majirel|\$|Gray/);
 
   await app.press('Edit visit');
@@ -130,5 +130,5 @@ test('a future visit is upcoming until its day has come', async ({ app, page }) 
   await app.see('No visits');
   await page.waitForURL(CARD);
   await app.moveClock('+7 d');
-  await expect(app.text(/^1 visit · \d days ago/)).toBeVisible();
+  await expect(app.text(/^1 visit · \d\sdays\sago/)).toBeVisible();
 });
