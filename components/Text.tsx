@@ -1,3 +1,4 @@
+/* eslint-disable no-restricted-syntax -- `title` and `label` hold classes here, not words */
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import type { ColorToken } from '@/constants/palette';
@@ -8,7 +9,6 @@ const VARIANTS = {
   heading: 'font-bold text-base',
   strong: 'font-semibold text-base',
   body: 'font-regular text-base',
-  // eslint-disable-next-line no-restricted-syntax -- classes, not words
   label: 'font-semibold text-sm',
   small: 'font-regular text-sm',
   caption: 'font-semibold text-xs tracking-wide',
