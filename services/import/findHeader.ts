@@ -1,0 +1,33 @@
+import { IMPORT_LIMITS } from '@/constants/import';
+import { filledCells, valuesIn, type Row } from './grid';
+import { meaningOf } from './headerMeaning';
+import { hasLetters, kindOf, kindOfColumn } from './valueKinds';
+
+/** How many filled rows may come before the header. */
+export const OPENING_ROWS = 30;
+
+/** How many different things the cells name. A row with a phone or an email is somebody's, and names none. */
+export function headerScore(cells: string[]): number {
+  const filled = cells.slice(0, IMPORT_LIMITS.columns).filter(Boolean);
+  if (filled.some((cell) => (kindOf(cell) ?? 'date') !== 'date')) return 0;
+  return new Set(filled.map(meaningOf).filter((meaning) => meaning && meaning !== 'aside')).size;
+}
+
+/** Headers in unknown words still show by standing over columns of phones, emails or dates. */
+function standsOverValues(row: Row, below: Row[]): boolean {
+  const over = row.cells.filter((_, column) => kindOfColumn(valuesIn(below, column)));
+  return over.length > 1 && over.every((cell) => hasLetters(cell) && !kindOf(cell));
+}
+
+export function findHeader(rows: Row[]): Row | undefined {
+  const opening = rows.slice(0, OPENING_ROWS);
+  const scores = opening.map(({ cells }) => headerScore(cells));
+  const best = Math.max(...scores);
+  if (best > 1) return opening[scores.indexOf(best)];
+
+  // One known word could be a title or a note, so it counts only at the top of the table.
+  const top = opening.findIndex((row) => filledCells(row).length > 1);
+  const topRow = opening[top];
+  if (!topRow) return opening[scores.slice(0, 3).lastIndexOf(1)];
+  return scores[top] === 1 || standsOverValues(topRow, opening.slice(top + 1)) ? topRow : undefined;
+}

@@ -1,0 +1,40 @@
+/** Headers for which a client's card has no field. */
+export const OTHER_HEADERS = {
+  /** What a program keeps for itself. */
+  bookkeeping: `id, client id, customer id, contact id, reference id, square customer id, owner id, uuid,
+    created, created at, created on, date created, updated at, added, date added, customer since, client since,
+    creation source, instant profile, last visited, transaction count, lifetime spend, total spend, total sales,
+    amount paid, points earned, appointments booked, classes booked, check ins, no shows, cancellations,
+    no shows cancellations, online booking, credit card, bank, accepts marketing, accepts sms marketing,
+    email subscription status, email unsubscribed, photo, labels, group membership, file as, priority, private,
+    sensitivity, initials, email display name, email type, email label, phone type, phone label, address type,
+    address label, website type, website label`,
+  /** What a program's forms ask of everyone, and a colorist's own sheet has only if it matters. */
+  formField: `address, street, street address, address line, apartment suite, apt suite, area, city, state, region,
+    country, country region, post code, postal code, zip, zip code, po box, formatted, extended address, gender,
+    first visit, last visit`,
+  /** Worth a note only where the answer is yes. */
+  flag: 'blocked, banned',
+  /** Vagaro's `Day` and `Night` are phones, but only the values can tell. */
+  maybePhone:
+    'day, night, evening, home, work, number, número, Nummer, numer, номер, numara, contact info, contacto, contato, Kontakt, контакт, контакты',
+};
+
+/** A header with one of these is not the client's own name, phone or email. */
+export const ASIDES = `emergency, spouse, husband, wife, partner, parent, mother, mom, assistant, manager, referred,
+  refered, referral, stylist, staff, company, fax, pager, card, phonetic, emergencia, urgence, Notfall, emergenza,
+  CPF, DNI, PESEL, факс, карта, карты, faks`;
+export const JOINED_ASIDES = 'カナ, かな, フリガナ, ふりがな, 緊急, 担当, 비상, 담당';
+
+export const NO = 'no, n, false, não, non, nein, nie, нет, ні, hayır, いいえ, 아니요';
+
+export const TOTALS = `total, totals, grand total, subtotal, sum, count, total count, total records, total rows,
+  totales, total general, total geral, soma, totaux, somme, Summe, Gesamt, Gesamtsumme, insgesamt, Anzahl, Ergebnis,
+  totale, razem, suma, łącznie, итого, итог, всего, разом, всього, усього, toplam, genel toplam,
+  合計, 総計, 小計, 計, 합계, 총계, 소계`;
+
+/** Words of a title over a list, or of a line under it, that are nobody's name. */
+export const CAPTIONS = `clients, customers, contacts, list, report, export, exported, generated, printed,
+  clientes, clientas, lista, listado, liste, clientèle, Kunden, Kundinnen, Kundenliste, Kundenkartei, clienti, elenco,
+  klienci, klientki, klientów, клиенты, клиентов, список, клієнти, клієнтів, müşteriler, listesi`;
+export const JOINED_CAPTIONS = '顧客, 名簿, 一覧, リスト, 고객, 명단, 목록';
