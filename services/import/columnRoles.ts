@@ -16,6 +16,8 @@ interface Draft {
 
 /** Dates without a header that are more recent than this many years are taken for visits. */
 const YOUNGEST_CLIENT = 12;
+/** This many bookkeeping columns show that a program wrote the file. */
+const EXPORT_SIGNS = 3;
 
 export const isNameRole = (role: ColumnRole | undefined): boolean => NAME_ROLES.some((name) => name === role);
 
@@ -24,6 +26,10 @@ function roleByHeader({ index, meaning, kind }: Draft, rows: Row[], isExport: bo
     case 'name':
     case 'maybePhone':
       return kind === 'date' ? undefined : kind;
+    // `First` and `Last` also head columns of visits.
+    case 'firstName':
+    case 'lastName':
+      return kind ? undefined : meaning;
     case 'mobile':
       return 'phone';
     case 'aside':
@@ -38,6 +44,11 @@ function roleByHeader({ index, meaning, kind }: Draft, rows: Row[], isExport: bo
   }
 }
 
+function isPartOf(name = '', part = ''): boolean {
+  const words = (text: string): string => ` ${fold(text).replace(/,/g, '')} `;
+  return words(name).includes(words(part)) || (isEastAsian(name) && name.length > 2 && name.startsWith(part));
+}
+
 /** `Name` is the family name beside `Vorname` and the given name beside `Surname`, unless it already holds both. */
 function settlePlainName(columns: Draft[], rows: Row[]): void {
   const withRole = (role: ColumnRole): Draft | undefined =>
@@ -45,14 +56,13 @@ function settlePlainName(columns: Draft[], rows: Row[]): void {
   const candidates = columns.filter(({ meaning, role }) => meaning === 'name' && !role);
   const lettered = candidates.find(({ values }) => mostly(values, (value) => hasLetters(value) && !/\d\d/.test(value)));
   const [first, last] = [withRole('firstName'), withRole('lastName')];
-  const half = first ?? last;
+  const half = first ?? last ?? withRole('middleName');
   const plain = lettered ?? (half ? undefined : candidates[0]);
   if (!plain || withRole('fullName')) return;
 
   const holds = ({ index }: Draft): boolean => {
     const both = rows.filter(({ cells }) => cells[index] && cells[plain.index]).slice(0, ENOUGH_VALUES);
-    const words = (text = ''): string => ` ${fold(text).replace(/,/g, '')} `;
-    return both.filter(({ cells }) => words(cells[plain.index]).includes(words(cells[index]))).length * 2 > both.length;
+    return both.filter(({ cells }) => isPartOf(cells[plain.index], cells[index])).length * 2 > both.length;
   };
   if (!half || holds(half)) plain.role = 'fullName';
   else if (!first || !last) plain.role = first ? 'lastName' : 'firstName';
@@ -111,7 +121,7 @@ export function chooseRoles(headers: string[], rows: Row[], today: string): Colu
     const values = valuesIn(rows, index, ENOUGH_VALUES);
     return { index, header, values, meaning: meaningOf(header), kind: kindOfColumn(values) };
   });
-  const isExport = columns.filter(({ meaning }) => meaning === 'bookkeeping').length > 1;
+  const isExport = columns.filter(({ meaning }) => meaning === 'bookkeeping').length >= EXPORT_SIGNS;
   for (const column of columns) column.role = roleByHeader(column, rows, isExport);
   settlePlainName(columns, rows);
   settleByValues(columns, today);

@@ -12,7 +12,7 @@ export type Spelling = DateParts | Partial<Record<DateOrder, DateParts>>;
 const LONGEST_DATE = 80;
 const TIME = /(t|,? )\d{1,2}:\d\d(:\d\d(\.\d+)?)? ?([ap]\.? ?m\.?)? ?(z|utc|gmt)?([+-]\d\d(:?\d\d)?)?$/;
 const ERA_YEAR = new RegExp(`^(${Object.keys(ERAS).join('|')})[ .]?(\\d{1,2}|元)`);
-const EAST_ASIAN = new RegExp(fold('^(?:(\\d+) ?(?:年|년) ?)?(\\d+) ?(?:月|월) ?(\\d+) ?(?:日|일)?(?:生|生まれ|생)?$'));
+const EAST_ASIAN = new RegExp(fold('^(?:(\\d+) ?(?:年|년) ?)?(\\d+) ?(?:月|월) ?(\\d+) ?(?:日|일)?(?:生|生まれ|생|.曜日| .+요일)?$'));
 /** Days since the end of 1899, as a date cell shows once it has lost its format. Five digits start in 1927. */
 const SERIAL = /^[1-5]\d{4}([.,]\d+)?$/;
 

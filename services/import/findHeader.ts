@@ -1,15 +1,17 @@
 import { IMPORT_LIMITS } from '@/constants/import';
 import { filledCells, valuesIn, type Row } from './grid';
-import { meaningOf } from './headerMeaning';
+import { meaningOf, saysName } from './headerMeaning';
 import { hasLetters, kindOf, kindOfColumn } from './valueKinds';
 
 /** How many filled rows may come before the header. */
 export const OPENING_ROWS = 30;
 
+const isContact = (cell: string): boolean => (kindOf(cell) ?? 'date') !== 'date';
+
 /** How many different things the cells name. A row with a phone or an email is somebody's, and names none. */
 export function headerScore(cells: string[]): number {
   const filled = cells.slice(0, IMPORT_LIMITS.columns).filter(Boolean);
-  if (filled.some((cell) => (kindOf(cell) ?? 'date') !== 'date')) return 0;
+  if (filled.some(isContact)) return 0;
   return new Set(filled.map(meaningOf).filter((meaning) => meaning && meaning !== 'aside')).size;
 }
 
@@ -21,13 +23,19 @@ function standsOverValues(row: Row, below: Row[]): boolean {
 
 export function findHeader(rows: Row[]): Row | undefined {
   const opening = rows.slice(0, OPENING_ROWS);
-  const scores = opening.map(({ cells }) => headerScore(cells));
+  const firstContact = opening.find(({ cells }) => cells.some(isContact))?.number ?? Infinity;
+  // A phone above a row is the salon's own only if that row goes on to head a column of names.
+  const scores = opening.map(({ number, cells }) =>
+    number < firstContact || cells.some(saysName) ? headerScore(cells) : 0
+  );
   const best = Math.max(...scores);
   if (best > 1) return opening[scores.indexOf(best)];
 
-  // One known word could be a title or a note, so it counts only at the top of the table.
+  // One known word could be a title or a note. It counts above the first person, among other words.
   const top = opening.findIndex((row) => filledCells(row).length > 1);
   const topRow = opening[top];
   if (!topRow) return opening[scores.slice(0, 3).lastIndexOf(1)];
+  const named = opening.find(({ cells }) => cells.filter(hasLetters).length > 1 && cells.some(saysName));
+  if (named && named.number < firstContact) return named;
   return scores[top] === 1 || standsOverValues(topRow, opening.slice(top + 1)) ? topRow : undefined;
 }

@@ -6,12 +6,15 @@ export interface Row {
   number: number;
   /** Trimmed text, up to the last cell that has any. */
   cells: string[];
+  /** The notes that a workbook has pinned to these cells. */
+  comments?: string[];
 }
 
 export interface Sheet {
   name: string;
   /** Only the rows that hold something. */
   rows: Row[];
+  isHidden?: boolean;
 }
 
 /** What programs write where they have no value. Outlook's missing date is `0/0/00`. */
@@ -36,10 +39,10 @@ export function checkGridSize(rows: number, columns: number): void {
 }
 
 /** Adds the row unless it is empty. */
-export function addRow(rows: Row[], number: number, written: string[]): void {
+export function addRow(rows: Row[], number: number, written: string[], comments?: string[]): void {
   const cells = written.map(cleanCell);
   while (cells[cells.length - 1] === '') cells.pop();
-  if (cells.length > 0) rows.push({ number, cells });
+  if (cells.length > 0) rows.push({ number, cells, comments: comments?.map(cleanCell).filter(Boolean) });
   checkGridSize(rows.length, cells.length);
 }
 

@@ -2,7 +2,7 @@ import { FIELD_HEADERS, FILLERS, JOINED_FILLERS, type Field } from './vocabulary
 import { ASIDES, JOINED_ASIDES, NO, OTHER_HEADERS, TOTALS } from './vocabulary/others';
 import { keyOf, keysOf, wordFinder, wordsOf } from './vocabulary/words';
 
-export type Meaning = Field | keyof typeof OTHER_HEADERS | 'aside';
+export type Meaning = Field | keyof typeof OTHER_HEADERS;
 
 const LONGEST_HEADER = 60;
 const fillers = new Set(keysOf(FILLERS));
@@ -42,4 +42,7 @@ export function meaningOf(header: string): Meaning | undefined {
 
 export const saysTotal = (text: string): boolean => totals.has(gistOf(wordsOf(text.replace(/\d.*/, ''))));
 
-export const saysNo = (text: string): boolean => text === '0' || noes.has(keyOf(text));
+/** Google gives every contact the label `* myContacts`. */
+export const saysNo = (text: string): boolean => /^(0|\* my ?contacts)$/i.test(text) || noes.has(keyOf(text));
+
+export const saysName = (text: string): boolean => /name$/i.test(meaningOf(text) ?? '');

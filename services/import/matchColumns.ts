@@ -56,13 +56,13 @@ export function withRole(sheet: Sheet, match: Match, index: number, role: Column
   return { ...match, columns };
 }
 
-/** The sheet most like a client list: one with names, then one with ways to reach people, then the longest. */
+/** The sheet most like a client list: a visible one with names, then with ways to reach people, then the longest. */
 export function chooseSheet(sheets: [Sheet, ...Sheet[]], options: MatchOptions): Sheet {
   if (sheets.length === 1) return sheets[0];
   const scored = sheets.map((sheet) => {
     const { columns } = matchColumns({ ...sheet, rows: sheet.rows.slice(0, OPENING_ROWS + ENOUGH_VALUES) }, options);
     const details = ['phone', 'email', 'birthDate'].filter((wanted) => columns.some(({ role }) => role === wanted));
-    const fields = columns.some(({ role }) => isNameRole(role)) ? 1 + details.length : 0;
+    const fields = !sheet.isHidden && columns.some(({ role }) => isNameRole(role)) ? 1 + details.length : 0;
     return { sheet, score: fields - 1 / (sheet.rows.length + 1) };
   });
   return scored.reduce((best, next) => (next.score > best.score ? next : best)).sheet;

@@ -66,7 +66,7 @@ export function readClients<Existing extends ClientDetails = ClientDetails>(
   const found: { row: Row; client: ClientDetails }[] = [];
   rows.forEach((row, at) => {
     if (row === header) return;
-    const { client, overflow } = readRow(row.cells);
+    const { client, overflow } = readRow(row);
     const reason = whyNoClient(row, at, client);
     if (reason) list.skipped.push({ ...place(row), reason });
     else found.push({ row, client });

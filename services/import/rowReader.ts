@@ -4,9 +4,10 @@ import { digitsOf, fold } from '@/helpers/fold';
 import type { ClientDetails } from '@/schemas/forms/clientForm';
 import { readBirthDate } from './birthDates';
 import { isEmail, isPhone, splitEmails, splitPhones } from './contactValues';
+import type { Row } from './grid';
 import { meaningOf, saysNo, type Meaning } from './headerMeaning';
 import type { Column } from './matchColumns';
-import { isEastAsian, isHangul } from './valueKinds';
+import { isEastAsian, isHangul, kindOf } from './valueKinds';
 
 export interface RowReading {
   /** Its name is empty where the row has none. */
@@ -40,16 +41,17 @@ function nameFromParts(given: string, family: string): string {
   return (isEastAsian(given) && isEastAsian(family) ? `${family} ${given}` : `${given} ${family}`).trim();
 }
 
+function fieldOf({ column, text }: Value): 'phone' | 'email' | undefined {
+  if (isEmail(text)) return 'email';
+  return isPhone(text) && (column.role === 'phone' || kindOf(text) === 'phone') ? 'phone' : undefined;
+}
+
 /** The first phone and the first email become the client's, whichever of the two columns they are in. */
 function takeContacts(client: ClientDetails, values: Value[], spare: Value[]): void {
   const seen = new Set<string>();
   for (const { column, text: cell } of values) {
     for (const text of cell.includes('@') ? splitEmails(cell) : splitPhones(cell)) {
-      const field = isEmail(text)
-        ? 'email'
-        : isPhone(text) && (column.role === 'phone' || !/[a-z]/i.test(text))
-          ? 'phone'
-          : undefined;
+      const field = fieldOf({ column, text });
       const key = field === 'phone' ? digitsOf(text) : text.toLowerCase();
       if (seen.has(key)) continue;
       seen.add(key);
@@ -59,8 +61,8 @@ function takeContacts(client: ClientDetails, values: Value[], spare: Value[]): v
   }
 }
 
-/** Gives the function that turns one row's cells into a client. */
-export function rowReader(columns: Column[], today: string): (cells: string[]) => RowReading {
+/** Gives the function that turns a row into a client. */
+export function rowReader(columns: Column[], today: string): (row: Row) => RowReading {
   const byRole = new Map<ColumnRole, Source[]>();
   columns.forEach((column, index) => {
     const label = column.header.replace(/\s+/g, ' ').replace(/ ?[:：]$/, '');
@@ -71,7 +73,7 @@ export function rowReader(columns: Column[], today: string): (cells: string[]) =
     .get('phone')
     ?.sort((a, b) => Number(b.meaning === 'mobile') - Number(a.meaning === 'mobile') || a.index - b.index);
 
-  return (cells) => {
+  return ({ cells, comments = [] }) => {
     const valuesOf = (...roles: ColumnRole[]): Value[] => {
       const values: Value[] = [];
       for (const role of roles) {
@@ -101,7 +103,7 @@ export function rowReader(columns: Column[], today: string): (cells: string[]) =
     const added = valuesOf('addToNotes').filter(({ column, text }) => column.meaning !== 'flag' || !saysNo(text));
     const allNotes = valuesOf('notes')
       .map(({ text }) => text)
-      .concat(added.concat(spare).map(labelled))
+      .concat(comments, added.concat(spare).map(labelled))
       .join('\n');
     const notes = cut(allNotes, LIMITS.longText);
     if (notes) client.notes = notes;

@@ -6,15 +6,16 @@ export const OTHER_HEADERS = {
     creation source, instant profile, last visited, transaction count, lifetime spend, total spend, total sales,
     amount paid, points earned, appointments booked, classes booked, check ins, no shows, cancellations,
     no shows cancellations, online booking, credit card, bank, accepts marketing, accepts sms marketing,
-    email subscription status, email unsubscribed, photo, labels, group membership, file as, priority, private,
+    email subscription status, email unsubscribed, photo, file as, priority, private,
     sensitivity, initials, email display name, email type, email label, phone type, phone label, address type,
     address label, website type, website label`,
   /** What a program's forms ask of everyone, and a colorist's own sheet has only if it matters. */
   formField: `address, street, street address, address line, apartment suite, apt suite, area, city, state, region,
     country, country region, post code, postal code, zip, zip code, po box, formatted, extended address, gender,
     first visit, last visit`,
-  /** Worth a note only where the answer is yes. */
-  flag: 'blocked, banned',
+  /** Worth a note only where the value is not what everyone starts with. */
+  flag: 'blocked, banned, labels, group membership',
+  aside: 'business name, other name, nickname',
   /** Vagaro's `Day` and `Night` are phones, but only the values can tell. */
   maybePhone:
     'day, night, evening, home, work, number, número, Nummer, numer, номер, numara, contact info, contacto, contato, Kontakt, контакт, контакты',
@@ -34,7 +35,7 @@ export const TOTALS = `total, totals, grand total, subtotal, sum, count, total c
   合計, 総計, 小計, 計, 합계, 총계, 소계`;
 
 /** Words of a title over a list, or of a line under it, that are nobody's name. */
-export const CAPTIONS = `clients, customers, contacts, list, report, export, exported, generated, printed,
-  clientes, clientas, lista, listado, liste, clientèle, Kunden, Kundinnen, Kundenliste, Kundenkartei, clienti, elenco,
+export const CAPTIONS = `clients, customers, contacts, report, export, exported, generated, printed,
+  clientes, clientas, listado, clientèle, Kunden, Kundinnen, Kundenliste, Kundenkartei, clienti, elenco,
   klienci, klientki, klientów, клиенты, клиентов, список, клієнти, клієнтів, müşteriler, listesi`;
-export const JOINED_CAPTIONS = '顧客, 名簿, 一覧, リスト, 고객, 명단, 목록';
+export const JOINED_CAPTIONS = 'client list, customer list, contact list, 顧客, 名簿, 一覧, リスト, 고객, 명단, 목록';

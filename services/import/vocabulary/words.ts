@@ -11,9 +11,9 @@ export const keyOf = (text: string): string => wordsOf(text).join('');
 /** The vocabulary is written as phrases with commas between them. */
 export const keysOf = (list: string): string[] => list.split(',').map(keyOf).filter(Boolean);
 
-/** Tests for any word of `list`, or of `joinedList`, whose languages write no spaces between words. */
+/** Tests for a whole word of `list`, or for a phrase of `joinedList` wherever the spaces fall. */
 export function wordFinder(list: string, joinedList: string): (words: string[]) => boolean {
   const whole = new Set(keysOf(list));
   const joined = new RegExp(keysOf(joinedList).join('|'));
-  return (words) => words.some((word) => whole.has(word) || joined.test(word));
+  return (words) => words.some((word) => whole.has(word)) || joined.test(words.join(''));
 }
