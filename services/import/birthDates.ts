@@ -1,8 +1,7 @@
-import { isExists } from 'date-fns/isExists';
 import { DATE_ORDERS, type DateOrder } from '@/constants/import';
 import { closestLocale } from '@/locales';
 import { birthDate } from '@/schemas/values';
-import { spellingOf, type DateParts, type Spelling } from './dateSpelling';
+import { isPlausible, spellingOf, type DateParts, type Spelling } from './dateSpelling';
 
 export interface DateChoice {
   order: DateOrder;
@@ -14,7 +13,6 @@ export interface DateChoice {
 const UNKNOWN_YEARS = ['0000', '0001', '1604', '1900', '1904'];
 /** What databases write for an unknown date. */
 const UNKNOWN_DAYS = ['0001-01-01', '1900-01-01', '1904-01-01'];
-const LEAP_YEAR = 2000;
 
 function partsOf(spelling: Spelling | undefined, order: DateOrder): DateParts | undefined {
   return Array.isArray(spelling) ? spelling : (spelling?.[order] ?? spelling?.monthFirst);
@@ -42,15 +40,14 @@ function ordersOfLanguage(locale: string): DateOrder[] {
   return /^en\b/.test(locale) && closestLocale([locale]) === 'en-US' ? ['monthFirst'] : ['dayFirst'];
 }
 
-/** The order in which most of a column's values are real days. The language settles a tie. */
+/** The order in which most of a column's values are dates. The language settles a tie. */
 export function chooseDateOrder(values: string[], locale: string): DateChoice {
   const open = values.map(spellingOf).flatMap((spelling) => (!spelling || Array.isArray(spelling) ? [] : [spelling]));
   const fits = { dayFirst: 0, monthFirst: 0, yearFirst: 0 };
   const possible = DATE_ORDERS.filter((order) => order !== 'yearFirst' || open.some(({ yearFirst }) => yearFirst));
   for (const order of possible) {
     for (const spelling of open) {
-      const parts = partsOf(spelling, order);
-      if (parts && isExists(LEAP_YEAR, parts[1] - 1, parts[2])) fits[order] += 1;
+      if (isPlausible(partsOf(spelling, order))) fits[order] += 1;
     }
   }
   const order = [...ordersOfLanguage(locale), ...possible]

@@ -12,7 +12,9 @@ export type Spelling = DateParts | Partial<Record<DateOrder, DateParts>>;
 const LONGEST_DATE = 80;
 const TIME = /(t|,? )\d{1,2}:\d\d(:\d\d(\.\d+)?)? ?([ap]\.? ?m\.?)? ?(z|utc|gmt)?([+-]\d\d(:?\d\d)?)?$/;
 const ERA_YEAR = new RegExp(`^(${Object.keys(ERAS).join('|')})[ .]?(\\d{1,2}|元)`);
-const EAST_ASIAN = new RegExp(fold('^(?:(\\d+) ?(?:年|년) ?)?(\\d+) ?(?:月|월) ?(\\d+) ?(?:日|일)?(?:生|生まれ|생|.曜日| .+요일)?$'));
+const EAST_ASIAN = new RegExp(
+  fold('^(?:(\\d+) ?(?:年|년) ?)?(\\d+) ?(?:月|월) ?(\\d+) ?(?:日|일)?(?:生|生まれ|생|.曜日| .+요일)?$')
+);
 /** Days since the end of 1899, as a date cell shows once it has lost its format. Five digits start in 1927. */
 const SERIAL = /^[1-5]\d{4}([.,]\d+)?$/;
 
@@ -46,6 +48,9 @@ function fromSerial(serial: number): DateParts {
   const date = new Date(Date.UTC(1899, 11, 30 + serial));
   return [String(date.getUTCFullYear()), date.getUTCMonth() + 1, date.getUTCDate()];
 }
+
+export const isPlausible = (parts: DateParts | undefined): boolean =>
+  !!parts && parts[1] >= 1 && parts[1] <= 12 && parts[2] >= 1 && parts[2] <= 31 && (parts[0] ?? '').length <= 4;
 
 /** Takes a date apart without judging it. Text with any word that is no part of a date is not read. */
 export function spellingOf(written: string): Spelling | undefined {

@@ -43,6 +43,6 @@ export function meaningOf(header: string): Meaning | undefined {
 export const saysTotal = (text: string): boolean => totals.has(gistOf(wordsOf(text.replace(/\d.*/, ''))));
 
 /** Google gives every contact the label `* myContacts`. */
-export const saysNo = (text: string): boolean => /^(0|\* my ?contacts)$/i.test(text) || noes.has(keyOf(text));
+export const saysNo = (text: string): boolean => /^(0|\*\smy\s?contacts)$/i.test(text) || noes.has(keyOf(text));
 
 export const saysName = (text: string): boolean => /name$/i.test(meaningOf(text) ?? '');

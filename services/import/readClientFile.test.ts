@@ -64,6 +64,7 @@ test.each([
   ['a sep line', '\uFEFFsep=;\r\nNAME;PHONE;NOTES\r\nAda Stone;555-010-0001;6N, 20 vol\r\n'],
   ['spaces around quotes', 'name, phone, notes\n"Ada Stone" , 555-010-0001, "6N, 20 vol"'],
   ['a title with commas', 'Hue, Salon, 555-010-9999\n\n;Name;Phone;Notes;;\n;;\n;Ada Stone;555-010-0001;6N, 20 vol;;'],
+  ['a fence around it', '```csv\nName,Phone,Notes\nAda Stone,555-010-0001,"6N, 20 vol"\n```'],
   ['no header', 'Ada Stone;555-010-0001;6N, 20 vol'],
   ['a title and no header', 'Client list\nAda,Stone,555-010-0001,"6N, 20 vol"'],
   ['numbered rows', '#,Name,Phone,Notes\n1,Ada Stone,555-010-0001,"6N, 20 vol"'],

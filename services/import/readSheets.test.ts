@@ -1,4 +1,4 @@
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { IMPORT_LIMITS } from '@/constants/import';
 import { clientsOf, read } from '@/test/fixtures/imports/read';
 import { workbook } from '@/test/fixtures/imports/workbook';
@@ -90,6 +90,13 @@ test('the visible sheet most like a client list is read, and the others are offe
   const { sheet, sheets } = await read(workbook(tabs, ['Old']));
   expect(sheet.name).toBe('Mine');
   expect(sheets.map(({ name }) => name)).toEqual(['Stock', 'Old', 'Mine']);
+});
+
+test('a sheet that is a chart is passed over', async () => {
+  const parts = unzipSync(workbook({ Chart: [], Mine: [['Name'], ['Ada']] }));
+  const links = 'xl/_rels/workbook.xml.rels';
+  parts[links] = strToU8(strFromU8(parts[links]).replace('/worksheet"', '/chartsheet"'));
+  expect(await clientsOf(zipSync(parts))).toEqual([{ name: 'Ada' }]);
 });
 
 test('a large workbook is read without a Worker', async () => {

@@ -33,7 +33,8 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
     const details = readSheetDetails(parts);
     // The parser inflates large parts in a Worker, which phones lack. Uncompressed parts need none.
     const sheets = await readXlsxFile(zipSync(parts, { level: 0 }));
-    return sheets.map(({ sheet, data }) => {
+    // A sheet that is a chart comes without data.
+    return sheets.map(({ sheet, data = [] }) => {
       const rows: Row[] = [];
       const { looks, comments, isHidden } = details.get(sheet) ?? {};
       data.forEach((values, index) => {

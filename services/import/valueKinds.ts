@@ -1,6 +1,6 @@
 import { digitsOf } from '@/helpers/fold';
 import { isEmail, isPhone, splitEmails, splitPhones, WHOLE_PHONE_DIGITS } from './contactValues';
-import { spellingOf } from './dateSpelling';
+import { isPlausible, spellingOf } from './dateSpelling';
 
 export type Kind = 'phone' | 'email' | 'date';
 
@@ -14,7 +14,7 @@ export function mostly(values: string[], test: (value: string) => boolean): bool
 function looksLikeDate(value: string): boolean {
   const spelling = /^\d+$/.test(value) ? undefined : spellingOf(value);
   const readings = Array.isArray(spelling) ? [spelling] : Object.values(spelling ?? {});
-  return readings.some((parts) => parts && parts[1] <= 12 && parts[2] <= 31 && (parts[0] ?? '').length <= 4);
+  return readings.some(isPlausible);
 }
 
 /** What a value is when no header says so. Stricter than the rule for a value under a header. */

@@ -6,7 +6,8 @@ export type Field =
 export const FIELD_HEADERS: Record<string, Partial<Record<Field, string>>> = {
   en: {
     name: 'name, names, client, clients, customer, customers, guest, contact, person, who',
-    fullName: 'full name, display name, first and last name, first last name, name and surname, name surname',
+    fullName:
+      'full name, display name, first and last name, first last name, name and surname, last name first name, last first',
     firstName: 'first name, first, given name, forename, fname',
     middleName: 'middle name, middle, middle initial, additional name',
     lastName: 'last name, last, surname, family name, second name, lname',
@@ -154,7 +155,8 @@ export const FILLERS = `client, clients, customer, customers, guest, contact, s,
   des, der, und, Kunde, Kunden, Kundin, Nummer, privat, geschäftlich, di, indirizzo, ufficio, clienti,
   i, klienta, klientki, klientów, numer, adres, kontaktowy, domowy,
   и, клиента, клиентов, номер, контактный, домашний, рабочий, та, і, клієнта, клієнтів, контактний,
-  ve, müşteri, numarası, adresi`;
+  ve, müşteri, numarası, adresi,
+  dd, mm, yy, yyyy, aaaa, jj, tt, jjjj, rrrr, дд, мм, гггг`;
 
 /** The same for Japanese and Korean, where they are joined to the front of the word. */
 export const JOINED_FILLERS = 'お客様の, お客様, 顧客, 会員, お, ご, 고객, 회원';
