@@ -59,8 +59,17 @@ module.exports = {
   web: { favicon: asset('favicon.png'), output: 'single' },
   locales: Object.fromEntries(
     Object.entries(LANGUAGES).map(([tag, language]) => {
-      const { contacts, photos } = promptsOf(language);
-      return [tag, { ios: { NSContactsUsageDescription: contacts, NSPhotoLibraryUsageDescription: photos } }];
+      const { contacts, photos, faceId } = promptsOf(language);
+      return [
+        tag,
+        {
+          ios: {
+            NSContactsUsageDescription: contacts,
+            NSPhotoLibraryUsageDescription: photos,
+            NSFaceIDUsageDescription: faceId,
+          },
+        },
+      ];
     })
   ),
   plugins: [
@@ -70,7 +79,8 @@ module.exports = {
     ['expo-image-picker', { photosPermission: prompts.photos, cameraPermission: false, microphonePermission: false }],
     ['expo-localization', { supportedLocales: LOCALE_TAGS }],
     'expo-sqlite',
-    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: prompts.faceId }],
+    ['expo-local-authentication', { faceIDPermission: prompts.faceId }],
     require.resolve('./platform/withAndroidBackup'),
     [
       'expo-build-properties',

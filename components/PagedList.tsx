@@ -6,7 +6,7 @@ import { useBottomClearance } from './layout/FloatingBar';
 import { Loaded } from './states/Loaded';
 
 interface Props<Item> {
-  query: UseInfiniteQueryResult<Item[]>;
+  query: Pick<UseInfiniteQueryResult<Item[]>, 'data' | 'isError' | 'refetch' | 'hasNextPage' | 'fetchNextPage'>;
   Row: ComponentType<{ item: Item }>;
   empty: ReactNode;
   header?: ReactNode;

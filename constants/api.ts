@@ -24,4 +24,4 @@ export const INSTALL_SECRET_HEADER = 'X-Install-Secret';
 export const PHOTO_KEY_HEADER = 'x-photo-key';
 
 /** The server gives up on mail, a store or a provider well before the app gives up on the server. */
-export const API_TIMEOUT_MS = { outsideService: 8_000, request: 25_000, photo: 90_000 } as const;
+export const API_TIMEOUT_MS = { outsideService: 8_000, request: 25_000, photo: 90_000, page: 90_000 } as const;

@@ -11,3 +11,6 @@ export type ThemePreference = (typeof THEMES)[number];
 
 /** The tables whose records belong to a client's card. */
 export const CARD_TABLES = ['visits', 'strandTests', 'planSteps', 'careAdvice', 'allergyTests', 'cautions'] as const;
+
+/** The tables that hold the colorist's work. */
+export const BOOK_TABLES = ['clients', ...CARD_TABLES] as const;

@@ -1,4 +1,4 @@
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 /** What a client list may hold. A busy salon's has a few thousand rows, and an address book about a hundred columns. */
 export const IMPORT_LIMITS = {
@@ -7,6 +7,9 @@ export const IMPORT_LIMITS = {
   rows: 50_000,
   columns: 256,
 } as const;
+
+/** The records of a backup, as JSON. 50,000 visits take about 45 MB. */
+export const BACKUP_RECORD_BYTES = 200 * MEGABYTE;
 
 export const NAME_ROLES = ['fullName', 'firstName', 'middleName', 'lastName'] as const;
 

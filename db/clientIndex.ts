@@ -51,9 +51,9 @@ async function sumUpVisits(db: Db, clients: SQL | undefined, today: string): Pro
 async function indexNames(db: Db, clients: Client[]): Promise<void> {
   if (clients.length === 0) return;
   const alphabet = (await readDeviceValue(db, 'alphabet')) ?? '';
-  const rows = clients.map(({ id, name, phone, notes = '', createdAt }) => ({
+  const rows = clients.map(({ id, name, phone, notes = '', createdAt, importId }) => ({
     id,
-    addedAt: createdAt,
+    addedAt: importId ? null : createdAt,
     label: { name, phone },
     sortKey: nameSortKey(name, alphabet),
     phoneDigits: digitsOf(phone ?? ''),

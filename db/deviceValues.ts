@@ -27,7 +27,22 @@ export interface Binding {
   syncedAt?: string;
 }
 
+export interface LastImport {
+  id: string;
+  fileName: string;
+  count: number;
+}
+
+export interface BackupMarks {
+  /** The first change that no export has. */
+  changedAt?: string;
+  exportedAt?: string;
+  dismissedAt?: string;
+}
+
 interface DeviceValues {
+  lastImport: LastImport;
+  backup: BackupMarks;
   membership: KeptMembership;
   binding: Binding;
   /** The alphabet that the client index is sorted in. */

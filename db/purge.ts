@@ -4,6 +4,7 @@ import { PURGE_AFTER_DAYS } from '@/constants/limits';
 import { EARLIER_VERSIONS } from '@/constants/sync';
 import { daysAfter } from '@/helpers/entitlements';
 import type { Db } from './connection';
+import { readDeviceValue } from './deviceValues';
 import { columnsOf, hasLiveRecords, liveIn } from './rows';
 import { contactLinks, drafts, records, unreadable } from './tables';
 
@@ -12,7 +13,8 @@ const STUB = columnsOf(null);
 /**
  * Erases what was deleted long enough ago. The stub keeps its stamp, rev and pending mark, so the delete still syncs.
  * A deleted client who has a live record, added on another device, is left until the colorist decides. An earlier
- * version has its own 30 days, since a device that was long offline can bring one of a record that is purged already.
+ * version has its own 30 days, since a device that was long offline can bring one of a record that is purged already,
+ * and it waits to be sent first.
  */
 export async function purge(db: Db, now: Date): Promise<void> {
   const stub = alias(records, 'stub');
@@ -23,6 +25,7 @@ export async function purge(db: Db, now: Date): Promise<void> {
         .from(stub)
         .where(and(eq(stub.table, table), eq(stub.id, id), isNull(stub.data), also))
     );
+  const hasSynced = (await readDeviceValue(db, 'binding'))?.cursor;
   const cutoff = daysAfter(now, -PURGE_AFTER_DAYS).toISOString();
   const isDue = lte(records.keptSince, cutoff);
 
@@ -37,6 +40,7 @@ export async function purge(db: Db, now: Date): Promise<void> {
       and(
         liveIn(EARLIER_VERSIONS),
         isDue,
+        hasSynced ? eq(records.pending, false) : undefined,
         isStub(sql`(${records.data} ->> 'table')`, sql`(${records.data} ->> 'recordId')`)
       )
     );

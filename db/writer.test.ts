@@ -68,7 +68,7 @@ test('any text is stored as it is', async () => {
 
 test('a record that breaks a rule is refused', async () => {
   await expect(salon.addVisit(mira, '2027-01-07', { bowls: [bowl(line({ amount: 0 }))] })).rejects.toThrow('amount');
-  expect(await salon.clients.recordCounts(mira.id)).toEqual({});
+  expect(await salon.clients.contents(mira.id)).toHaveLength(1);
 });
 
 test('of many writes at once, one that fails takes back only its own', async () => {

@@ -1,11 +1,10 @@
-import { and, isNull, type SQL } from 'drizzle-orm';
 import { EARLIER_VERSIONS } from '@/constants/sync';
 import { dayOf } from '@/helpers/calendarDay';
 import { mergeFields } from '@/helpers/mergeFields';
 import { recordSchemas, type Fields, type Stored, type Table } from '@/schemas/records';
 import type { Db } from './connection';
 import { derive } from './derived';
-import { columnsOf, contentOf, keyedBy, keyOf, rowsAt, toStored, type NewRow, type RecordRow } from './rows';
+import { columnsOf, contentOf, keyOf, rowsAt, toStored, type NewRow, type RecordKey, type RecordRow } from './rows';
 import { putAll } from './sqlLists';
 import { records } from './tables';
 import { earlierVersionOf, isLostTo, stampAfter } from './versions';
@@ -24,7 +23,10 @@ export interface Edit<T extends Table> {
 }
 
 /** What a commit announces: its tables, `queue` when it left something to send, and `sync` when sync got further. */
-export type Topic = Table | 'drafts' | 'queue' | 'sync';
+export type Topic = Table | 'drafts' | 'backup' | 'queue' | 'sync';
+
+/** A record as the colorist saw it. */
+export type Seen = RecordKey & { rev?: string };
 
 export interface Change {
   row: NewRow;
@@ -75,17 +77,20 @@ export class Writer {
   }
 
   remove(table: Table, id: string, baseRev?: string): Promise<void> {
-    return this.removeWhere(keyedBy([{ table, id }]), baseRev);
+    return this.removeAll([{ table, id, rev: baseRev }]);
   }
 
-  /** Marks the matching records as deleted. They keep their content until the purge. */
-  async removeWhere(which: SQL | undefined, baseRev?: string): Promise<void> {
-    const rows = await this.db
-      .select()
-      .from(records)
-      .where(and(which, isNull(records.deletedAt)));
-    const deletedAt = this.now.toISOString();
-    await this.put(rows.map((stored) => ({ stored, row: { ...stored, ...this.stamp(stored, baseRev), deletedAt } })));
+  /** Marks records as deleted. They keep their content until the purge. */
+  async removeAll(seen: readonly Seen[], deletedAt = this.now.toISOString()): Promise<void> {
+    const found = await rowsAt(this.db, seen);
+    await this.put(
+      seen.flatMap((key) => {
+        const stored = found.get(keyOf(key));
+        return stored && !stored.deletedAt
+          ? { stored, row: { ...stored, ...this.stamp(stored, key.rev), deletedAt } }
+          : [];
+      })
+    );
   }
 
   stamp(stored: RecordRow | undefined, seenRev = stored?.rev): ReturnType<typeof stampAfter> {

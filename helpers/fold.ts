@@ -19,15 +19,21 @@ const PLAIN: Record<string, string> = {
 const UNDECOMPOSED = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
 const KATAKANA_TO_HIRAGANA = -0x60;
 
-/** Text without case or accents, in any script, and with one kind of kana. SQLite's own folding knows only ASCII. */
-export function fold(text: string): string {
+/** Text without case or accents, in any script. SQLite's own folding knows only ASCII. */
+export function foldLetters(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\p{Mn}\p{Cf}\p{Cs}]/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
-    .replace(UNDECOMPOSED, (letter) => PLAIN[letter] ?? letter)
-    .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA));
+    .replace(UNDECOMPOSED, (letter) => PLAIN[letter] ?? letter);
+}
+
+/** Text as it is searched: folded, and with one kind of kana. */
+export function fold(text: string): string {
+  return foldLetters(text).replace(/[ァ-ヶ]/g, (kana) =>
+    String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA)
+  );
 }
 
 export function digitsOf(text: string): string {

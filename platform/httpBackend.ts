@@ -13,6 +13,7 @@ import { BackendError, type ConnectBackend } from '@/services/ports/backendApi';
 type Reply = AxiosResponse<ArrayBuffer>;
 
 const PROFILE_PHOTO = { url: '/media/profile', timeout: API_TIMEOUT_MS.photo };
+const SLOWEST_BYTES_PER_MS = 1;
 const noContent = z.undefined();
 
 /** A body of any other shape was written by something on the way, such as a proxy or a Wi-Fi login page. */
@@ -102,11 +103,14 @@ export function httpBackend(baseURL: string, timeout: number = API_TIMEOUT_MS.re
       },
       removeProfilePhoto: () => call(noContent, 'DELETE', PROFILE_PHOTO.url),
 
-      async push(records) {
-        return read(pushReply, await send({ method: 'POST', url: '/sync/push', ...jsonBody(recordsText(records)) }));
+      // A page must get through on the weakest signal that works at all, or it would be tried again for ever.
+      async push(records, since, signal) {
+        const body = jsonBody(recordsText(records, { since }));
+        const patience = timeout + body.data.byteLength / SLOWEST_BYTES_PER_MS;
+        return read(pushReply, await send({ method: 'POST', url: '/sync/push', ...body, signal, timeout: patience }));
       },
       async pull({ since, wait }, signal) {
-        const patience = timeout + (wait ?? 0) * 1000;
+        const patience = wait ? timeout + wait * 1000 : API_TIMEOUT_MS.page;
         return read(pullReply, await send({ url: '/sync/pull', params: { since, wait }, signal, timeout: patience }));
       },
     };

@@ -4,9 +4,11 @@ import { addressBook } from './addressBook';
 import { AppleButton } from './AppleButton';
 import { basics } from './basics';
 import { DayPicker } from './DayPicker';
+import { lock } from './lock';
 import { online } from './online';
 import { outbox } from './outbox';
 import { photos } from './photos';
+import { pickFile } from './pickFile';
 
 export const phoneAdapters: Adapters = {
   ...basics,
@@ -14,6 +16,8 @@ export const phoneAdapters: Adapters = {
   addressBook,
   photos,
   outbox,
+  pickFile,
+  lock,
   DayPicker,
   providerButtons: { apple: AppleButton },
   // Given the preference, the system also themes its own dialogs and keyboard, and reports each change of its mode.

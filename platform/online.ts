@@ -11,6 +11,9 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const googleId = process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID;
 const isIos = Platform.OS === 'ios';
 
+// Left to itself, NetInfo keeps asking a Google address whether the internet is there. Each call drops all listeners.
+configure({ reachabilityShouldRun: () => false });
+
 export const online: Online = {
   backend: apiUrl ? httpBackend(apiUrl) : undefined,
   providers: {
@@ -22,8 +25,12 @@ export const online: Online = {
   offersPromoCodes: !(isIos && process.env.EXPO_PUBLIC_IOS_PROMO_CODES === 'off'),
   subscriptionsUrl: SUBSCRIPTION_PAGES[isIos ? 'apple' : 'google'],
   onReconnect(listener) {
-    // Left to itself, NetInfo keeps asking a Google address whether the internet is there.
-    configure({ reachabilityShouldRun: () => false });
-    return addEventListener(({ isConnected }) => isConnected && listener());
+    // NetInfo also reports the state that it starts in, and each change in the strength of a signal.
+    let known: string | undefined;
+    return addEventListener(({ isConnected, type }) => {
+      const network = isConnected ? type : 'none';
+      if (isConnected && known !== undefined && known !== network) listener();
+      known = network;
+    });
   },
 };

@@ -59,6 +59,8 @@ export const recordSchemas = {
     email: email.optional(),
     birthDate: birthDate.optional(),
     notes: longText.optional(),
+    /** The import that the card came from. Such a client is not a new one in analytics. */
+    importId: z.uuid().optional(),
   }),
   visits: z
     .object({

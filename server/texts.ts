@@ -1,8 +1,5 @@
 import { createInstance, type TFunction } from 'i18next';
-import en from '@/locales/server/en.json';
-import ru from '@/locales/server/ru.json';
-
-const CATALOGUES: Record<string, typeof en> = { en, ru };
+import { CATALOGUES } from '@/locales/server';
 
 export const LANGUAGES = Object.keys(CATALOGUES);
 export const DEFAULT_LANGUAGE = 'en';

@@ -1,7 +1,7 @@
 import { isNotNull } from 'drizzle-orm';
 import type { Book } from '@/db/book';
 import { readDeviceValue } from '@/db/deviceValues';
-import { bind, unbind } from '@/db/sync/binding';
+import { bind, leaveProfileBehind, unbind } from '@/db/sync/binding';
 import { records } from '@/db/tables';
 import type { Account, Provider, Session } from '@/schemas/api/accounts';
 import type { Membership } from './membership';
@@ -35,12 +35,15 @@ export function createAccountService(
 ): AccountService {
   async function takeBook(userId: string, mayTakeBook: Entry['mayTakeBook']): Promise<boolean> {
     const { owner, hasContent } = await book.read(async (db) => ({
-      owner: (await readDeviceValue(db, 'binding'))?.userId,
+      owner: await readDeviceValue(db, 'binding'),
       hasContent: await db.select({ id: records.id }).from(records).where(isNotNull(records.data)).limit(1).get(),
     }));
-    if (owner === userId) return true;
+    if (owner?.userId === userId) return true;
     if (owner && hasContent && !(await mayTakeBook?.())) return false;
-    await book.write((writer) => bind(writer, userId));
+    await book.write(async (writer) => {
+      if (owner?.cursor) await leaveProfileBehind(writer);
+      await bind(writer, userId);
+    });
     return true;
   }
 
@@ -88,8 +91,14 @@ export function createAccountService(
     },
 
     async deleteAccount() {
-      await membership.call((api) => api.deleteAccount());
-      await membership.end({ owesWipeChoice: true, entitlements: [], ownEntitlements: [] });
+      let isDeleted = false;
+      // Sync can be refused, and end the sign-in, before this answer is back.
+      await membership
+        .call((api) => api.deleteAccount().then(() => (isDeleted = true)))
+        .catch((error: unknown) => {
+          if (!isDeleted) throw error;
+        });
+      await membership.end({ owesWipeChoice: true, wasSignedOut: undefined, entitlements: [], ownEntitlements: [] });
       await book.write(unbind);
       void catchUp();
     },

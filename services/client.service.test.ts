@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { countBy } from '@/helpers/countBy';
 import { bowl, line, openSalon } from '@/test/support/salon';
 
 let salon, mira;
@@ -39,13 +40,13 @@ test('deleting a client deletes what was counted, and nobody else’s records', 
   const zoe = await salon.addClient('Zoë');
   for (const client of [mira, mira, zoe]) await salon.addVisit(client, '2027-01-01');
   await addStep('Lift');
-  expect(await salon.clients.recordCounts(mira.id)).toEqual({ visits: 2, planSteps: 1 });
+  expect(countBy(await salon.clients.contents(mira.id), 'table')).toEqual({ clients: 1, visits: 2, planSteps: 1 });
 
   await salon.clients.remove(mira.id);
   expect(await salon.clients.overview(mira.id)).toBeUndefined();
-  expect(await salon.clients.recordCounts(mira.id)).toEqual({});
+  expect(await salon.clients.contents(mira.id)).toEqual([]);
   expect(await salon.names()).toEqual(['Zoë']);
-  expect(await salon.clients.recordCounts(zoe.id)).toEqual({ visits: 1 });
+  expect(await salon.clients.contents(zoe.id)).toHaveLength(2);
 });
 
 test('plan steps keep their place and their tick through moves and edits', async () => {

@@ -1,11 +1,12 @@
-import { and, count, eq } from 'drizzle-orm';
+import { and, eq, max, or } from 'drizzle-orm';
 import { PROFILE_ID } from '@/constants/book';
 import type { Book } from '@/db/book';
 import { summaryColumns, type VisitSummary } from '@/db/clientIndex';
+import type { Db } from '@/db/connection';
 import { findLive, listOnCard, liveIn, liveOnCard, storedColumns, toStored } from '@/db/rows';
 import { clientIndex, contactLinks, records } from '@/db/tables';
-import type { Edit } from '@/db/writer';
-import type { AllergyTest, CardTable, CareAdvice, Caution, Client, PlanStep, Visit } from '@/schemas/records';
+import type { Edit, Seen } from '@/db/writer';
+import type { AllergyTest, CareAdvice, Caution, Client, PlanStep, Visit } from '@/schemas/records';
 import { linkContact } from './contacts.service';
 import { readPlan } from './plan.service';
 
@@ -29,9 +30,18 @@ export interface ClientService {
   overview(id: string): Promise<ClientOverview | undefined>;
   /** `contactId` is the contact that the details came from. The result says whether the client has one. */
   save(edit: Edit<'clients'>, contactId?: string): Promise<{ client: Client; isLinked: boolean }>;
-  recordCounts(id: string): Promise<Partial<Record<CardTable, number>>>;
-  /** Deletes the client with every record of theirs that this device has. */
-  remove(id: string): Promise<void>;
+  /** The client and their live records, as they are now. */
+  contents(id: string): Promise<Seen[]>;
+  /** Deletes the client with what `contents` gave when the colorist was asked. What has arrived since is spared. */
+  remove(id: string, seen?: Seen[]): Promise<void>;
+}
+
+function contentsOf(db: Db, clientId: string): Promise<Seen[]> {
+  const { table, id, rev } = records;
+  return db
+    .select({ table, id, rev })
+    .from(records)
+    .where(or(and(liveIn('clients'), eq(id, clientId)), liveOnCard(clientId)));
 }
 
 export function createClientService(book: Book): ClientService {
@@ -76,20 +86,18 @@ export function createClientService(book: Book): ClientService {
         return { client, isLinked: link !== undefined };
       }),
 
-    recordCounts: (id) =>
-      book.read(async (db) => {
-        const rows = await db
-          .select({ table: records.table, total: count() })
-          .from(records)
-          .where(liveOnCard(id))
-          .groupBy(records.table);
-        return Object.fromEntries(rows.map(({ table, total }) => [table, total]));
-      }),
+    contents: (id) => book.read((db) => contentsOf(db, id)),
 
-    remove: (id) =>
+    remove: (id, seen) =>
       book.write(async (writer) => {
-        await writer.remove('clients', id);
-        await writer.removeWhere(liveOnCard(id));
+        // Records that were deleted together are known by sharing this moment, so no earlier delete may have it.
+        const last = await writer.db
+          .select({ at: max(records.deletedAt) })
+          .from(records)
+          .where(eq(records.clientId, id))
+          .get();
+        const moment = Math.max(writer.now.getTime(), last?.at ? Date.parse(last.at) + 1 : 0);
+        await writer.removeAll(seen ?? (await contentsOf(writer.db, id)), new Date(moment).toISOString());
       }),
   };
 }

@@ -35,7 +35,7 @@ test('an empty book exports a list or a file for every entity', async () => {
   });
   const files = await exportCsv();
   expect(Object.keys(files).join()).toBe(
-    'profile,clients,visits,bowls,formulaLines,strandTests,strandZones,planSteps,careAdvice,entitlements'
+    'profile,clients,visits,bowls,formulaLines,strandTests,strandZones,planSteps,careAdvice,allergyTests,cautions,entitlements'
   );
   for (const text of Object.values(files)) expect(text).toMatch(/^\uFEFF\w+,/);
 });

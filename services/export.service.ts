@@ -1,10 +1,11 @@
-import { and, count, eq, gt, isNotNull, isNull, or } from 'drizzle-orm';
+import { and, count, eq, gt, isNull, or } from 'drizzle-orm';
+import { BOOK_TABLES } from '@/constants/book';
 import type { Book } from '@/db/book';
 import type { Db } from '@/db/connection';
 import { isRecovered, storedColumns } from '@/db/rows';
 import { records } from '@/db/tables';
 import { openCsvExport } from './export/csvExport';
-import { EXPORTED_TABLES, type ExportedRow } from './export/exportWriter';
+import type { ExportedRow } from './export/exportWriter';
 import { openJsonExport } from './export/jsonExport';
 import type { Membership } from './membership';
 import type { Outbox } from './ports/device';
@@ -24,7 +25,7 @@ const LEFT_OUT = ['profile', 'profilePhoto'];
 
 /** Live records, and recovered clients, without whom some of those would have no name. */
 function pageAfter(db: Db, table: string, lastId = ''): Promise<ExportedRow[]> {
-  const isExported = or(isNull(records.deletedAt), and(isNotNull(records.data), isRecovered(db)));
+  const isExported = or(isNull(records.deletedAt), isRecovered(db));
   return db
     .select({ ...storedColumns, deletedAt: records.deletedAt, replaces: records.replaces })
     .from(records)
@@ -37,7 +38,8 @@ export function createExportService(
   book: Book,
   profiles: ProfileService,
   membership: Membership,
-  outbox: Outbox
+  outbox: Outbox,
+  onBackedUp: () => Promise<void>
 ): ExportService {
   return {
     async share(format, onProgress) {
@@ -55,7 +57,7 @@ export function createExportService(
         const total = held.reduce((sum, { size }) => sum + size, 0);
         const others = held.map(({ table }) => table).filter((table) => !LEFT_OUT.includes(table));
         let done = 0;
-        for (const table of new Set([...EXPORTED_TABLES, ...others])) {
+        for (const table of new Set([...BOOK_TABLES, ...others])) {
           writer.startTable?.(table);
           let page = await pageAfter(db, table);
           while (page.length > 0) {
@@ -68,6 +70,8 @@ export function createExportService(
       });
       await writer.finish();
       await file.share();
+      // An export is often made because the disk is full, and has worked even if it cannot be noted.
+      if (format === 'json') await onBackedUp().catch(() => undefined);
     },
   };
 }

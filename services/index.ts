@@ -1,20 +1,25 @@
 import { openBook, type Book } from '@/db/book';
 import { createAccountService, type AccountService } from './account.service';
 import { createAnalyticsService, type AnalyticsService } from './analytics.service';
+import { createBackupReminderService, type BackupReminderService } from './backupReminder.service';
 import { createCardService, type CardService } from './card.service';
 import { createClientService, type ClientService } from './client.service';
 import { createClientListService, type ClientListService } from './clientList.service';
 import { createContactsService, type ContactsService } from './contacts.service';
+import { createDeletedService, type DeletedService } from './deleted.service';
 import { createDraftsService, type DraftsService } from './drafts.service';
 import { createExportService, type ExportService } from './export.service';
 import { createHistoryService, type HistoryService } from './history.service';
+import { createImportService, type ImportService } from './import.service';
 import { loadMembership, type Membership } from './membership';
+import { createMergeService, type MergeService } from './merge.service';
 import { createPlanService, type PlanService } from './plan.service';
 import type { Device } from './ports/device';
 import { createProService, type ProService } from './pro.service';
 import { createProfileService, type ProfileService } from './profile.service';
 import { createProfilePhotoService, type ProfilePhotoService } from './profilePhoto.service';
 import { createRecoveredService, type RecoveredService } from './recovered.service';
+import { createRestoreService, type RestoreService } from './restore.service';
 import { createSetAsideService, type SetAsideService } from './setAside.service';
 import { createSuggestionsService, type SuggestionsService } from './suggestions.service';
 import { createSyncService, type SyncService } from './sync.service';
@@ -33,6 +38,11 @@ export interface Services {
   contacts: ContactsService;
   profile: ProfileService;
   exports: ExportService;
+  imports: ImportService;
+  restore: RestoreService;
+  backupReminder: BackupReminderService;
+  deleted: DeletedService;
+  merge: MergeService;
   analytics: AnalyticsService;
   membership: Membership;
   account: AccountService;
@@ -51,6 +61,7 @@ export async function openServices(device: Device): Promise<Services> {
   const membership = await loadMembership(book, device, profile.language);
   const pro = createProService(membership, device, book.now);
   const profilePhoto = createProfilePhotoService(book, membership, profile, device.photos);
+  const backupReminder = createBackupReminderService(book);
   return {
     book,
     clientList: createClientListService(book),
@@ -62,7 +73,12 @@ export async function openServices(device: Device): Promise<Services> {
     plan: createPlanService(book),
     contacts: createContactsService(book, device.addressBook),
     profile,
-    exports: createExportService(book, profile, membership, device.outbox),
+    exports: createExportService(book, profile, membership, device.outbox, backupReminder.noteExport),
+    imports: createImportService(book),
+    restore: createRestoreService(book),
+    backupReminder,
+    deleted: createDeletedService(book),
+    merge: createMergeService(book),
     analytics: createAnalyticsService(book),
     membership,
     account: createAccountService(book, membership, device, pro.checkIfDue),

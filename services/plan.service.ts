@@ -38,10 +38,14 @@ export function createPlanService(book: Book): PlanService {
         const steps = await readPlan(writer.db, clientId);
         const from = steps.findIndex((step) => step.id === id);
         if (from < 0 || !steps[from + by]) return;
+        const passed = steps[from + by]?.order ?? 0;
+        const order = (passed + (steps[from + 2 * by]?.order ?? passed + 2 * by)) / 2;
+        // Only the moved step is written: a new stamp on the others would undo what another device did to them.
+        if (order !== passed) return void (await writer.save('planSteps', { id, fields: { order } }));
         steps.splice(from + by, 0, ...steps.splice(from, 1));
         await writer.saveAll(
           'planSteps',
-          steps.map((step, order) => ({ id: step.id, fields: { order } }))
+          steps.map((step, place) => ({ id: step.id, fields: { order: place } }))
         );
       }),
   };

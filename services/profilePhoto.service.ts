@@ -40,8 +40,7 @@ export function createProfilePhotoService(
   /** Signing in never overwrites an account's photo, nor gives it the photo of whoever was signed in before. */
   async function meet(userId: string, path: string | undefined, previous?: { path?: string }): Promise<void> {
     const remote = await membership.call((api) => api.getProfilePhoto());
-    const shown = remote && (!path || path === previous?.path) ? await adopt(remote.bytes, path) : path;
-    await settle({ userId, path: remote || previous ? shown : undefined, key: remote?.key });
+    await settle({ userId, path: remote || previous ? await adopt(remote?.bytes, path) : undefined, key: remote?.key });
   }
 
   async function send(userId: string, path: string | undefined): Promise<void> {
@@ -72,7 +71,7 @@ export function createProfilePhotoService(
     if (settled?.userId !== userId) return meet(userId, path, settled).then(catchUp);
     if (path !== settled.path) return send(userId, path);
     if (announced && announced.photoRemoteKey !== settled.key) return fetch(userId, path, announced.photoRemoteKey);
-    if (settled.mayBeLost && settled.key && binding?.syncedAt) return send(userId, path);
+    if (settled.mayBeLost && (settled.key || announced) && binding?.syncedAt) return send(userId, path);
   }
 
   return { catchUp: () => inTurn(catchUp).catch(() => undefined) };

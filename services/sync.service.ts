@@ -17,10 +17,10 @@ export interface SyncService {
   activity(): SyncActivity;
   subscribe(listener: () => void): () => void;
   ledger(): Promise<SyncLedger>;
-  /** Runs one round, after any that is under way. A failure shows in the activity. */
+  /** Runs one round now. One that is under way is given up, since it may be waiting on a network that has gone. */
   now(): Promise<Outcome>;
   /** Keeps the book in sync until it is stopped. */
-  follow(): Loop;
+  follow(): Pick<Loop, 'setInForeground' | 'stop'>;
   setEnabled(isEnabled: boolean): Promise<void>;
 }
 
@@ -37,6 +37,7 @@ export function createSyncService(
   const mayGoOn = (): boolean => !holdOf(membership.state());
   let activity: SyncActivity = { hold: holdOf(membership.state()) };
   let loop: Loop | undefined;
+  let current: AbortController | undefined;
   let hasRetried = false;
 
   function show(change: SyncActivity): void {
@@ -61,20 +62,21 @@ export function createSyncService(
   async function round(waitUntil?: AbortSignal): Promise<Outcome> {
     const { account } = membership.state();
     if (!account || !mayGoOn()) return { end: 'held' };
+    const { signal } = (current = new AbortController());
     try {
       show({ isRunning: !waitUntil });
       const binding = await readBinding(account.userId);
       if (binding.userId !== account.userId) return { end: 'held' };
       if (!hasRetried) await book.write(retryUnreadable);
       hasRetried = true;
-      await new Round({ book, membership, binding, mayGoOn, onProgress: (progress) => show({ progress }) }).run(
+      await new Round({ book, membership, binding, signal, mayGoOn, onProgress: (progress) => show({ progress }) }).run(
         waitUntil
       );
       show({ trouble: undefined });
       void photo.catchUp();
       return { end: 'synced' };
     } catch (error) {
-      if (error instanceof RoundOutdated || waitUntil?.aborted) return { end: 'interrupted' };
+      if (error instanceof RoundOutdated || waitUntil?.aborted || signal.aborted) return { end: 'interrupted' };
       const refusal = error instanceof BackendError ? error : undefined;
       if (refusal?.code === 'pro_required' || refusal?.code === 'email_unconfirmed') await pro.check().catch(ignore);
       if (!mayGoOn()) return { end: 'held' };
@@ -101,9 +103,10 @@ export function createSyncService(
 
     now() {
       loop?.wake();
+      current?.abort();
       return inTurn(async () => {
-        // Pro may have been renewed on another device.
-        if (membership.state().account && !mayGoOn()) await pro.check().catch(ignore);
+        // Pro may have been renewed, or the address confirmed, on another device.
+        if (activity.hold && activity.hold !== 'signedOut' && activity.hold !== 'off') await pro.check().catch(ignore);
         return round();
       });
     },

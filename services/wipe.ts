@@ -1,5 +1,6 @@
 import type { Book } from '@/db/book';
 import { DERIVED_TABLES } from '@/db/derived';
+import { writeDeviceValue } from '@/db/deviceValues';
 import { unbind } from '@/db/sync/binding';
 import { contactLinks, drafts, records, unreadable } from '@/db/tables';
 import { TABLES } from '@/schemas/records';
@@ -12,6 +13,7 @@ export async function wipe(book: Book, profile: ProfileService, outbox: Outbox):
     for (const table of [records, unreadable, drafts, contactLinks, ...DERIVED_TABLES]) await writer.db.delete(table);
     for (const table of TABLES) writer.topics.add(table);
     await unbind(writer);
+    await writeDeviceValue(writer.db, 'lastImport', undefined);
   });
   await profile.setPhoto(undefined);
   outbox.clear();

@@ -10,10 +10,11 @@ interface PreferencesState extends Preferences {
   theme: ThemePreference;
   clientSort: ClientSort;
   dismissedReminder?: string;
+  usesLock?: boolean;
 }
 
 /**
- * The theme and the sort order belong to this device. The rest mirrors the profile in the book, and is changed there.
+ * The theme, the sort order and the lock belong to this device. The rest mirrors the profile in the book, and is changed there.
  * The language is also kept here, for the screen that says when the book will not open.
  */
 export const usePreferences = create<PreferencesState>()(
@@ -30,11 +31,12 @@ export const usePreferences = create<PreferencesState>()(
     {
       name: 'preferences',
       storage: createJSONStorage(() => AsyncStorage),
-      partialize: ({ theme, clientSort, locale, dismissedReminder }) => ({
+      partialize: ({ theme, clientSort, locale, dismissedReminder, usesLock }) => ({
         theme,
         clientSort,
         locale,
         dismissedReminder,
+        usesLock,
       }),
       skipHydration: true,
     }

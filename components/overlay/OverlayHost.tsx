@@ -20,7 +20,13 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
         {children}
       </View>
       {toast && (
-        <Snackbar key={toast.id} visible duration={4000} onDismiss={closeToast} wrapperStyle={TOAST_PLACE}>
+        <Snackbar
+          key={toast.id}
+          visible
+          duration={toast.action ? 7000 : 4000}
+          action={toast.action}
+          onDismiss={closeToast}
+          wrapperStyle={TOAST_PLACE}>
           {toast.text}
         </Snackbar>
       )}

@@ -22,10 +22,15 @@ export interface SheetRequest {
   render(close: () => void): ReactNode;
 }
 
+interface ToastAction {
+  label: string;
+  onPress(): unknown;
+}
+
 interface Overlays {
   dialog?: Question & { answer(answer: Answer): void };
   sheet?: SheetRequest & { id: number };
-  toast?: { text: string; id: number };
+  toast?: { text: string; id: number; action?: ToastAction };
 }
 
 /** What lies over the screens. `OverlayHost` draws it. */
@@ -66,6 +71,6 @@ export function showSheet(sheet: SheetRequest): void {
   useOverlays.setState({ sheet: { ...sheet, id: ++lastId } });
 }
 
-export function toast(text: string): void {
-  useOverlays.setState({ toast: { text, id: ++lastId } });
+export function toast(text: string, action?: ToastAction): void {
+  useOverlays.setState({ toast: { text, action, id: ++lastId } });
 }

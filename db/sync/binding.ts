@@ -1,4 +1,8 @@
+import { and, eq, like, or } from 'drizzle-orm';
+import { EARLIER_VERSIONS } from '@/constants/sync';
 import { readDeviceValue, writeDeviceValue, type Binding } from '../deviceValues';
+import { among } from '../sqlLists';
+import { records } from '../tables';
 import type { Writer } from '../writer';
 import { setPending } from './queue';
 
@@ -15,6 +19,13 @@ export async function startOver(writer: Writer, userId: string): Promise<Binding
   const photo = await readDeviceValue(writer.db, 'photoSettled');
   if (photo) await writeDeviceValue(writer.db, 'photoSettled', { ...photo, mayBeLost: true });
   return bind(writer, userId);
+}
+
+/** A profile that has synced is its account's, and stays there when the book moves to another. */
+export async function leaveProfileBehind({ db, topics }: Writer): Promise<void> {
+  const isVersionOfIt = and(eq(records.table, EARLIER_VERSIONS), like(records.id, 'profile:%'));
+  await db.delete(records).where(or(among(records.table, ['profile', 'profilePhoto']), isVersionOfIt));
+  topics.add('profile').add(EARLIER_VERSIONS);
 }
 
 export async function unbind(writer: Writer): Promise<void> {

@@ -41,7 +41,10 @@ async function renamePurgedClients({ db, newId }: Writer, changes: Change[]): Pr
   }
 }
 
-/** Meets the server's versions of some records with the book's. The later of each pair stays, and no work is lost. */
+/**
+ * Meets other versions of some records with the book's. The later of each pair stays, and no work is lost. Those from a
+ * backup are pending. Those that are not come from the server, and so also tell what it has.
+ */
 export async function merge(writer: Writer, incoming: readonly NewRow[]): Promise<void> {
   const found = await rowsAt(writer.db, incoming);
   const changes: Change[] = [];
@@ -52,12 +55,13 @@ export async function merge(writer: Writer, incoming: readonly NewRow[]): Promis
   for (const theirs of incoming) {
     const stored = found.get(keyOf(theirs));
     if (!stored) changes.push({ row: theirs });
-    else if (stored.rev === theirs.rev) delivered.push(stored);
-    else {
+    else if (stored.rev === theirs.rev) {
+      if (!theirs.pending) delivered.push(stored);
+    } else {
       const [winner, loser] = beats(theirs, stored) ? [theirs, stored] : [stored, theirs];
       const row = unitedProfile(winner, loser, writer) ?? winner;
-      if (row === stored) ahead.push(stored);
-      else changes.push({ row, stored });
+      if (row !== stored) changes.push({ row, stored });
+      else if (!theirs.pending) ahead.push(stored);
       if (row !== theirs && isLostTo(theirs, row)) losers.push(theirs);
     }
   }

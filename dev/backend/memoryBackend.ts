@@ -99,8 +99,8 @@ export function memoryBackend({
       putProfilePhoto: serve(photo.putProfilePhoto),
       getProfilePhoto: serve(photo.getProfilePhoto),
       removeProfilePhoto: serve(photo.removeProfilePhoto),
-      push: serve((call, records: PackedRecord[]) => {
-        const reply = sync.push(call, records);
+      push: serve((call, records: PackedRecord[], since?: string) => {
+        const reply = sync.push(call, records, since);
         waiting.wake(signedIn(call).id);
         return reply;
       }),

@@ -19,12 +19,13 @@ function bookOf(call: Call): MemoryBook {
   return (account.book ??= { syncEpoch: newEpoch(), syncCounter: 0, records: [] });
 }
 
-export function push(call: Call, packed: wire.PackedRecord[]): wire.PushReply {
+export function push(call: Call, packed: wire.PackedRecord[], since?: string): wire.PushReply {
   const book = bookOf(call);
   const body = wire.recordsText(packed);
   if (sizeOf(body) > SYNC_LIMITS.pushBytes) refuse('too_large');
   const arrivals = checked(wire.pushRequest, JSON.parse(body)).records.map((record) => readArrival(record, sizeOf));
-  const { verdicts, changes, winners } = judge(arrivals, book.records);
+  const pulledUpTo = since ? (positionOf(book, since) ?? refuse('stale_cursor')) : Infinity;
+  const { verdicts, changes, winners } = judge(arrivals, book.records, pulledUpTo);
 
   const from = cursorAt(book, book.syncCounter);
   const [changed, won] = [new Set(changes.map(keyOf)), new Set(winners.map(keyOf))];

@@ -1,5 +1,5 @@
 import { pickSquareJpeg } from '@/platform/pickPhoto';
-import type { Outbox, Photos } from '@/services/ports/device';
+import type { IncomingFile, Outbox, Photos } from '@/services/ports/device';
 
 /** Sharing a file is a download here, which leaves no copy behind. */
 export const outbox: Outbox = {
@@ -21,6 +21,24 @@ export const outbox: Outbox = {
     };
   },
 };
+
+export function pickFile(): Promise<IncomingFile | undefined> {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), { type: 'file' });
+    input.oncancel = input.onchange = () => {
+      const file = input.files?.[0];
+      resolve(
+        file && {
+          name: file.name,
+          size: file.size,
+          bytes: async () => new Uint8Array(await file.arrayBuffer()),
+          discard: () => undefined,
+        }
+      );
+    };
+    input.click();
+  });
+}
 
 const bytesAt = async (uri: string): Promise<Uint8Array> => new Uint8Array(await (await fetch(uri)).arrayBuffer());
 const uriOf = (path: string): string => localStorage.getItem(path) ?? '';

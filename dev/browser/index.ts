@@ -6,7 +6,7 @@ import type { DeviceAdapters } from '../withSwitches';
 import { addressBook } from './addressBook';
 import { openInOneTab } from './database';
 import { DayPicker } from './DayPicker';
-import { outbox, photos } from './files';
+import { outbox, photos, pickFile } from './files';
 import { guardExits } from './guardExits';
 
 export const browserAdapters: DeviceAdapters = {
@@ -15,6 +15,8 @@ export const browserAdapters: DeviceAdapters = {
   addressBook,
   photos,
   outbox,
+  pickFile,
+  lock: { isSetUp: async () => true, ask: async (prompt) => window.confirm(`${prompt} (a stand-in for Face ID)`) },
   DayPicker,
   guardExits,
   secrets: {

@@ -5,6 +5,7 @@ import { CardColumn } from '@/components/layout/Screen';
 import { LinkRow } from '@/components/LinkRow';
 import { AllergyLink } from '@/feature/allergy/components/AllergyLink';
 import { AdviceText } from '@/feature/care/AdviceText';
+import { DeletedLink } from '@/feature/deleted/DeletedLink';
 import { StepRow } from '@/feature/plan/StepRow';
 import { VersionsLink } from '@/feature/sync/components/VersionsLink';
 import { DiagnosticTiles } from '@/feature/visits/components/DiagnosticTiles';
@@ -46,6 +47,7 @@ export function OverviewScreen(): ReactNode {
         </Section>
       )}
       <VersionsLink clientId={client.id} />
+      <DeletedLink clientId={client.id} />
     </CardColumn>
   );
 }

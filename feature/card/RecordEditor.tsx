@@ -5,6 +5,7 @@ import type { Removal } from '@/components/form/FormScreen';
 import type { DraftStore } from '@/components/form/useDraft';
 import { Found } from '@/components/states/Found';
 import type { Edit } from '@/db/writer';
+import { useOfferUndo } from '@/feature/deleted/useOfferUndo';
 import { useSnapshot } from '@/hooks/useBookQuery';
 import { useServices } from '@/hooks/useServices';
 import type { CardTable, Fields, Stored, StrandTest, Visit } from '@/schemas/records';
@@ -34,6 +35,7 @@ export function RecordEditor<T extends CardTable>({ table, Editor, keepsDraft }:
   const { t } = useTranslation();
   const { book, clients, card, drafts } = useServices();
   const { id: clientId, recordId, from = '' } = useLocalSearchParams<{ id: string; recordId: string; from?: string }>();
+  const offerUndo = useOfferUndo();
   const address = { clientId, table, recordId, from };
 
   const opened = useSnapshot([address], async () => {
@@ -77,7 +79,7 @@ export function RecordEditor<T extends CardTable>({ table, Editor, keepsDraft }:
             record && {
               label: t(`records.${name}.delete`),
               question: t(`records.${name}.deleteQuestion`),
-              remove: () => card.remove(table, id, baseRev),
+              remove: () => card.remove(table, id, baseRev).then(() => offerUndo([{ table, id }])),
             }
           }
         />

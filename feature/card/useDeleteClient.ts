@@ -1,26 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { attempt } from '@/components/overlay/attempt';
-import { askToDelete, toast } from '@/components/overlay/overlays';
-import { CARD_TABLES } from '@/constants/book';
-import { useFormat } from '@/hooks/useFormat';
+import { askToDelete } from '@/components/overlay/overlays';
+import { useOfferUndo } from '@/feature/deleted/useOfferUndo';
+import { useRecordCounts } from '@/feature/records/useRecordCounts';
+import { countBy } from '@/helpers/countBy';
 import { useServices } from '@/hooks/useServices';
 import type { Client } from '@/schemas/records';
 
-const ALWAYS_COUNTED = ['visits', 'strandTests', 'planSteps', 'careAdvice'];
+const ALWAYS_COUNTED = { visits: 0, strandTests: 0, planSteps: 0, careAdvice: 0 };
 
 /** Deletes a client, after a question that counts what goes with them. */
 export function useDeleteClient(onDeleted?: () => void): (client: Pick<Client, 'id' | 'name'>) => Promise<void> {
   const { t } = useTranslation();
-  const format = useFormat();
   const { clients } = useServices();
+  const describe = useRecordCounts();
+  const offerUndo = useOfferUndo();
   return ({ id, name }) =>
     attempt(async () => {
-      const counts = await clients.recordCounts(id);
-      const tables = CARD_TABLES.filter((table) => counts[table] ?? ALWAYS_COUNTED.includes(table));
-      const records = format.list(tables.map((table) => t(`records.${table}.count`, { count: counts[table] ?? 0 })));
+      const seen = await clients.contents(id);
+      const records = describe({ ...ALWAYS_COUNTED, ...countBy(seen, 'table'), clients: undefined });
       if (!(await askToDelete(t('card.deleteQuestion', { name }), t('card.deleteHint', { records })))) return;
-      await clients.remove(id);
+      await clients.remove(id, seen);
       onDeleted?.();
-      toast(t('card.deleted', { name }));
+      offerUndo(seen, t('card.deleted', { name }));
     });
 }

@@ -12,20 +12,19 @@ import { PagedList } from '@/components/PagedList';
 import { SearchField } from '@/components/SearchField';
 import { Message } from '@/components/states/Message';
 import { CLIENT_SORTS } from '@/constants/book';
+import { BackupReminder } from '@/feature/export/BackupReminder';
 import { ExportReminder } from '@/feature/pro/ExportReminder';
 import { SyncBanners } from '@/feature/sync/components/SyncBanners';
-import { useBookPages, useBookQuery } from '@/hooks/useBookQuery';
+import { useBookQuery } from '@/hooks/useBookQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useServices } from '@/hooks/useServices';
-import { LANGUAGES } from '@/locales';
 import type { ListedClient } from '@/db/clientSearch';
 import { useMembership } from '@/store/membership';
 import { usePreferences } from '@/store/preferences';
 import { ClientRow } from './components/ClientRow';
 import { DraftBanner } from './components/DraftBanner';
+import { useClientPages } from './useClientPages';
 import { useContacts } from './useContacts';
-
-const ROWS_ON_A_SCREEN = 16;
 
 const Header = memo(function Header({ onSearch }: { onSearch(text: string): void }): ReactNode {
   const { t } = useTranslation();
@@ -55,6 +54,7 @@ const Header = memo(function Header({ onSearch }: { onSearch(text: string): void
       </View>
       <DraftBanner />
       <ExportReminder />
+      <BackupReminder />
       <SyncBanners />
     </>
   );
@@ -87,21 +87,23 @@ function Results({ search }: { search: string }): ReactNode {
   const { t } = useTranslation();
   const { clientList } = useServices();
   const sort = usePreferences((state) => state.clientSort);
-  const alphabet = usePreferences((state) => LANGUAGES[state.locale].alphabet);
   const isSignedIn = useMembership((state) => !!state.account);
   const list = useRef<FlashListRef<ListedClient>>(null);
   const isEmpty = useBookQuery([['clients'], 'isEmpty'], clientList.isEmpty).data;
-  const query = useBookPages(
-    [['clients', 'visits', 'strandTests', 'allergyTests', 'cautions'], search, sort, alphabet],
-    ROWS_ON_A_SCREEN,
-    (page) => clientList.page({ search, sort, alphabet, ...page })
-  );
+  const query = useClientPages(search, sort);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search, sort]);
 
   if (isEmpty) {
     return (
       <Message icon="people-outline" title={t('clients.empty')} hint={t('clients.emptyHint')}>
         <AddButtons />
+        <Button
+          kind="plain"
+          compact
+          icon="download-outline"
+          label={t('import.link')}
+          onPress={() => router.navigate('/import')}
+        />
         {!isSignedIn && (
           <Button kind="plain" compact label={t('auth.haveAccount')} onPress={() => router.navigate('/sign-in')} />
         )}

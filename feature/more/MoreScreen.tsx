@@ -36,6 +36,18 @@ export function MoreScreen(): ReactNode {
               label={t('export.title')}
               onPress={() => router.navigate('/export')}
             />
+            <GridTile
+              tint="accent"
+              icon="download-outline"
+              label={t('import.title')}
+              onPress={() => router.navigate('/import')}
+            />
+            <GridTile
+              tint="accent"
+              icon="trash-outline"
+              label={t('deleted.title')}
+              onPress={() => router.navigate('/deleted')}
+            />
           </TileGroup>
           <AccountTiles />
         </Card>

@@ -13,7 +13,7 @@ export function ProfilePhoto({ profile, size }: { profile?: Profile | null; size
   const { t } = useTranslation();
   const { photos } = useAdapters();
   const frame = { width: size, height: size, borderRadius: size * 0.3 };
-  const letters = initials(profile?.name ?? '');
+  const letters = initials(profile?.name ?? '', profile?.locale);
   if (profile?.photoPath) {
     return (
       <Image

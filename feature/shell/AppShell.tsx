@@ -9,6 +9,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { OverlayHost } from '@/components/overlay/OverlayHost';
 import { useOverlays } from '@/components/overlay/overlays';
 import { Theme } from '@/components/Theme';
+import { LockGate } from '@/feature/lock/LockGate';
 import { FormatProvider } from '@/hooks/useFormat';
 import { ServicesContext } from '@/hooks/useServices';
 import type { Services } from '@/services';
@@ -23,11 +24,13 @@ function OpenBook({ services, children }: PropsWithChildren<{ services: Services
   return (
     <ServicesContext value={services}>
       <FormatProvider>
-        <ErrorBoundary FallbackComponent={AppCrashScreen} onReset={() => useOverlays.setState({}, true)}>
-          <Portal.Host>
-            <OverlayHost>{children}</OverlayHost>
-          </Portal.Host>
-        </ErrorBoundary>
+        <LockGate>
+          <ErrorBoundary FallbackComponent={AppCrashScreen} onReset={() => useOverlays.setState({}, true)}>
+            <Portal.Host>
+              <OverlayHost>{children}</OverlayHost>
+            </Portal.Host>
+          </ErrorBoundary>
+        </LockGate>
       </FormatProvider>
     </ServicesContext>
   );

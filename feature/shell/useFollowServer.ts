@@ -9,8 +9,11 @@ export function useFollowServer(): void {
   const { onReconnect } = useAdapters();
   useEffect(() => {
     const loop = sync.follow();
-    const appState = AppState.addEventListener('change', (state) => loop.setInForeground(state !== 'background'));
-    const stopListening = onReconnect(loop.wake);
+    const appState = AppState.addEventListener('change', (state) => {
+      loop.setInForeground(state !== 'background');
+      if (state === 'active' && sync.activity().hold) void sync.now();
+    });
+    const stopListening = onReconnect(sync.now);
     return () => {
       loop.stop();
       appState.remove();

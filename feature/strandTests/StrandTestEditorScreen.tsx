@@ -59,5 +59,5 @@ function StrandTestEditor({ record, editOf, ...frame }: EditorProps<'strandTests
 }
 
 export function StrandTestEditorScreen(): ReactNode {
-  return <RecordEditor table="strandTests" Editor={StrandTestEditor} />;
+  return <RecordEditor keepsDraft table="strandTests" Editor={StrandTestEditor} />;
 }

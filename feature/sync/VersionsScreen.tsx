@@ -11,6 +11,8 @@ import { askToDelete, toast } from '@/components/overlay/overlays';
 import { PagedList } from '@/components/PagedList';
 import { Message } from '@/components/states/Message';
 import { Text } from '@/components/Text';
+import { EARLIER_VERSIONS } from '@/constants/sync';
+import { useOfferUndo } from '@/feature/deleted/useOfferUndo';
 import { RecordBody } from '@/feature/records/RecordBody';
 import { RecordCard } from '@/feature/records/RecordCard';
 import { useBookPages } from '@/hooks/useBookQuery';
@@ -23,6 +25,7 @@ function VersionCard({ item }: { item: EarlierVersion }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { versions } = useServices();
+  const offerUndo = useOfferUndo();
   const { table, fields, current, id, savedAt } = item;
 
   async function restore(): Promise<void> {
@@ -31,7 +34,8 @@ function VersionCard({ item }: { item: EarlierVersion }): ReactNode {
   }
 
   async function discard(): Promise<void> {
-    if (await askToDelete(t('versions.discardQuestion'))) await versions.discard(id);
+    if (await askToDelete(t('versions.discardQuestion')))
+      await versions.discard(id).then(() => offerUndo([{ table: EARLIER_VERSIONS, id }]));
   }
 
   return (

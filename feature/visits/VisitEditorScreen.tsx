@@ -77,5 +77,5 @@ function VisitEditor({ record, editOf, clientId, source, ...frame }: EditorProps
 }
 
 export function VisitEditorScreen(): ReactNode {
-  return <RecordEditor table="visits" Editor={VisitEditor} />;
+  return <RecordEditor keepsDraft table="visits" Editor={VisitEditor} />;
 }

@@ -1,4 +1,4 @@
-import { fold } from '@/helpers/fold';
+import { foldLetters } from '@/helpers/fold';
 import { NUMERALS } from './numerals';
 import type { Span } from './types';
 import { MEASURE_WORDS } from './vocabulary';
@@ -9,7 +9,7 @@ export const HIRAGANA = '[\\u3041-\\u3096]';
 export const KANJI = '[\\u4e00-\\u9fff\\u3005]';
 export const HANGUL = '[\\u1100-\\u11ff]';
 
-export const entriesOf = (list: string): string[] => list.split(',').map((entry) => fold(entry).trim());
+export const entriesOf = (list: string): string[] => list.split(',').map((entry) => foldLetters(entry).trim());
 
 const PARTICLE = `(?:${entriesOf(MEASURE_WORDS.particle).join('|')})`;
 const WORD_END = `${PARTICLE}?${[LETTER, KATAKANA, HANGUL].map((script) => `(?!(?<=${script})${script})`).join('')}`;
@@ -33,8 +33,8 @@ function plainCharacter(character: string): string {
   if (/[\n\u2028\u2029]/.test(character)) return '\n';
   if (/[‐-―−]/.test(character)) return '-';
   // Folded as they are, 1½ would become 11/2 and 6² would become 62.
-  if (/[¼-¾⅐-⅞]/.test(character)) return ` ${fold(character)}`;
-  return /\p{No}/u.test(character) ? '?' : fold(character);
+  if (/[¼-¾⅐-⅞]/.test(character)) return ` ${foldLetters(character)}`;
+  return /\p{No}/u.test(character) ? '?' : foldLetters(character);
 }
 
 /** The text as patterns see it, and for each of its offsets the offset in the typed text. */

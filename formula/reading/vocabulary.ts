@@ -36,7 +36,7 @@ export const ZONE_WORDS: Record<Zone, string> = {
     корни, корені, коріння, dip, dipler, 根元, 根本, リタッチ, 뿌리, ${ALL_OVER}`,
   mids: `mids, midlengths, mid-lengths, lengths, medios, largos, comprimento, longueurs, längen, lunghezze, długość,
     długości, длина, длину, длине, довжина, boy, boylar, 中間, 중간, ${ALL_OVER}`,
-  ends: `ends, puntas, pontas, pointes, spitzen, punte, końce, końcówki, концы, кінці, кінчики, uçlar, 毛先, 모발끝,
+  ends: `ends, puntas, pontas, pointes, spitzen, punte, końce, końcówki, концы, кінці, кінчики, uçlar, 毛先, 모발끝, 모발 끝,
     ${ALL_OVER}`,
 };
 

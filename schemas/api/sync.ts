@@ -38,7 +38,10 @@ export function recordsText(records: PackedRecord[], rest?: object): string {
 /** Each record is checked on its own, so that a bad one blocks nothing. */
 export const pushRequest = z.object({
   records: z.array(z.unknown()).max(SYNC_LIMITS.pageRecords, refusedAs('too_large')),
+  /** The device's cursor. With it, no version that was stored after it is overwritten unseen. */
+  since: z.string().optional(),
 });
+export type PushRequest = z.infer<typeof pushRequest>;
 
 /** A reason from a newer server reads as `invalid`. */
 const rejection = z.string().pipe(z.enum(['invalid', 'too_large']).catch('invalid'));
@@ -48,6 +51,8 @@ const pushResult = z.discriminatedUnion('status', [
   z.object({ status: z.literal('applied') }),
   /** Winners are left out once they fill a page, and so is one that cannot be read. A pull brings those. */
   z.object({ status: z.literal('superseded'), winner: syncRecord.optional().catch(undefined) }),
+  /** It would win, but over a version that the device has to pull first. */
+  z.object({ status: z.literal('deferred') }),
   z.object({ status: z.literal('rejected'), reason: rejection }),
 ]);
 export type PushResult = z.infer<typeof pushResult>;

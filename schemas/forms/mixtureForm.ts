@@ -27,7 +27,7 @@ export interface MixtureFormValues {
 export interface TypedFormula {
   isOpen: boolean;
   text: string;
-  amounts: (string | null)[];
+  amounts: string[];
   zones: (Zone[] | null)[];
 }
 

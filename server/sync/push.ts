@@ -1,20 +1,24 @@
+import type { PushRequest } from '@/schemas/api/sync';
 import type { Bearer } from '../accounts/tokens';
+import { ApiError } from '../apiError';
 import type { Context } from '../context';
 import { transaction } from '../db/database';
 import { lockCounter } from './access';
-import { cursorAt } from './cursors';
+import { cursorAt, positionOf } from './cursors';
 import { heldRecords, heldVersions, storeChanges } from './recordRows';
 import { judge, pushReplyText, readArrival } from './verdicts';
 
 /** Gives the reply as JSON. Under the account's lock positions are committed in order, so no pull can step over one. */
-export function push({ db, now }: Context, bearer: Bearer, records: unknown[]): Promise<string> {
+export function push({ db, now }: Context, bearer: Bearer, { records, since }: PushRequest): Promise<string> {
   const arrivals = records.map((record) => readArrival(record, Buffer.byteLength));
   const sound = arrivals.filter((arrival) => typeof arrival !== 'string');
 
   return transaction(db, async (tx) => {
     const member = await lockCounter(tx, bearer);
     const { accountId, syncCounter } = member;
-    const { verdicts, changes, winners } = judge(arrivals, await heldVersions(tx, accountId, sound));
+    const pulledUpTo = since ? positionOf(member, since) : Infinity;
+    if (pulledUpTo === undefined) throw new ApiError('stale_cursor');
+    const { verdicts, changes, winners } = judge(arrivals, await heldVersions(tx, accountId, sound), pulledUpTo);
     if (changes.length > 0) await storeChanges(tx, member, changes, now());
     return pushReplyText(verdicts, winners.length > 0 ? await heldRecords(tx, accountId, winners) : [], {
       from: cursorAt(member, syncCounter),

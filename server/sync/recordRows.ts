@@ -5,7 +5,7 @@ import type { Queries } from '../db/database';
 import { accounts, records } from '../db/tables';
 import type { Member } from './access';
 import { announcement } from './changeFeed';
-import type { Arrival, Key, Version } from './verdicts';
+import type { Arrival, Key, HeldVersion } from './verdicts';
 
 const STAMP = sql`"table", id, updated_at as "updatedAt", rev`;
 const RECORD = sql`${STAMP}, deleted_at as "deletedAt", replaces, data`;
@@ -22,8 +22,8 @@ function byKeys(columns: SQL, accountId: string, keys: Key[]): SQL {
     ) found`;
 }
 
-export async function heldVersions(db: Queries, accountId: string, keys: Key[]): Promise<Version[]> {
-  return (await db.execute<Version>(byKeys(sql`${STAMP}, ${BYTES} as bytes`, accountId, keys))).rows;
+export async function heldVersions(db: Queries, accountId: string, keys: Key[]): Promise<HeldVersion[]> {
+  return (await db.execute<HeldVersion>(byKeys(sql`${STAMP}, position::float8, ${BYTES} as bytes`, accountId, keys))).rows;
 }
 
 export async function heldRecords(db: Queries, accountId: string, keys: Key[]): Promise<PackedRecord[]> {

@@ -30,7 +30,7 @@ export function syncRoutes(context: Context): Router {
       const member = await admit(tokenHashOf(request));
       if (request.is(GZIP.type)) request.headers['content-encoding'] = 'gzip';
       await readBody(request, response);
-      await sendJson(request, response, await push(context, member, parse(pushRequest, request.body).records));
+      await sendJson(request, response, await push(context, member, parse(pushRequest, request.body)));
     })
     .get('/sync/pull', async (request, response) => {
       const gone = new AbortController();

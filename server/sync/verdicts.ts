@@ -5,10 +5,11 @@ import { type PackedRecord, type PushReply, recordId, type Rejection, syncRecord
 export type Key = Pick<PackedRecord, 'table' | 'id'>;
 /** All that it takes to choose between two versions of a record. `bytes` is the size of its data. */
 export type Version = Key & Pick<PackedRecord, 'updatedAt' | 'rev'> & { bytes: number };
+export type HeldVersion = Version & { position: number };
 export type Arrival = PackedRecord & Version & { clientId: string | null };
 
 type Verdict =
-  { status: 'applied' } | { status: 'superseded'; winner?: Key } | { status: 'rejected'; reason: Rejection };
+  { status: 'applied' | 'deferred' } | { status: 'superseded'; winner?: Key } | { status: 'rejected'; reason: Rejection };
 
 export interface Ruling {
   /** One for each record of the push. */
@@ -44,14 +45,15 @@ export function readArrival(input: unknown, sizeOf: (text: string) => number): A
 }
 
 /** A rev that is already held changes nothing, whatever comes with it: a repeat neither erases nor restores data. */
-export function judge(arrivals: (Arrival | Rejection)[], held: Version[]): Ruling {
-  const latest = new Map(held.map((version) => [keyOf(version), version]));
+export function judge(arrivals: (Arrival | Rejection)[], held: HeldVersion[], pulledUpTo = Infinity): Ruling {
+  const latest = new Map<string, Version & Partial<HeldVersion>>(held.map((version) => [keyOf(version), version]));
   const changes = new Map<string, Arrival>();
   for (const arrival of arrivals) {
     if (typeof arrival === 'string') continue;
     const key = keyOf(arrival);
     const rival = latest.get(key);
     if (rival && (rival.rev === arrival.rev || !beats(arrival, rival))) continue;
+    if (rival && (rival.position ?? 0) > pulledUpTo && !arrival.replaces.includes(rival.rev)) continue;
     latest.set(key, arrival);
     changes.set(key, arrival);
   }
@@ -62,6 +64,7 @@ export function judge(arrivals: (Arrival | Rejection)[], held: Version[]): Rulin
     if (typeof arrival === 'string') return { status: 'rejected', reason: arrival };
     const winner = latest.get(keyOf(arrival)) ?? arrival;
     if (winner.rev === arrival.rev) return { status: 'applied' };
+    if (beats(arrival, winner)) return { status: 'deferred' };
     if (bytes > SYNC_LIMITS.pageBytes) return { status: 'superseded' };
     bytes += winner.bytes;
     winners.push(winner);

@@ -1,10 +1,11 @@
 import { Zip, ZipDeflate } from 'fflate';
+import { BOOK_TABLES } from '@/constants/book';
 import { toStored } from '@/db/rows';
 import { decimalMarkOf } from '@/helpers/decimalMark';
 import type { Stored } from '@/schemas/records';
 import { ROWS_OF, SHEETS, type Sheet } from './csvSheets';
 import { csvText, type Cell } from './csvText';
-import { EXPORTED_TABLES, type ExportedTable, type OpenExportWriter } from './exportWriter';
+import type { ExportedTable, OpenExportWriter } from './exportWriter';
 
 /** Without this mark Excel reads a file in the computer's old code page, and garbles every other script. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -59,7 +60,7 @@ export const openCsvExport: OpenExportWriter = ({ profile, entitlements }, write
   for (const entitlement of entitlements) addRow('entitlements', entitlement);
   return {
     addPage(table, page) {
-      const known = EXPORTED_TABLES.find((name) => name === table);
+      const known = BOOK_TABLES.find((name) => name === table);
       if (known) for (const row of page) addRecord(known, toStored(row));
       flush(false);
     },

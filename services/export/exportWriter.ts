@@ -1,11 +1,10 @@
-import { CARD_TABLES } from '@/constants/book';
+import { BOOK_TABLES } from '@/constants/book';
 import type { RecordRow } from '@/db/rows';
 import type { Entitlement } from '@/schemas/api/entitlements';
 import type { Profile } from '../profile.service';
 
 /** Every export has these. JSON also has earlier versions, and the tables of newer releases. */
-export const EXPORTED_TABLES = ['clients', ...CARD_TABLES] as const;
-export type ExportedTable = (typeof EXPORTED_TABLES)[number];
+export type ExportedTable = (typeof BOOK_TABLES)[number];
 
 export type ExportedRow = Pick<RecordRow, 'id' | 'updatedAt' | 'deletedAt' | 'rev' | 'replaces' | 'data'>;
 

@@ -1,11 +1,11 @@
 import type { ExportedRow, OpenExportWriter } from './exportWriter';
 
-const FORMAT = { format: 'tintkeep', version: 1 };
+export const FORMAT = { format: 'tintkeep', version: 1 };
 
 /** The fields are stored as JSON already, so the stamps are joined to that text. */
 function recordText({ id, updatedAt, deletedAt, rev, replaces, data }: ExportedRow): string {
   const stamps = { id, updatedAt, rev, ...(replaces.length > 0 && { replaces }), ...(deletedAt && { deletedAt }) };
-  const fields = data?.slice(1, -1);
+  const fields = data?.slice(1, -1) ?? '';
   return `{${fields && `${fields},`}${JSON.stringify(stamps).slice(1)}`;
 }
 

@@ -79,7 +79,7 @@ export interface BackendApi {
   removeProfilePhoto(): Promise<void>;
 
   /** Safe to repeat. A batch over `SYNC_LIMITS.pageRecords` or `pushBytes` fails whole, as `too_large`. */
-  push(records: PackedRecord[]): Promise<PushReply>;
+  push(records: PackedRecord[], since?: string, signal?: AbortSignal): Promise<PushReply>;
   /** Fails as `stale_cursor` after a restore of the server, and as `unreachable` once `signal` is aborted. */
   pull(request: PullRequest, signal?: AbortSignal): Promise<PullReply>;
 }

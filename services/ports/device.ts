@@ -41,6 +41,21 @@ export interface Outbox {
   clear(): void;
 }
 
+export interface IncomingFile {
+  name: string;
+  size: number;
+  bytes(): Promise<Uint8Array>;
+  /** Removes the copy that the picker made. */
+  discard(): void;
+}
+
+/** The phone's own biometrics or passcode. */
+export interface Lock {
+  isSetUp(): Promise<boolean>;
+  /** Says whether the owner proved to be there. */
+  ask(prompt: string): Promise<boolean>;
+}
+
 export interface Links {
   open(url: string): Promise<unknown>;
   openAppSettings(): Promise<void>;
@@ -56,5 +71,8 @@ export interface Device extends Online {
   addressBook: AddressBook;
   photos: Photos;
   outbox: Outbox;
+  /** Gives nothing when the picker is cancelled. */
+  pickFile(): Promise<IncomingFile | undefined>;
+  lock: Lock;
   links: Links;
 }

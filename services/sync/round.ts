@@ -20,6 +20,7 @@ interface RoundOptions {
   book: Book;
   membership: Membership;
   binding: Binding;
+  signal: AbortSignal;
   /** Asked before each request, so that a long transfer stops when sync is turned off. */
   mayGoOn(): boolean;
   onProgress(progress: Progress): void;
@@ -35,11 +36,12 @@ function early<Reply>(request: Promise<Reply>): Promise<Reply> {
 }
 
 /**
- * One exchange with the server. It fetches before it sends, so this device has met every version that it overwrites.
+ * One exchange with the server. It fetches, then sends, and goes round again if the server had news in between.
  * While one page is being written, the next is already on the network.
  */
 export class Round {
   private binding: Binding;
+  private wasDeferred = false;
 
   constructor(private readonly options: RoundOptions) {
     this.binding = options.binding;
@@ -48,26 +50,33 @@ export class Round {
   /** With a signal, it first waits for a change on the server, until the signal is aborted. */
   async run(waitUntil?: AbortSignal): Promise<void> {
     try {
-      await this.pull(waitUntil);
+      await this.exchange(waitUntil);
     } catch (error) {
       if (!(error instanceof BackendError && error.code === 'stale_cursor')) throw error;
       this.binding = await this.write((writer) => startOver(writer, this.binding.userId));
-      await this.pull();
+      await this.exchange();
     }
-    await this.push();
     await this.write((writer) => this.note(writer, { syncedAt: writer.now.toISOString() }));
   }
 
-  private async pull(signal?: AbortSignal): Promise<void> {
-    const wait = signal && SYNC_LIMITS.waitSeconds;
+  private async exchange(waitUntil?: AbortSignal): Promise<void> {
+    this.wasDeferred = false;
+    await this.pull(waitUntil);
+    await this.push();
+    if (this.wasDeferred) await this.exchange();
+  }
+
+  private async pull(waitUntil?: AbortSignal): Promise<void> {
+    const { signal } = this.options;
+    const wait = waitUntil && SYNC_LIMITS.waitSeconds;
     let next: Promise<PullReply> | undefined = this.call((api) =>
-      api.pull({ since: this.binding.cursor, wait }, signal)
+      api.pull({ since: this.binding.cursor, wait }, waitUntil ?? signal)
     );
     let done = 0;
     while (next) {
       const { records, unreadable, cursor, more, remaining }: PullReply = await next;
       if (cursor === this.binding.cursor) return;
-      next = more ? early(this.call((api) => api.pull({ since: cursor }))) : undefined;
+      next = more ? early(this.call((api) => api.pull({ since: cursor }, signal))) : undefined;
       const total = done + records.length + remaining;
       this.options.onProgress({ direction: 'down', done, total });
       // The request leaves, and the screen gets a turn, before the page is written.
@@ -83,7 +92,7 @@ export class Round {
   }
 
   private async push(): Promise<void> {
-    const { book, onProgress } = this.options;
+    const { book, signal, onProgress } = this.options;
     const total = await book.read(countQueued);
     let inFlight: { sent: Queued[]; reply: Promise<PushReply> } | undefined;
     let done = 0;
@@ -93,7 +102,10 @@ export class Round {
       onProgress({ direction: 'up', done, total: Math.max(done, total) });
       const previous = inFlight;
       const sent = await this.withoutOversized(batch);
-      inFlight = sent.length > 0 ? { sent, reply: early(this.call((api) => api.push(sent))) } : undefined;
+      inFlight =
+        sent.length > 0
+          ? { sent, reply: early(this.call((api) => api.push(sent, this.binding.cursor, signal))) }
+          : undefined;
       if (previous) {
         await pause(0);
         await this.settle(previous.sent, await previous.reply);
@@ -116,6 +128,7 @@ export class Round {
       await setPending(writer, false, stillAsSent(sent.filter((_, index) => results[index]?.status === 'applied')));
       for (const [index, record] of sent.entries()) {
         const result = results[index];
+        if (result?.status === 'deferred') this.wasDeferred = true;
         if (result?.status === 'rejected') await reject(writer, record, result.reason);
       }
       await receive(

@@ -32,15 +32,17 @@ function checkNativeProjects() {
   );
   assert.deepEqual(
     asked.map(([, name]) => name),
-    ['INTERNET', 'READ_CONTACTS', 'VIBRATE', 'WRITE_CONTACTS']
+    ['INTERNET', 'READ_CONTACTS', 'USE_BIOMETRIC', 'USE_FINGERPRINT', 'VIBRATE', 'WRITE_CONTACTS']
   );
   assert.ok(read('android/app/src/main/res/mipmap-xhdpi/ic_launcher_monochrome.webp'), 'the icon of notifications');
   assert.match(manifest, /@xml\/dataextractionrules/);
   assert.match(read('android/app/src/main/res/xml/dataextractionrules.xml'), /disableIfNoEncryptionCapabilities/);
-  assert.deepEqual(read('ios/Tintkeep/Info.plist').match(/NS\w+(?=UsageDescription)/g), [
-    'NSContacts',
-    'NSPhotoLibrary',
-  ]);
+  assert.deepEqual(
+    read('ios/Tintkeep/Info.plist')
+      .match(/NS\w+(?=UsageDescription)/g)
+      .sort(),
+    ['NSContacts', 'NSFaceID', 'NSPhotoLibrary']
+  );
 }
 
 function checkLanguages() {

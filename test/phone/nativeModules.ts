@@ -50,6 +50,12 @@ jest.mock('react-native-nitro-google-signin', () => ({
     presentExplicitSignIn: jest.fn(),
   },
 }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0 },
+  getEnrolledLevelAsync: jest.fn(),
+  authenticateAsync: jest.fn(),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-contacts', () => ({ requestPermissionsAsync: jest.fn(), Contact: { create: jest.fn() } }));
 jest.mock('expo-contacts/legacy', () => ({ presentContactPickerAsync: jest.fn() }));

@@ -42,6 +42,12 @@ export function appOn(page: Page) {
       const [download] = await Promise.all([page.waitForEvent('download'), app.press(button)]);
       return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
     },
+    async upload(button, file) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.press(button)]);
+      await chooser.setFiles(
+        file.bytes ? { name: file.name, mimeType: 'text/plain', buffer: Buffer.from(file.bytes) } : file
+      );
+    },
     async loadSampleBook() {
       await app.press('Dev panel');
       await app.press('Load the sample book');

@@ -32,6 +32,11 @@ export function memoryPhotos() {
   };
 }
 
+export function fileOf(content, name = 'file') {
+  const bytes = new Uint8Array(Buffer.from(content));
+  return { name, size: bytes.length, bytes: async () => bytes };
+}
+
 export const newClock = () => ({ now: new Date('2027-01-07T12:00') });
 
 /** The shipped services on real SQLite, with a clock that the test moves. It starts on 7 January 2027. */
@@ -44,6 +49,7 @@ export async function openSalon({ driver = sqliteDriver(), clock = newClock(), .
     locale: () => ({ languageTags: ['en-US'], region: 'US' }),
     providers: {},
     secrets: memorySecrets(),
+    photos: memoryPhotos(),
     outbox: {
       clear: () => Object.keys(shared).forEach((name) => delete shared[name]),
       create(name) {
@@ -69,6 +75,15 @@ export async function openSalon({ driver = sqliteDriver(), clock = newClock(), .
       services.card.save(table, { id: randomUUID(), fields: { clientId: client.id, ...fields } }),
     addVisit(client, date, fields = {}) {
       return this.add('visits', client, { date, procedures: [], bowls: [], ...fields });
+    },
+    async exportJson() {
+      await services.exports.share('json');
+      return shared[`tintkeep-${services.book.today()}.json`];
+    },
+    async restoreFrom(bytes, options?) {
+      const backup = await services.restore.open(fileOf(bytes));
+      await services.restore.restore(backup, options);
+      return backup;
     },
     async names(request = {}) {
       const defaults = { search: '', sort: 'name', alphabet: LANGUAGES['en-US'].alphabet, offset: 0, limit: 100 };

@@ -76,6 +76,42 @@ describe('the rules of sync', () => {
     );
   });
 
+  test('a version that the server took is kept even if its device is never seen again', async () => {
+    const { account, phone, tablet, mira } = await twoDevices(world);
+    await tablet.edit('clients', mira, { notes: 'earlier' });
+    phone.skew = DAY;
+    await phone.edit('clients', mira, { notes: 'later' });
+    phone.network = around('push', { before: tablet.synced });
+    const third = await signedInDevice(world, account);
+    await syncInTurn(phone, third);
+    const [{ fields, current }] = await third.earlierVersions();
+    assert.deepEqual([fields.notes, current.notes], ['earlier', 'later']);
+  });
+
+  test('deleting a client spares a visit that arrives while the question is open', async () => {
+    const { phone, tablet, mira } = await twoDevices(world);
+    const seen = await phone.clients.contents(mira.id);
+    const added = await tablet.addVisit(mira, '2027-01-06');
+    await syncInTurn(tablet, phone);
+    await phone.clients.remove(mira.id, seen);
+    assert.deepEqual([await phone.visitsOf(mira), (await phone.recovered.list()).length], [[added], 1]);
+  });
+
+  test('moving a plan step undoes nothing that another device did to the others', async () => {
+    const { phone, tablet, mira } = await twoDevices(world);
+    const steps = {};
+    for (const text of 'abcde')
+      steps[text] = await phone.plan.save({ id: randomUUID(), fields: { clientId: mira.id, text } });
+    await phone.card.remove('planSteps', steps.a.id);
+    await syncInTurn(phone, tablet);
+    await tablet.card.remove('planSteps', steps.e.id);
+    await tablet.edit('planSteps', steps.d, { text: 'D' });
+    world.clock.advance(1000);
+    await phone.plan.move(steps.c, -1);
+    await syncInTurn(tablet, phone);
+    assert.equal((await phone.plan.steps(mira.id)).map(({ text }) => text).join(''), 'cbD');
+  });
+
   test('equal edits, edits in turn and a lost reply leave no earlier version', async () => {
     const { phone, tablet, mira } = await twoDevices(world);
     await phone.edit('clients', mira, { notes: 'same', phone: '555 0100' });
@@ -196,6 +232,7 @@ describe('the rules of sync', () => {
   test('a book that is brought along reaches the new account, without a late reply from the old one', async () => {
     const { phone, tablet } = await twoDevices(world);
     const next = await openAccount(world);
+    await phone.profile.save({ name: 'Ann' });
     await tablet.addClient('Of the old account');
     await tablet.synced();
     const after = () => phone.account.signOut().then(() => phone.signIn(next, { mayTakeBook: async () => true }));
@@ -203,11 +240,12 @@ describe('the rules of sync', () => {
     await phone.sync.now();
     const other = await signedInDevice(world, next);
     await syncInTurn(phone, other);
-    assert.deepEqual(await other.names(), ['Mira']);
+    assert.deepEqual([await other.names(), (await other.profile.get()).name], [['Mira'], undefined]);
   });
 
   test('a book whose account is deleted joins the next one whole, unasked', async () => {
     const { account, phone } = await twoDevices(world);
+    phone.network = around('deleteAccount', { after: phone.sync.now });
     await phone.account.deleteAccount();
     const next = await openAccount(world);
     await phone.signIn(next);

@@ -58,6 +58,11 @@ export function CardHeader(): ReactNode {
             icon: 'create-outline',
             onPress: () => router.navigate(`/clients/${clientId}/edit`),
           },
+          {
+            label: t('merge.title'),
+            icon: 'git-merge-outline',
+            onPress: () => router.navigate(`/clients/${clientId}/merge`),
+          },
           { label: t('card.delete'), icon: 'trash-outline', danger: true, onPress: () => deleteClient(client) },
         ]}
       />

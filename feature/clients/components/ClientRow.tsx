@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
 import type { ListedClient } from '@/db/clientSearch';
 
-export function ClientRow({ item }: { item: ListedClient }): ReactNode {
+export function ClientRow({ item, onPress }: { item: ListedClient; onPress?(): unknown }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, name, phone, level, lastVisit, nextVisit, alert, found } = item;
@@ -17,7 +17,9 @@ export function ClientRow({ item }: { item: ListedClient }): ReactNode {
     nextVisit ? t('clients.due', { day: format.shortDay(nextVisit) }) : t('clients.noVisits');
 
   return (
-    <Card onPress={() => router.navigate(`/clients/${id}`)} className="flex-row items-center gap-3 py-2.5 pl-3 pr-2">
+    <Card
+      onPress={onPress ?? (() => router.navigate(`/clients/${id}`))}
+      className="flex-row items-center gap-3 py-2.5 pl-3 pr-2">
       <Swatch text={format.initials(name)} level={level} />
       <View className="flex-1">
         <Text variant="strong" numberOfLines={1}>

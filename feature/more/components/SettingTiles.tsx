@@ -4,6 +4,7 @@ import { attempt } from '@/components/overlay/attempt';
 import { offerChoices, type Choice } from '@/components/overlay/choices';
 import { THEMES } from '@/constants/book';
 import { ALLERGY_TEST, OXIDANT_SCALES, UNITS } from '@/constants/trade';
+import { LockTile } from '@/feature/lock/LockTile';
 import { currencyCodes, currencyName } from '@/helpers/regions';
 import { useServices } from '@/hooks/useServices';
 import { LANGUAGES, LOCALE_TAGS } from '@/locales';
@@ -87,6 +88,7 @@ export function SettingTiles(): ReactNode {
         describe={(months) => ({ label: t('allergy.every', { count: Number(months) }) })}
         onChoose={(months) => save({ allergyTestMonths: Number(months) })}
       />
+      <LockTile />
     </TileGroup>
   );
 }

@@ -1,0 +1,81 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Screen } from '@/components/layout/Screen';
+import { BackBar } from '@/components/layout/TitleBar';
+import { attempt } from '@/components/overlay/attempt';
+import { ask, toast } from '@/components/overlay/overlays';
+import { PagedList } from '@/components/PagedList';
+import { SearchField } from '@/components/SearchField';
+import { Found } from '@/components/states/Found';
+import { Message } from '@/components/states/Message';
+import { Text } from '@/components/Text';
+import type { ListedClient } from '@/db/clientSearch';
+import { useOverviewQuery } from '@/feature/card/useOverview';
+import { goBack } from '@/hooks/goBack';
+import { useDebounced } from '@/hooks/useDebounced';
+import { useFormat } from '@/hooks/useFormat';
+import { useServices } from '@/hooks/useServices';
+import type { Client } from '@/schemas/records';
+import { ClientRow } from './components/ClientRow';
+import { useClientPages } from './useClientPages';
+
+const LABELS = {
+  name: 'form.name',
+  phone: 'clientForm.phone',
+  email: 'form.email',
+  birthDate: 'clientForm.birthDate',
+} as const;
+
+function OtherCards({ id, name }: Client): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { merge } = useServices().merge;
+  const [search, setSearch] = useDebounced('');
+  const query = useClientPages(search, 'name');
+
+  async function mergeWith(other: ListedClient): Promise<void> {
+    const title = t('merge.question', { name, other: other.name });
+    const hint = t('merge.questionHint');
+    if (!(await ask({ icon: 'git-merge-outline', title, hint, yes: t('merge.yes'), no: t('common.cancel') }))) return;
+    const outcome = await merge(
+      id,
+      other.id,
+      (detail, value) => `${t(LABELS[detail])}: ${detail === 'birthDate' ? format.birthDate(value) : value}`
+    );
+    toast(t(outcome === 'merged' ? 'merge.done' : 'merge.tooLong'));
+    if (outcome === 'merged') goBack();
+  }
+
+  const header = (
+    <>
+      <BackBar title={t('merge.title')} />
+      <View className="gap-2 px-4 pb-3">
+        <Text variant="small" tone="muted">
+          {t('merge.hint', { name })}
+        </Text>
+        <SearchField onChange={(text) => setSearch(text.trim())} />
+      </View>
+    </>
+  );
+  return (
+    <Screen header={header}>
+      <PagedList
+        query={{ ...query, data: query.data?.filter((other) => other.id !== id) }}
+        Row={({ item }) => <ClientRow item={item} onPress={() => attempt(() => mergeWith(item))} />}
+        empty={<Message icon="search-outline" title={t('clients.noMatch')} />}
+      />
+    </Screen>
+  );
+}
+
+export function MergeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Found query={useOverviewQuery(id)} missingTitle={t('faults.missing.client')}>
+      {({ client }) => <OtherCards {...client} />}
+    </Found>
+  );
+}

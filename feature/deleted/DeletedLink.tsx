@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LinkRow } from '@/components/LinkRow';
+import { BOOK_TABLES } from '@/constants/book';
+import { useBookQuery } from '@/hooks/useBookQuery';
+import { useServices } from '@/hooks/useServices';
+
+/** Shows on a card that has lost records lately, perhaps on another device. */
+export function DeletedLink({ clientId }: { clientId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { deleted } = useServices();
+  const { data } = useBookQuery([BOOK_TABLES, 'anyDeleted', clientId], () =>
+    deleted.page({ offset: 0, limit: 1 }, clientId)
+  );
+  if (!data?.length) return null;
+  return (
+    <LinkRow
+      icon="trash-outline"
+      title={t('deleted.title')}
+      onPress={() => router.navigate({ pathname: '/deleted', params: { clientId } })}
+    />
+  );
+}

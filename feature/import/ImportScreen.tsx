@@ -1,0 +1,53 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { CardColumn, Screen } from '@/components/layout/Screen';
+import { BackBar } from '@/components/layout/TitleBar';
+import { useServices } from '@/hooks/useServices';
+import type { OpenedList } from '@/services/import.service';
+import type { OpenedBackup } from '@/services/restore.service';
+import { BackupPreview } from './components/BackupPreview';
+import { FileCard } from './components/FileCard';
+import { LastImportCard } from './components/LastImportCard';
+import { ListPreview } from './components/ListPreview';
+
+export function ImportScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { imports, restore } = useServices();
+  const [opened, setOpened] = useState<{ list?: OpenedList; backup?: OpenedBackup }>();
+  const close = (): void => setOpened(undefined);
+
+  return (
+    <Screen
+      header={
+        <BackBar title={t('import.title')}>
+          {opened && <Button kind="plain" compact label={t('common.close')} onPress={close} />}
+        </BackBar>
+      }>
+      <CardColumn key={Number(!opened)}>
+        {opened?.list && <ListPreview list={opened.list} onDone={close} />}
+        {opened?.backup && <BackupPreview backup={opened.backup} />}
+        {!opened && (
+          <>
+            <LastImportCard />
+            <FileCard
+              icon="grid-outline"
+              tint="blue"
+              title={t('import.clients')}
+              hint={t('import.clientsHint')}
+              button={t('import.chooseFile')}
+              open={async (file) => setOpened({ list: await imports.open(file) })}
+            />
+            <FileCard
+              icon="archive-outline"
+              title={t('restore.title')}
+              hint={t('restore.hint')}
+              button={t('restore.chooseFile')}
+              open={async (file, onProgress) => setOpened({ backup: await restore.open(file, onProgress) })}
+            />
+          </>
+        )}
+      </CardColumn>
+    </Screen>
+  );
+}

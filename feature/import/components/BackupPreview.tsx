@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section } from '@/components/Card';
+import { IconLine } from '@/components/IconLine';
+import { Notice } from '@/components/Notice';
+import { toast } from '@/components/overlay/overlays';
+import { SwitchRow } from '@/components/SwitchRow';
+import { Tile, TileRow } from '@/components/Tile';
+import { useRecordCounts } from '@/feature/records/useRecordCounts';
+import { useFormat } from '@/hooks/useFormat';
+import { useLongJob } from '@/hooks/useLongJob';
+import { useServices } from '@/hooks/useServices';
+import { useWhileInFront } from '@/hooks/useWhileInFront';
+import type { OpenedBackup } from '@/services/restore.service';
+import { JobButton } from './JobButton';
+
+const TILES = [
+  ['added', 'accent'],
+  ['differing', 'amber'],
+  ['same', 'blue'],
+] as const;
+
+export function BackupPreview({ backup }: { backup: OpenedBackup }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const describe = useRecordCounts();
+  const whileInFront = useWhileInFront();
+  const { restore } = useServices().restore;
+  const [bringsBack, setBringsBack] = useState(false);
+  const { exportedAt, counts, outcomes, unreadable } = backup;
+  const { added, differing, deletedSince } = outcomes;
+  const job = useLongJob(async (onProgress) => {
+    await restore(backup, { bringsBack, onProgress });
+    toast(t('restore.done'));
+    whileInFront(() => router.dismissTo('/'));
+  });
+
+  return (
+    <Section title={t('restore.exportedOn', { when: format.dayOfMoment(exportedAt) })}>
+      <IconLine icon="archive-outline" text={describe({ clients: 0, ...counts })} />
+      <TileRow>
+        {TILES.map(([outcome, tint]) => (
+          <Tile
+            key={outcome}
+            tint={tint}
+            label={t(`restore.outcomes.${outcome}`)}
+            value={format.number(outcomes[outcome])}
+          />
+        ))}
+      </TileRow>
+      {differing > 0 && <IconLine icon="git-branch-outline" tone="muted" text={t('restore.differingHint')} />}
+      {unreadable > 0 && <Notice tint="amber" text={t('restore.unreadable', { number: unreadable })} />}
+      {deletedSince > 0 && (
+        <SwitchRow
+          label={t('restore.bringBack', { number: deletedSince })}
+          isOn={bringsBack}
+          onChange={setBringsBack}
+        />
+      )}
+      {added + differing + deletedSince > 0 ? (
+        <JobButton label={t('restore.start')} job={job} />
+      ) : (
+        <Notice tint="accent" icon="checkmark" text={t('restore.nothingNew')} />
+      )}
+    </Section>
+  );
+}

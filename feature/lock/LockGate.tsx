@@ -1,0 +1,65 @@
+import { useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState, Keyboard, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/layout/Screen';
+import { Message } from '@/components/states/Message';
+import { useAdapters } from '@/hooks/useAdapters';
+import { usePreferences } from '@/store/preferences';
+
+/** Long enough to pick a photo or answer a message without being asked again. */
+const GRACE_MS = 60_000;
+
+/** Covers the app while it is locked or out of sight. The screens stay mounted, so nothing typed is lost. */
+export function LockGate({ children }: PropsWithChildren): ReactNode {
+  const { t } = useTranslation();
+  const { lock, now } = useAdapters();
+  const usesLock = usePreferences((state) => state.usesLock);
+  const [isLocked, setIsLocked] = useState(usesLock);
+  const [isAway, setIsAway] = useState(false);
+
+  async function unlock(): Promise<void> {
+    // Only the owner can take the passcode off a phone, and without one the records must still open.
+    if (!(await lock.isSetUp()) || (await lock.ask(t('lock.unlock')))) setIsLocked(false);
+  }
+  const askAtOnce = useEffectEvent(() => unlock().catch(() => undefined));
+
+  useEffect(() => {
+    if (!isLocked) return;
+    Keyboard.dismiss();
+    void askAtOnce();
+  }, [isLocked]);
+
+  useEffect(() => {
+    let leftAt: number | undefined;
+    const subscription = AppState.addEventListener('change', (state) => {
+      const { usesLock: isOn = false } = usePreferences.getState();
+      setIsAway(isOn && state !== 'active');
+      if (state === 'background') leftAt ??= now().getTime();
+      if (state !== 'active' || leftAt === undefined) return;
+      if (isOn && Math.abs(now().getTime() - leftAt) > GRACE_MS) setIsLocked(true);
+      leftAt = undefined;
+    });
+    return () => subscription.remove();
+  }, [now]);
+
+  const isCovered = !!isLocked || isAway;
+  return (
+    <View className="flex-1">
+      <View className="flex-1" collapsable={false} aria-hidden={isCovered}>
+        {children}
+      </View>
+      {isCovered && (
+        <View aria-modal role="dialog" aria-label={t('lock.locked')} className="absolute inset-0">
+          <Screen>
+            {isLocked && (
+              <Message icon="lock-closed-outline" title={t('lock.locked')}>
+                <Button label={t('lock.unlock')} onPress={unlock} />
+              </Message>
+            )}
+          </Screen>
+        </View>
+      )}
+    </View>
+  );
+}
