@@ -25,6 +25,7 @@ test('the stamp moves forward when the clock has gone back', async () => {
 
 test('a save that changes nothing keeps its stamp and announces nothing', async () => {
   const listener = jest.fn();
+  await salon.book.idle();
   salon.book.onCommit(listener);
   salon.setClock('2027-02-01T00:00');
   expect(await edit({ phone: '555 0100', name: 'Mira', notes: undefined })).toEqual(mira);

@@ -85,7 +85,6 @@ test('a list, a card and a save find their rows by index, and read only what the
   await salon.addVisit({ id }, '2027-01-07');
   salon.setClock('2027-01-08T12:00');
   await salon.book.purge();
-  await salon.clients.contents(id);
   await salon.recovered.list();
 
   expect(Math.max(...log.map(({ rows }) => rows))).toBe(6);

@@ -2,6 +2,7 @@ import { and, desc, eq, type SQL } from 'drizzle-orm';
 import type { Book } from '@/db/book';
 import { putAll } from '@/db/sqlLists';
 import { drafts } from '@/db/tables';
+import type { Writer } from '@/db/writer';
 import { withClientNames } from './namedRecords';
 
 export type Draft = typeof drafts.$inferSelect;
@@ -16,11 +17,16 @@ export interface DraftsService {
   find(key: DraftKey): Promise<NamedDraft | undefined>;
   /** Cheap enough for every keystroke: of calls that wait their turn, only the last is written. */
   keep(draft: Omit<Draft, 'typedAt'>): Promise<void>;
-  drop(key: DraftKey): Promise<void>;
+  drop(id: string): Promise<void>;
 }
 
 const at = ({ clientId, table, recordId, from }: DraftKey): SQL | undefined =>
   and(eq(drafts.clientId, clientId), eq(drafts.table, table), eq(drafts.recordId, recordId), eq(drafts.from, from));
+
+export async function dropDraft({ db, topics }: Writer, id: string): Promise<void> {
+  const dropped = await db.delete(drafts).where(eq(drafts.id, id)).returning({ id: drafts.id });
+  if (dropped.length > 0) topics.add('drafts');
+}
 
 export function createDraftsService(book: Book): DraftsService {
   let latest: { id: string } | undefined;
@@ -49,10 +55,6 @@ export function createDraftsService(book: Book): DraftsService {
       });
     },
 
-    drop: (key) =>
-      book.write(async ({ db, topics }) => {
-        const dropped = await db.delete(drafts).where(at(key)).returning({ id: drafts.id });
-        if (dropped.length > 0) topics.add('drafts');
-      }),
+    drop: (id) => book.write((writer) => dropDraft(writer, id)),
   };
 }

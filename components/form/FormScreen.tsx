@@ -33,6 +33,8 @@ interface Props<Typed extends FieldValues, Read, Saved> extends PropsWithChildre
   /** Offered at the end of the form when it edits a record. */
   removal?: Removal;
   draft?: DraftStore;
+  /** A preview follows the field being typed in, and should stay in sight. */
+  hasPreview?: boolean;
   /** A last chance to finish a field before the form is checked. */
   beforeSave?(): unknown;
 }
@@ -41,12 +43,24 @@ interface Props<Typed extends FieldValues, Read, Saved> extends PropsWithChildre
 export function FormScreen<Typed extends FieldValues, Read, Saved>(props: Props<Typed, Read, Saved>): ReactNode {
   // react-hook-form changes its errors in place.
   'use no memo';
-  const { title, subtitle, form, save, isEdit, onSaved = goBack, removal, draft, beforeSave, children } = props;
+  const {
+    title,
+    subtitle,
+    form,
+    save,
+    isEdit,
+    onSaved = goBack,
+    removal,
+    draft,
+    hasPreview,
+    beforeSave,
+    children,
+  } = props;
   const { t } = useTranslation();
   const { isDirty, errors } = useFormState({ control: form.control });
   const { book } = useServices();
-  const endDraft = useDraft(form, draft);
-  const liftGuard = useLeaveGuard(isDirty, endDraft);
+  const { stop: stopDraft, drop: dropDraft } = useDraft(form, draft);
+  const liftGuard = useLeaveGuard(isDirty, dropDraft);
   const body = useRef<KeyboardAwareScrollViewRef>(null);
   const isWriting = useRef(false);
   const [failure, setFailure] = useState<string>();
@@ -62,9 +76,9 @@ export function FormScreen<Typed extends FieldValues, Read, Saved>(props: Props<
     setFailure(undefined);
     try {
       const result = await write();
+      stopDraft();
       // Takes its turn after the reads that the write set off, so the screen underneath never shows the old record.
       await book.idle();
-      void endDraft();
       liftGuard();
       leave(result);
     } catch {
@@ -79,7 +93,7 @@ export function FormScreen<Typed extends FieldValues, Read, Saved>(props: Props<
   }
 
   async function submit(): Promise<unknown> {
-    if (isEdit && !isDirty) return writeAndLeave(endDraft, goBack, t('form.saveFailed'));
+    if (isEdit && !isDirty) return writeAndLeave(dropDraft, goBack, t('form.saveFailed'));
     await beforeSave?.();
     return form.handleSubmit(
       (values) => writeAndLeave(() => save(values), onSaved, t('form.saveFailed')),
@@ -118,7 +132,7 @@ export function FormScreen<Typed extends FieldValues, Read, Saved>(props: Props<
   return (
     <FormProvider {...form}>
       <Screen header={header}>
-        <FormBody ref={body}>
+        <FormBody ref={body} hasPreview={hasPreview}>
           {draft?.values && (
             <Card className="p-1">
               <Notice tint="blue" icon="refresh-outline" text={t('drafts.resumed')} />

@@ -13,11 +13,11 @@ export interface DraftStore {
 /** A full disk is told at Save, and the form holds the text until then. */
 const ignore = (): void => undefined;
 
-/** Fills a form from its draft, and keeps the draft in step with it. The function that it gives ends the draft. */
+/** Fills a form from its draft, and keeps the draft in step with it until it is stopped or dropped. */
 export function useDraft<Typed extends FieldValues, Read>(
   form: UseFormReturn<Typed, unknown, Read>,
   store?: DraftStore
-): () => Promise<void> {
+): { stop(): void; drop(): Promise<void> } {
   const [draft] = useState(store);
   const [ended] = useState(() => new AbortController());
   const { reset, subscribe, getValues } = form;
@@ -34,8 +34,12 @@ export function useDraft<Typed extends FieldValues, Read>(
     });
   }, [draft, ended, opened, reset, subscribe]);
 
-  return async () => {
-    ended.abort();
-    await draft?.drop().catch(ignore);
+  const stop = (): void => ended.abort();
+  return {
+    stop,
+    async drop() {
+      stop();
+      await draft?.drop().catch(ignore);
+    },
   };
 }

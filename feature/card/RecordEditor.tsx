@@ -71,7 +71,7 @@ export function RecordEditor<T extends CardTable>({ table, Editor, keepsDraft }:
               ? {
                   values,
                   keep: (typed) => drafts.keep({ ...address, id, baseRev, values: typed }),
-                  drop: () => drafts.drop(address),
+                  drop: () => drafts.drop(id),
                 }
               : undefined
           }

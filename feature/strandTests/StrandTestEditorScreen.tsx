@@ -28,6 +28,7 @@ function StrandTestEditor({ record, editOf, ...frame }: EditorProps<'strandTests
     <FormScreen
       {...frame}
       form={form}
+      hasPreview={typing.isOpen}
       beforeSave={typing.adoptIfClear}
       save={(fields) => card.save('strandTests', editOf(fields))}
       onSaved={({ clientId }) => router.dismissTo(`/clients/${clientId}/strand-tests`)}>

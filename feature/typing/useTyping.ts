@@ -1,4 +1,4 @@
-import type { UseFormReturn } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useEditorContext } from '@/feature/formula/useEditorContext';
 import { finishedBowls, readTyped, type TypedBowl } from '@/formula/typedFormula';
@@ -11,6 +11,7 @@ export interface TypingHost {
 }
 
 export interface Typing {
+  isOpen: boolean;
   adopt(): Promise<void>;
   /** For Save: uses the text only if its preview has nothing marked, since the colorist may not have looked. */
   adoptIfClear(): Promise<void>;
@@ -22,7 +23,7 @@ export function useTyping<Values extends TypingHost, Read>(
   place: (bowls: Bowl[], typed: TypedBowl[]) => boolean | Promise<boolean>
 ): Typing {
   const context = useEditorContext();
-  const { getValues, setValue, clearErrors } = form as unknown as UseFormReturn<TypingHost>;
+  const { control, getValues, setValue, clearErrors } = form as unknown as UseFormReturn<TypingHost>;
 
   async function adopt(mayHaveMarks: boolean): Promise<void> {
     if (!getValues('typed.text').trim()) return;
@@ -35,5 +36,9 @@ export function useTyping<Values extends TypingHost, Read>(
     clearErrors('typed');
   }
 
-  return { adopt: () => adopt(true), adoptIfClear: () => adopt(false) };
+  return {
+    isOpen: useWatch({ control, name: 'typed.isOpen' }),
+    adopt: () => adopt(true),
+    adoptIfClear: () => adopt(false),
+  };
 }

@@ -48,6 +48,7 @@ function VisitEditor({ record, editOf, clientId, source, ...frame }: EditorProps
     <FormScreen
       {...frame}
       form={form}
+      hasPreview={typing.isOpen}
       beforeSave={typing.adoptIfClear}
       save={(fields) => card.save('visits', editOf(fields))}>
       <AllergyLink clientId={clientId} />

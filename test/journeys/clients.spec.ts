@@ -103,7 +103,7 @@ test('deleting a client shows what goes with them', async ({ app, page }) => {
   await app.loadSampleBook();
   await app.press(/Elena Koch/);
   await app.menu('Client actions', 'Delete client');
-  await app.see('This also deletes 6 visits, 1 strand test, 3 plan steps, 1 care note.');
+  await app.see('This also deletes 6 visits, 1 strand test, 3 plan steps, 1 care note, 1 allergy test.');
   const card = page.url();
   await app.press('Cancel');
   await app.menu('Client actions', 'Delete client');
