@@ -1,4 +1,4 @@
-import { and, count, desc, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, or, sql, type SQL } from 'drizzle-orm';
 import type { ClientSort } from '@/constants/book';
 import { fold } from '@/helpers/fold';
 import { excerptOf, searchTerms, type SearchTerm } from '@/helpers/searchTerms';

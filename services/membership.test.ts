@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { memoryBackend } from '@/dev/backend/memoryBackend';
 import { TEST_LOGINS, TEST_PROMO_CODES } from '@/dev/backend/seeds';
 import { standInReceipt } from '@/dev/backend/standInStore';

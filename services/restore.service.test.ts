@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { BOOK_TABLES, CARD_TABLES } from '@/constants/book';
 import { ZONES } from '@/constants/trade';
 import { fileOf, openSalon } from '@/test/support/salon';

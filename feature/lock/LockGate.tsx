@@ -18,11 +18,10 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
   const [isLocked, setIsLocked] = useState(usesLock);
   const [isAway, setIsAway] = useState(false);
 
-  async function unlock(): Promise<void> {
-    // Only the owner can take the passcode off a phone, and without one the records must still open.
-    if (!(await lock.isSetUp()) || (await lock.ask(t('lock.unlock')))) setIsLocked(false);
-  }
-  const askAtOnce = useEffectEvent(() => unlock().catch(() => undefined));
+  // Only the owner can take the passcode off a phone, and without one the records must still open.
+  const isOwnerHere = async (): Promise<boolean> => !(await lock.isSetUp()) || lock.ask(t('lock.unlock'));
+  const unlock = (): Promise<unknown> => isOwnerHere().then((isHere) => isHere && setIsLocked(false), () => undefined);
+  const askAtOnce = useEffectEvent(unlock);
 
   useEffect(() => {
     if (!isLocked) return;

@@ -19,10 +19,10 @@ import { useRecovered } from './useRecovered';
 import { useSyncProgress, useSyncStatus, type SyncStatus } from './useSyncStatus';
 
 const WAYS_ON = {
-  signedOut: { label: 'auth.signIn', route: '/sign-in?reason=sync' },
-  unconfirmed: { label: 'account.enterCode', route: '/account/confirm' },
-  needsPro: { label: 'sync.seePro', route: '/subscription' },
-  proEnded: { label: 'sync.seePro', route: '/subscription' },
+  signedOut: { key: 'auth.signIn', route: '/sign-in?reason=sync' },
+  unconfirmed: { key: 'account.enterCode', route: '/account/confirm' },
+  needsPro: { key: 'sync.seePro', route: '/subscription' },
+  proEnded: { key: 'sync.seePro', route: '/subscription' },
 } as const;
 
 function StatusCard({ state, icon, tint, title, waiting, syncedAt }: SyncStatus): ReactNode {
@@ -44,7 +44,7 @@ function StatusCard({ state, icon, tint, title, waiting, syncedAt }: SyncStatus)
           {facts.join('\n')}
         </Text>
       )}
-      {way && <Button label={t(way.label)} onPress={() => router.navigate(way.route)} />}
+      {way && <Button label={t(way.key)} onPress={() => router.navigate(way.route)} />}
       {state !== 'signedOut' && state !== 'off' && (
         <RequestButton kind={way ? 'tinted' : 'primary'} icon="sync-outline" label={t('sync.now')} send={sync.now} />
       )}

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { describe, test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { SYNC_LIMITS } from '@/constants/sync';
 import { serverForTests } from '@/server/test/support/server';
 import { openAccount, signedInDevice, syncInTurn } from './support/account';
