@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { LIMITS } from '@/constants/limits';
 import { fold } from '@/helpers/fold';
 import { bowlSchema } from '@/schemas/records';
+import { sum } from './mixture';
 import { toStoredBowl } from './readBowls';
 import { applyAnswer, readFormula, readInDetail } from './readFormula';
 import cases from './reading/cases.json';
@@ -103,13 +104,23 @@ test('no text throws, and whatever is stored from it is a valid bowl', () => {
 });
 
 test('every name and figure is used or unread', () => {
-  const isUsed = (token, { label, brand, lines, developerPct, ratio, minutes }) => {
+  const isUsed = (token, { label, brand, lines, developerPct, ratio, minutes }, tokens) => {
     const names = fold([label, brand, ...lines.flatMap((line) => [line.brand, line.shade])].join(' '));
     if (token.kind === 'quoted') return names.includes(fold(token.text.slice(1, -1).replaceAll('""', '"').trim()));
     if (names.includes(fold(token.text))) return true;
     const measures = ratio || lines.some((line) => (line.amount ?? line.parts) === token.value);
-    const relates = ratio || lines.some((line) => line.parts);
-    const uses = { amount: measures, parts: measures, ratio: relates, equalParts: relates };
+    const colorInAll = sum(lines.filter((line) => !line.additive).map((line) => line.amount));
+    const isTotal = ({ unit, value }) => lines.length > 1 && unit && value === colorInAll;
+    const isSplit = tokens.some(isTotal);
+    const relates = ratio || isSplit || lines.some((line) => line.parts);
+    const uses = {
+      amount: measures || isTotal(token),
+      each: measures,
+      total: isTotal(token),
+      parts: measures || isSplit,
+      ratio: relates,
+      equalParts: relates,
+    };
     return {
       ...uses,
       strength: developerPct === token.value,
@@ -122,11 +133,11 @@ test('every name and figure is used or unread', () => {
     fc.property(anyText, (text) => {
       const readings = readInDetail(text);
       const lost = tokenize(text).filter(
-        (token) =>
+        (token, _, tokens) =>
           !statesNothing.test(token.kind) &&
           !readings.some(
             ({ bowl, unread }) =>
-              isUsed(token, bowl) || unread.some(({ start, end }) => start <= token.start && token.end <= end)
+              isUsed(token, bowl, tokens) || unread.some(({ start, end }) => start <= token.start && token.end <= end)
           )
       );
       expect(lost).toEqual([]);

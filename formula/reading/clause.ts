@@ -4,7 +4,7 @@ import { spanOf } from './spelling';
 import type { Fact, Span, Token, UnreadReason } from './types';
 
 const isProportion = ofKind('ratio', 'equalParts');
-const standsAlone = ofKind('ratio', 'minutes', 'equalParts', 'noDeveloper', 'aside');
+const standsAlone = ofKind('ratio', 'minutes', 'equalParts', 'noDeveloper', 'each', 'total');
 
 export function unread(run: readonly Span[], reason: UnreadReason, mayHoldColor = false): Fact {
   return { kind: 'unread', reason, mayHoldColor, ...spanOf(run) };
@@ -45,8 +45,13 @@ function isRemark(run: Token[], index: number, runs: Token[][]): boolean {
 
 /** The amount in `6N + 6G (2:1) 45g` may be that of all the color, so it is not given to the last shade. */
 function mayBeTotal(run: Token[], index: number, runs: Token[][]): boolean {
-  const endsClause = isQuantity(run[0]) && index === runs.length - 1;
+  const endsClause = run[0]?.kind === 'amount' && index === runs.length - 1;
   return endsClause && isProportion(runs[index - 1]?.[0]) && !isOfDeveloper(runs[index - 2]?.[0]);
+}
+
+/** The amount in `6N + 6G (2:1) 45g 20 vol` may be that of all the color, or the developer's. */
+function mayBeTotalOrDeveloper(run: Token[], index: number, runs: Token[][]): boolean {
+  return index === 2 && isProportion(runs[1]?.[0]) && isQuantity(run[0]) && isOfDeveloper(runs[3]?.[0]);
 }
 
 /** Reads the lines on either side of the developer, which takes the runs from `from` up to `to` with its amount. */
@@ -75,15 +80,16 @@ function isProse(fact: Fact, opensBowl: boolean): boolean {
 export function factsOf(source: string, tokens: Token[], opensBowl: boolean): Fact[] | undefined {
   const facts: Fact[] = [];
   const runs = runsOf(tokens).filter((run, index, all) => {
-    if (run[0]?.kind === 'aside' || isRemark(run, index, all) || mayBeTotal(run, index, all))
+    if (run[0]?.kind === 'aside' || isRemark(run, index, all) || mayBeTotalOrDeveloper(run, index, all))
       facts.push(unread(run, 'notUnderstood'));
-    else if (standsAlone(run[0])) facts.push(run[0]);
+    else if (standsAlone(run[0]) || mayBeTotal(run, index, all)) facts.push(...run);
     else return true;
     return false;
   });
   const shape = runs.map((run) => (isOfDeveloper(run[0]) ? 'd' : letterOf(run))).join('');
+  const partsDeveloper = /d[^d]+d/.test(shape) && shape !== 'dqd';
   // After a color, `60 g Something 6%` may be more color or the developer by its trade name.
-  if (/d[^d]+d/.test(shape) || (!opensBowl && /^(qw|wq)d/.test(shape))) return undefined;
+  if (partsDeveloper || (!opensBowl && /^(qw|wq)d/.test(shape))) return undefined;
 
   const from = `${shape}d`.indexOf('d');
   const to = Math.max(from, shape.lastIndexOf('d') + 1);

@@ -79,11 +79,12 @@ export function mixturesOf(source: string, tokens: Token[]): Fact[][] {
     const mayOpen: boolean = (state === 'closed' && after !== 'plus') || (state !== 'empty' && after === 'then');
     const opensBowl: boolean = state === 'empty' || (mayOpen && lastStrengthAt > (clause[0]?.start ?? 0));
     const isAfterword: boolean = mayOpen && !opensBowl && clause.every(mayBeProse);
-    const facts: Fact[] = (isAfterword
+    const isLoneAmount = after !== 'plus' && after !== 'then' && clause.length === 1 && clause[0]?.kind === 'amount';
+    const mayHoldColor: boolean = clause.some(isOfFormula) || (after === 'plus' && state !== 'closed');
+    const read: Fact[] | undefined = isAfterword
       ? undefined
-      : readClause(source, withNamedVolumes(clause), opensBowl, habits)) ?? [
-      unread(clause, 'notUnderstood', clause.some(isOfFormula) || (after === 'plus' && state !== 'closed')),
-    ];
+      : readClause(source, withNamedVolumes(clause), opensBowl, habits);
+    const facts: Fact[] = read ?? (isLoneAmount ? clause : [unread(clause, 'notUnderstood', mayHoldColor)]);
     const holdsColor = (fact: Fact): boolean =>
       fact.kind === 'unread' ? fact.mayHoldColor && opensBowl : isColor(fact);
     if (mayOpen && facts.some(holdsColor)) {

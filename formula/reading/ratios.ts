@@ -9,6 +9,8 @@ export type Stated<Value> = Span & { value: Value };
 export interface Ratios {
   /** The proportion of the colors, in their order. */
   parts?: number[];
+  /** The fact that states it. */
+  proportion?: Fact;
   /** Every statement of color to developer. */
   stated: Stated<string>[];
   unread: Fact[];
@@ -51,6 +53,7 @@ export function ratiosOf(facts: Fact[]): Ratios {
   const colors = facts.filter(isColor);
   const isComplete = !facts.some((fact) => fact.kind === 'unread' && fact.mayHoldColor);
   const lacksProportion = colors.every(isUnmeasured) && colors.length + Number(!isComplete) > 1;
+  const isHalfWeighed = colors.some(isUnmeasured) && !colors.every(isUnmeasured);
   const lastRatio = facts.filter(ofKind('ratio')).at(-1);
   const hasDeveloper = facts.some(isOfDeveloper);
   const said = facts.filter((fact) => fact.kind !== 'minutes' && (fact.kind !== 'unread' || fact.mayHoldColor));
@@ -70,7 +73,8 @@ export function ratiosOf(facts: Fact[]): Ratios {
       else if (value) state(fact, value);
       else result.unread.push(unread([fact], 'noRatio'));
     } else if (fact.kind === 'equalParts') {
-      if (isOpen && isComplete && !followsDeveloper) result.parts = colors.map(() => 1);
+      if (isOpen && isComplete && !followsDeveloper)
+        Object.assign(result, { proportion: fact, parts: colors.map(() => 1) });
       else if (!isOpen && hasDeveloper && (followsDeveloper || isOfDeveloper(said[index + 1]) || colors.length === 1))
         state(fact, '1:1');
       else result.unread.push(unread([fact], 'notUnderstood'));
@@ -79,8 +83,11 @@ export function ratiosOf(facts: Fact[]): Ratios {
       const mayBeProportion = isOpen && (!followsDeveloper || terms.length > 2);
       const fitsColors = mayBeProportion && isComplete && terms.length === colors.length;
       const isProportion = fact.isSetApart || fact !== lastRatio || terms.length > 2;
+      // `60g 6N + 6G (2:1)` is no ratio of color to developer.
+      const followsHalfWeighed = fact.isSetApart && isHalfWeighed && said[index - 1]?.kind === 'line';
       if (!terms.every((term) => term > 0)) result.unread.push(unread([fact], 'outOfRange'));
-      else if (fitsColors && isProportion) result.parts = terms;
+      else if (followsHalfWeighed) result.unread.push(unread([fact], 'notUnderstood'));
+      else if (fitsColors && isProportion) Object.assign(result, { proportion: fact, parts: terms });
       else if (fitsColors) {
         result.unread.push(unread([fact], 'ambiguous'));
         result.questions.push(ask(fact));

@@ -1,5 +1,6 @@
 import { LIMITS } from '@/constants/limits';
-import { isFiller, isOfFormula, isQuantity, isSeparator, ofKind } from './kinds';
+import { isCode, isFiller, isOfFormula, isQuantity, isSeparator, ofKind } from './kinds';
+import { isLowercase } from './lines';
 import { spanOf } from './spelling';
 import type { Separator, Token } from './types';
 
@@ -79,6 +80,24 @@ export function sectionsOf(tokens: Token[]): Section[] {
   return sections;
 }
 
+/** A name that stands alone at the head of a bowl is the brand of the shade after it, if that has none. */
+function withBrandsJoined(clauses: Clause[]): Clause[] {
+  const joined: Clause[] = [];
+  for (const clause of clauses) {
+    const head = joined.at(-1);
+    const isBrand =
+      (joined.length === 1 || head?.after === 'then') &&
+      head?.tokens.every((token) => token.kind === 'word' && !isLowercase(token));
+    const takesBrand =
+      (clause.after === 'comma' || clause.after === 'stop') &&
+      clause.tokens.some(isCode) &&
+      !clause.tokens.some(ofKind('word'));
+    if (head && isBrand && takesBrand) head.tokens.push(...clause.tokens);
+    else joined.push(clause);
+  }
+  return joined;
+}
+
 export function clausesOf(tokens: Token[]): Clause[] {
   let clause: Clause = { after: 'plus', tokens: [] };
   const clauses = [clause];
@@ -94,7 +113,7 @@ export function clausesOf(tokens: Token[]): Clause[] {
       clause.after = separator;
     }
   }
-  return clauses.filter((each) => each.tokens.length > 0);
+  return withBrandsJoined(clauses.filter((each) => each.tokens.length > 0));
 }
 
 /** A code, or what only its capital tells from grams. */

@@ -3,6 +3,7 @@ import { LIMITS } from '@/constants/limits';
 import { digitsOf } from '@/helpers/fold';
 import { bowlSchema, formulaLineSchema } from '@/schemas/records';
 import { amount, oxidantPct, ratio } from '@/schemas/values';
+import { withAmountsPlaced } from './amounts';
 import { unread } from './clause';
 import { isColor, isUnmeasured, ofKind } from './kinds';
 import { letterOf } from './lines';
@@ -70,7 +71,8 @@ function withBrands(lines: ReadLine[]): Pick<ReadBowl, 'brand' | 'lines'> {
 }
 
 /** Makes one bowl of a mixture's facts. What is out of range or contradicts another fact is left unread. */
-export function settle(source: string, stated: Fact[]): Omit<BowlReading, 'text'> {
+export function settle(source: string, mixture: Fact[]): Omit<BowlReading, 'text'> {
+  const stated = withAmountsPlaced(mixture);
   const questions: Question[] = [];
   const deniesDeveloper = stated.some(ofKind('noDeveloper')) && stated.some(ofKind('strength', 'developerAmount'));
   const addsDeveloperTwice = stated.filter(ofKind('developerAmount')).length > 1;

@@ -1,9 +1,9 @@
 import { volToPct } from '@/constants/oxidant';
-import { UNITS } from '@/constants/trade';
+import { UNITS, type Unit } from '@/constants/trade';
 import { DECIMAL, FRACTION, NUMBER, numberIn, POINT } from './numbers';
 import { anyOf, HANGUL, HIRAGANA, KANJI, KATAKANA, LETTER } from './spelling';
-import type { Meaning, PlainKind, WordKind } from './types';
-import { MEASURE_WORDS, UNIT_WORDS, WORDS } from './vocabulary';
+import type { Meaning, PlainKind, Share, WordKind } from './types';
+import { MEASURE_WORDS, SHARE_WORDS, UNIT_WORDS, WORDS } from './vocabulary';
 
 /** A pattern, and what a match of it means. Giving nothing passes the text on to the next rule. */
 type Rule = [pattern: string, means: PlainKind | ((match: string[]) => Meaning | undefined)];
@@ -45,8 +45,19 @@ function namedStrength([, digits = '']: string[]): Meaning {
   return /^([1-4]0|[123]5)$/.test(digits) ? strength(volToPct(Number(digits))) : { kind: 'unclear' };
 }
 
+const amountIn = (unit: Unit): string =>
+  `(${FRACTION}|${NUMBER})(?: ${anyOf(article)})?${GAP}${anyOf(UNIT_WORDS[unit])}`;
+
+const shareRules = (Object.keys(SHARE_WORDS) as Share[]).flatMap((kind) =>
+  UNITS.map((unit): Rule => [
+    // In `6G total 60g` the word belongs to the amount after it.
+    `${anyOf(SHARE_WORDS[kind].before)}:? ?${amountIn(unit)}|${amountIn(unit)} ?${anyOf(SHARE_WORDS[kind].after)}(?!:? ?${DECIMAL} ?${WEIGHT})`,
+    ([, after, before]) => ({ kind, value: numberIn(after ?? before), unit }),
+  ])
+);
+
 const amountRules = UNITS.map((unit): Rule => [
-  `(${FRACTION}|${NUMBER})(?: ${anyOf(article)})?${GAP}${anyOf(UNIT_WORDS[unit])}`,
+  amountIn(unit),
   ([whole = '', number]) => {
     if (/^0\d+g/.test(whole)) return undefined;
     const doubt = /^([1-9]|1[0-2])( ?g|g[rm])$/.test(whole) ? 'grams' : undefined;
@@ -74,13 +85,16 @@ export const RULES: Rule[] = [
   [`\\d{1,4},\\d{1,4},\\d{1,4} ?${MEASURE}|${LETTER}{1,3}\\d{2,9}${WEIGHT}`, 'unclear'],
   // One amount for several shades in brackets.
   [`(?<=\\d ?${WEIGHT} ?)\\(${CODE}(?: ?\\+ ?${CODE}){1,5}\\)`, 'unclear'],
-  // Multiples, and the Russian for "each".
-  [`[x×*] ?\\d(?![\\d.,/-]| ?${LETTER})|\\d ?[x×](?!${LETTER})|по(?= \\d{1,3} ?${WEIGHT})`, 'unclear'],
+  ...shareRules,
+  // Multiples.
+  [`[x×*] ?\\d(?![\\d.,/-]| ?${LETTER})|\\d ?[x×](?!${LETTER})`, 'unclear'],
 
   [`[(\\[] ?(${RATIO}) ?[)\\]]|= ?(${RATIO})`, ([, bracketed, equated]) => ratio(bracketed ?? equated, true)],
   [RATIO, ([whole]) => ratio(whole, false)],
   [`(${DECIMAL})${anyOf(times)}`, ([, factor]) => ratio(`1:${factor}`, false)],
   ...amountRules,
+  [`[x×](?= ?${NUMBER}${GAP}${MINUTES})`, 'filler'],
+  [`(?<= )${anyOf(to)}(?= ${NUMBER}${GAP}${PARTS})`, 'plus'],
   [`(${NUMBER})${GAP}(?=${STRENGTH})${anyOf(percent)}`, ([, number]) => strength(numberIn(number))],
   [`${anyOf(percentFirst)} ?(${NUMBER})${NUMBER_END}`, ([, number]) => strength(numberIn(number))],
   [`(?!\\d{1,9}[.,]\\d\\d)(${NUMBER})${GAP}${anyOf(volumes)}`, ([, number]) => strength(volToPct(numberIn(number)))],

@@ -4,6 +4,7 @@ import { RULES } from './tokenRules';
 import type { Meaning, Token } from './types';
 
 const takesAmount = ofKind('code', 'strength', 'developer');
+const isShared = ofKind('each', 'total');
 const MATCHERS = RULES.map(([pattern, means]) => ({ pattern: new RegExp(pattern, 'y'), means }));
 
 function matchAt(plain: string, offset: number): { meaning?: Meaning; length: number } {
@@ -24,6 +25,8 @@ function inContext(token: Token, earlier: Token[]): Token {
   if (text === '.' && before?.kind === 'amount' && !takesAmount(earlier.at(-2)))
     return { kind: 'mark', text, start, end };
   if ('value' in token && Number.isNaN(token.value)) return { kind: 'unclear', text, start, end };
+  // The `6G` of `6N + 6A + 6G each` is no amount.
+  if (isShared(token) && /^(0\d+[gG]|(\d|1[0-2]) ?G)/.test(text)) return { kind: 'unclear', text, start, end };
   // The tone of a dictated `8 A` or `6 NA` is no little word.
   const isTone = before?.kind === 'code' && /^\d+$/.test(before.text) && /^[A-Z]{1,2}$|^n?a$/.test(text);
   return isTone && token.kind !== 'developer' ? { kind: 'word', text, start, end } : token;

@@ -71,11 +71,15 @@ export type WordKind =
 /** An `unclear` token leaves its whole clause unread, and an `aside` only itself. */
 export type PlainKind = WordKind | 'word' | 'code' | 'quoted' | 'colon' | 'mark' | 'aside';
 
+/** How one amount holds for several colors. */
+export type Share = 'each' | 'total';
+
 export type Quantity = { kind: 'amount'; value: number; unit: Unit } | { kind: 'parts'; value: number };
 
 /** `doubt` marks what is spelled like a shade and like something else: `6g` may be grams, and `10V` volumes. */
 export type Meaning = { doubt?: 'grams' | 'volumes' } & (
   | Quantity
+  | { kind: Share; value: number; unit: Unit }
   | { kind: 'strength' | 'minutes'; value: number }
   | { kind: 'ratio'; terms: number[]; isSetApart: boolean }
   | { kind: PlainKind }

@@ -1,5 +1,5 @@
 import type { Unit, Zone } from '@/constants/trade';
-import type { WordKind } from './types';
+import type { Share, WordKind } from './types';
 
 // Lists are comma-separated and blind to case and accents. A closing * stands for any ending.
 
@@ -11,7 +11,7 @@ export const UNIT_WORDS: Record<Unit, string> = {
 };
 
 export const MEASURE_WORDS = {
-  percent: `%, percent, per cent, pct, por ciento, por cento, pour cent, pourcent, prozent, per cento, percento,
+  percent: `%, %ig, percent, per cent, pct, por ciento, por cento, pour cent, pourcent, prozent, per cento, percento,
     procent*, процент*, відсот*, パーセント, 퍼센트, 프로`,
   percentFirst: '%, yüzde',
   volumes: 'vol, vols, volum*, vl, вол, волюм*, об, объем*, ボリューム, 볼륨',
@@ -27,6 +27,18 @@ export const MEASURE_WORDS = {
   article: 'a, an, of an',
   /** Korean writes these onto the end of a word. */
   particle: '은, 는, 을, 를, 에, 에는, 로, 으로, 와, 과, 랑, 이랑, 하고',
+};
+
+/** Words that make one amount hold for several colors, by the side of it on which they stand. */
+export const SHARE_WORDS: Record<Share, { before: string; after: string }> = {
+  each: {
+    before: 'je, jeweils, po, по, 各, 각, 각각',
+    after: 'each, of each, de cada, cada, cada uno, de cada uno, cada um, de cada um, de chaque, chacun, ciascuno, 씩',
+  },
+  total: {
+    before: 'total, totale, insgesamt, gesamt, razem, всего, итого, всього, toplam, 合計, 총',
+    after: 'total, in total, in all, en total, no total, au total, in totale, insgesamt, gesamt',
+  },
 };
 
 const ALL_OVER = 'all over, 全体, 전체';
@@ -50,6 +62,7 @@ export const WORDS: Record<WordKind, string> = {
   filler: `of, for, at, on, in, the, @, de, del, do, da, por, durante, en, na, nas, du, d', à, pendant, sur, für, auf, di,
     per, su, przez, по, için, を, で, は, に, の, 1剤, 1液, 1제, 염모제, 동안, 을, 를, 로`,
   field: `time, processing time, process, processed, processing, leave, leave on, ratio, mix, mixed, mixing ratio,
+    formula, brand, shade, amount, add, use, used,
     tiempo, exposición, proporción, mezcla, dejar, tempo, pausa, proporção, deixar, temps, pause, pose, mélange,
     zeit, einwirkzeit, ewz, einwirken, verhältnis, im verhältnis, mischung, mischungsverhältnis, posa, rapporto,
     czas, proporcj*, время, выдержк*, пропорци*, соотношени*, час, витримк*, пропорці*, süre, bekleme, oran*,
@@ -64,6 +77,7 @@ export const WORDS: Record<WordKind, string> = {
     'nape',
   ].join(', '),
   service: `toner, toning, gloss, glaze, highlights, lowlights, foils, balayage, root smudge, root shadow, root melt,
+    retouch, touch up, touch-up,
     matiz, mechas, tonalizante, patine, mèches, glossing, strähnen, tönung, tonalizzante, tonowanie, тонирование,
     тонировка, мелирование, осветление, тонування, освітлення, cila, トナー, 토너`,
   developer: `developer, dev, cream developer, peroxid*, ox, oxi, oxy, oxid*, oxyd*, oxig*, oxyg*, h2o2, activator,
@@ -80,9 +94,9 @@ export const WORDS: Record<WordKind, string> = {
   product: `lightener, bleach, powder, clay, clear, booster, violet, blue, red, pink, purple, green, yellow, orange,
     silver, copper, gold, ash, decolorante, polvo, violeta, azul, rojo, descolorante, pó, poudre, décolorant*,
     blondierung, blondierpulver, polvere, rozjaśniacz*, puder, порош*, пудр*, корректор*, коректор*, açıcı, toz,
-    ブリーチ, クリア, アッシュ, 탈색제, 클리어`,
+    special mix, blondor plex, bonder inside, ブリーチ, クリア, アッシュ, 탈색제, 클리어`,
   additive: `olaplex, wellaplex, fibreplex, fiberplex, smartbond, bondpro, b3, plex, bond builder, bonder, ph-bonder,
-    олаплекс*, плекс*, オラプレックス, ファイバープレックス, プレックス, 올라플렉스, 플렉스`,
+    k18, water, conditioner, олаплекс*, плекс*, オラプレックス, ファイバープレックス, プレックス, 올라플렉스, 플렉스`,
   additiveMark: 'additive, aditivo, additif, zusatz, additiv, additivo, dodatek, добавка, katkı, 添加剤, 첨가제',
   unclear: `or, not, no, never, without, instead, maybe, about, approx*, around, if, was, next, last, try, each, total,
     more, less, extra, minus, than, up to, double, twice, quarter, third, thousand, dash, pinch, splash, touch of, bit,
