@@ -2,8 +2,17 @@ import { DATE_ORDERS, NAME_ROLES, type ColumnRole } from '@/constants/import';
 import { fold } from '@/helpers/fold';
 import { readBirthDate } from './birthDates';
 import { valuesIn, type Row } from './grid';
-import { meaningOf, saysNo, type Meaning } from './headerMeaning';
-import { ENOUGH_VALUES, hasLetters, isEastAsian, kindOfColumn, looksLikeName, mostly, type Kind } from './valueKinds';
+import { meaningOf, mentions, saysAnniversary, saysNo, type Meaning } from './headerMeaning';
+import {
+  ENOUGH_VALUES,
+  hasLetters,
+  isContact,
+  isEastAsian,
+  kindOfColumn,
+  looksLikeName,
+  mostly,
+  type Kind,
+} from './valueKinds';
 
 interface Draft {
   index: number;
@@ -21,17 +30,21 @@ const EXPORT_SIGNS = 3;
 
 export const isNameRole = (role: ColumnRole | undefined): boolean => NAME_ROLES.some((name) => name === role);
 
-function roleByHeader({ index, meaning, kind }: Draft, rows: Row[], isExport: boolean): ColumnRole | undefined {
+function roleByHeader({ index, meaning, kind, values }: Draft, rows: Row[], isExport: boolean): ColumnRole | undefined {
   switch (meaning) {
     case 'name':
     case 'maybePhone':
-      return kind === 'date' ? undefined : kind;
+      if (kind) return kind === 'date' ? undefined : kind;
+      return mostly(values, isContact) ? 'phone' : undefined;
     // `First` and `Last` also head columns of visits.
     case 'firstName':
     case 'lastName':
       return kind ? undefined : meaning;
     case 'mobile':
       return 'phone';
+    case 'birthMonth':
+    case 'birthYear':
+      return 'birthDate';
     case 'aside':
       return 'addToNotes';
     case 'bookkeeping':
@@ -68,6 +81,13 @@ function settlePlainName(columns: Draft[], rows: Row[]): void {
   else if (!first || !last) plain.role = first ? 'lastName' : 'firstName';
 }
 
+/** `Aniversario` is a birthday in Portuguese, and a wedding day beside the Spanish `Cumpleaños`. */
+function settleAnniversary(columns: Draft[]): void {
+  const births = columns.filter(({ meaning }) => meaning === 'birthDate');
+  const doubtful = births.filter(({ header }) => saysAnniversary(header));
+  if (doubtful.length < births.length) for (const column of doubtful) column.role = 'addToNotes';
+}
+
 function looksLikeBirthDate(value: string, today: string): boolean {
   const date = DATE_ORDERS.map((order) => readBirthDate(value, order, today)).find(Boolean);
   if (!date) return false;
@@ -82,9 +102,11 @@ function settleByValues(columns: Draft[], today: string): void {
   for (const column of columns) {
     const { meaning, kind, header, values } = column;
     if (meaning || !kind) continue;
-    if (kind === 'date' && (header || !mostly(values, (value) => looksLikeBirthDate(value, today)))) continue;
+    if (kind === 'date' && header && !mentions(header, 'birthDate')) continue;
+    if (kind === 'date' && !mostly(values, (value) => looksLikeBirthDate(value, today))) continue;
     // Bare digits under an unknown header may be a card or tax number.
-    if (kind === 'phone' && header && values.every((value) => /^[1-9]\d*$/.test(value))) continue;
+    const isUnknown = header && !mentions(header, 'phone', 'mobile');
+    if (kind === 'phone' && isUnknown && values.every((value) => /^[1-9]\d*$/.test(value))) continue;
     const role = kind === 'date' ? 'birthDate' : kind;
     if (!columns.some((other) => other.role === role)) column.role = role;
   }
@@ -110,6 +132,18 @@ function settleNameByValues(columns: Draft[]): void {
   else [name.role, next.role] = ['firstName', 'lastName'];
 }
 
+/** A name's header that comes again starts another person's details, which must not fill this one's gaps. */
+function setAsideSecondPerson(columns: Draft[]): void {
+  const name = columns.find(({ role }) => isNameRole(role));
+  if (!name?.header) return;
+  const again = columns.find(({ header, index }) => header === name.header && index > name.index);
+  if (!again) return;
+  const earlier = columns.slice(0, again.index).map(({ header }) => header);
+  for (const column of columns.slice(again.index)) {
+    if (column.role !== 'ignore' && earlier.includes(column.header)) column.role = undefined;
+  }
+}
+
 function numbersTheRows({ index, header, meaning, values }: Draft): boolean {
   const mayNumber = index === 0 && (values.length > 1 || !hasLetters(header) || meaning === 'bookkeeping');
   return mayNumber && values.every((value, row) => Number(value) === row + 1);
@@ -124,8 +158,10 @@ export function chooseRoles(headers: string[], rows: Row[], today: string): Colu
   const isExport = columns.filter(({ meaning }) => meaning === 'bookkeeping').length >= EXPORT_SIGNS;
   for (const column of columns) column.role = roleByHeader(column, rows, isExport);
   settlePlainName(columns, rows);
+  settleAnniversary(columns);
   settleByValues(columns, today);
   if (!columns.some(({ role }) => isNameRole(role))) settleNameByValues(columns);
+  setAsideSecondPerson(columns);
   return columns.map(
     (column) => column.role ?? (column.values.length === 0 || numbersTheRows(column) ? 'ignore' : 'addToNotes')
   );

@@ -28,6 +28,15 @@ test.each([
   { notes: '7N' },
 ])('%j is someone else', (change) => expect(added([zoe, { ...zoe, ...change }])).toHaveLength(2));
 
+test.each([
+  ['415-555-0100', '515-555-0100', 2],
+  ['20 12 34 56', '+45 20 12 34 56', 1],
+  ['8 912 345-67-89', '+7 912 345-67-89', 1],
+  ['06 12 34 56 78', '+33 6 12 34 56 78', 1],
+])('namesakes with the phones %s and %s make %i', (first, second, count) =>
+  expect(added([first, second].map((phone) => ({ name: 'Ada', phone })))).toHaveLength(count)
+);
+
 test('a duplicate in the list hands its extra details to the first', () => {
   const list = [
     { name: 'Ada', birthDate: '--03-04' },

@@ -1,5 +1,6 @@
 import { digitsOf, fold } from '@/helpers/fold';
 import type { ClientDetails } from '@/schemas/forms/clientForm';
+import { WHOLE_PHONE_DIGITS } from './contactValues';
 
 export type Verdict<Existing> =
   /** `client` also holds the details that only its later duplicates have. */
@@ -8,14 +9,20 @@ export type Verdict<Existing> =
   | { kind: 'duplicate'; of: number }
   | { kind: 'alreadyInBook'; existing: Existing };
 
-/** Enough of a phone's end to tell it, with or without its country code. */
-const PHONE_END = 9;
+/** What comes before the last ten digits only says how to dial, as Russia's 8 and +7 do. */
+const NATIONAL_DIGITS = 10;
+
+/** Whether one is the other with a country or area code. */
+function phonesAgree(...phones: (string | undefined)[]): boolean {
+  const [a = '', b = ''] = phones.map((phone = '') => digitsOf(phone).slice(-NATIONAL_DIGITS).replace(/^0+/, ''));
+  return a.endsWith(b) || b.endsWith(a);
+}
 
 /** The details that tell namesakes apart; empty where unknown. The year is its own, since a birth date may lack it. */
 function detailsOf({ phone = '', email = '', birthDate = '', notes = '' }: ClientDetails): string[] {
   const year = birthDate.startsWith('-') ? '' : birthDate.slice(0, 4);
   const text = notes.toLowerCase().replace(/\s+/g, ' ');
-  return [digitsOf(phone).slice(-PHONE_END), email.toLowerCase(), birthDate.slice(-5), year, text];
+  return [digitsOf(phone).slice(-WHOLE_PHONE_DIGITS), email.toLowerCase(), birthDate.slice(-5), year, text];
 }
 
 /** `shape` has a bit for each detail to keep. */
@@ -54,8 +61,10 @@ class Namesakes {
       this.people.forEach((person, id) => this.file(shape, id, person));
     }
     for (let shared = shape; ; shared = (shared - 1) & shape) {
-      const [id] = this.indexes.get(shape)?.get(keyOf(details, shared)) ?? [];
-      if (id !== undefined || shared === 0) return id;
+      for (const id of this.indexes.get(shape)?.get(keyOf(details, shared)) ?? []) {
+        if (phonesAgree(client.phone, this.people.get(id)?.phone)) return id;
+      }
+      if (shared === 0) return undefined;
     }
   }
 }

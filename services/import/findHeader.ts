@@ -1,12 +1,10 @@
 import { IMPORT_LIMITS } from '@/constants/import';
 import { filledCells, valuesIn, type Row } from './grid';
 import { meaningOf, saysName } from './headerMeaning';
-import { hasLetters, kindOf, kindOfColumn } from './valueKinds';
+import { hasLetters, isContact, kindOf, kindOfColumn } from './valueKinds';
 
 /** How many filled rows may come before the header. */
 export const OPENING_ROWS = 30;
-
-const isContact = (cell: string): boolean => (kindOf(cell) ?? 'date') !== 'date';
 
 /** How many different things the cells name. A row with a phone or an email is somebody's, and names none. */
 export function headerScore(cells: string[]): number {

@@ -1,5 +1,5 @@
 import { FIELD_HEADERS, FILLERS, JOINED_FILLERS, type Field } from './vocabulary/fields';
-import { ASIDES, JOINED_ASIDES, NO, OTHER_HEADERS, TOTALS } from './vocabulary/others';
+import { ANNIVERSARIES, ASIDES, JOINED_ASIDES, NO, OTHER_HEADERS, TOTALS } from './vocabulary/others';
 import { keyOf, keysOf, wordFinder, wordsOf } from './vocabulary/words';
 
 export type Meaning = Field | keyof typeof OTHER_HEADERS;
@@ -9,6 +9,7 @@ const fillers = new Set(keysOf(FILLERS));
 const joinedFiller = new RegExp(`^(${keysOf(JOINED_FILLERS).join('|')})`);
 const hasAside = wordFinder(ASIDES, JOINED_ASIDES);
 const totals = new Set(keysOf(TOTALS));
+const anniversaries = new Set(keysOf(ANNIVERSARIES));
 const noes = new Set(keysOf(NO));
 
 function gistOf(words: string[]): string {
@@ -39,6 +40,12 @@ export function meaningOf(header: string): Meaning | undefined {
   const hint = header.search(/[(（[/／&\n]/);
   return hint > 0 ? meaningOf(header.slice(0, hint)) : undefined;
 }
+
+/** Whether any one word of a header has one of the meanings, as in `Best phone to reach you`. */
+export const mentions = (header: string, ...wanted: Meaning[]): boolean =>
+  wordsOf(header).some((word) => wanted.some((meaning) => meaning === meanings.get(word)));
+
+export const saysAnniversary = (header: string): boolean => anniversaries.has(keyOf(header));
 
 export const saysTotal = (text: string): boolean => totals.has(gistOf(wordsOf(text.replace(/\d.*/, ''))));
 

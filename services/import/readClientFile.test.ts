@@ -4,6 +4,7 @@ import samples from '@/test/fixtures/imports/expected.json';
 import { clientsOf, read } from '@/test/fixtures/imports/read';
 import { SHEETS } from '../export/csvSheets';
 import { csvText } from '../export/csvText';
+import { readClients } from './readClients';
 
 const reasons = ({ skipped }) => skipped.map(({ row, reason }) => `${row} ${reason}`);
 
@@ -65,6 +66,8 @@ test.each([
   ['spaces around quotes', 'name, phone, notes\n"Ada Stone" , 555-010-0001, "6N, 20 vol"'],
   ['a title with commas', 'Hue, Salon, 555-010-9999\n\n;Name;Phone;Notes;;\n;;\n;Ada Stone;555-010-0001;6N, 20 vol;;'],
   ['a fence around it', '```csv\nName,Phone,Notes\nAda Stone,555-010-0001,"6N, 20 vol"\n```'],
+  ['each line in one cell', '"Name,Phone,Notes"\n"Ada Stone,555-010-0001,""6N, 20 vol"""'],
+  ['index letters', 'Name,Phone,Notes\nS,,\nAda Stone,555-010-0001,"6N, 20 vol"'],
   ['no header', 'Ada Stone;555-010-0001;6N, 20 vol'],
   ['a title and no header', 'Client list\nAda,Stone,555-010-0001,"6N, 20 vol"'],
   ['numbered rows', '#,Name,Phone,Notes\n1,Ada Stone,555-010-0001,"6N, 20 vol"'],
@@ -105,6 +108,61 @@ test('a bad email or date goes into the notes, and a phone given twice does not'
   expect(await clientsOf(file)).toEqual([
     { name: 'Ada', phone: '5550100001', notes: 'Email: ada1990123 at home\nDOB: 2/30/1990' },
   ]);
+});
+
+test.each([
+  [
+    'a note that begins with a quotation',
+    'Name\tNotes\nAda\t"ash" not "gold"',
+    [{ name: 'Ada', notes: '"ash" not "gold"' }],
+  ],
+  ['a quotation inside a quoted cell', 'Name,Notes\nAda,"6N,""ash"" only"', [{ name: 'Ada', notes: '6N,"ash" only' }]],
+  ['one column of names with commas', '"Last name, First name"\n"Stone, Ada"', [{ name: 'Stone, Ada' }]],
+  [
+    'a form’s questions',
+    'Timestamp,Your name,Best phone to reach you,When is your birthday?\n1/2/2026 10:00,Ada,5550100001,4/15/1988',
+    [{ name: 'Ada', phone: '5550100001', birthDate: '1988-04-15', notes: 'Timestamp: 1/2/2026 10:00' }],
+  ],
+  [
+    'another date that mentions the birthday',
+    'Name,Birthday gift sent\nAda,4/15/2026',
+    [{ name: 'Ada', notes: 'Birthday gift sent: 4/15/2026' }],
+  ],
+  [
+    'a wedding day before the birthday',
+    'Nombre,Aniversario,Cumpleaños\nAna,22/06/2010,13/04/1985',
+    [{ name: 'Ana', birthDate: '1985-04-13', notes: 'Aniversario: 22/06/2010' }],
+  ],
+  [
+    'a birth date in three columns',
+    'Name,Birth Month,Birth Day,Birth Year\nAda,4,5,1988\nBo,March,3,\nCy,4,,05',
+    [
+      { name: 'Ada', birthDate: '1988-04-05' },
+      { name: 'Bo', birthDate: '--03-03' },
+      { name: 'Cy', notes: 'Birth Month: 4\nBirth Year: 05' },
+    ],
+  ],
+  [
+    'one column for any way of contact',
+    'Client,Contact\nAda,555-010-0001\nBo,bo@example.com\nCy,@cy',
+    [
+      { name: 'Ada', phone: '555-010-0001' },
+      { name: 'Bo', email: 'bo@example.com' },
+      { name: 'Cy', notes: 'Contact: @cy' },
+    ],
+  ],
+  [
+    'two lists side by side',
+    'Name,Phone,,Name,Phone\nAda,,,Bo,555-010-0002',
+    [{ name: 'Ada', notes: 'Name: Bo\nPhone: 555-010-0002' }],
+  ],
+  ['a remark after the last name', 'Name,Phone\nBo (ref: Ada),', [{ name: 'Bo (ref: Ada)' }]],
+])('a sheet with %s', async (_, file, clients) => expect(await clientsOf(file)).toEqual(clients));
+
+test('a header alone is an empty file, and previews as nobody', async () => {
+  await expect(read('Name,Phone')).rejects.toMatchObject({ code: 'empty' });
+  const { sheet, match } = await read('Name,Phone\nAda');
+  expect(readClients({ ...sheet, rows: sheet.rows.slice(0, 1) }, match).clients).toEqual([]);
 });
 
 test('text too long for a card is cut, and the rest is kept or reported', async () => {

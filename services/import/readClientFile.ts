@@ -1,5 +1,6 @@
 import type { ClientDetails } from '@/schemas/forms/clientForm';
 import type { Sheet } from './grid';
+import { ImportError } from './importError';
 import { chooseSheet, matchColumns, type Match, type MatchOptions } from './matchColumns';
 import { readClients, type ClientList, type ReadOptions } from './readClients';
 import { readSheets } from './readSheets';
@@ -19,5 +20,6 @@ export async function readClientFile<Existing extends ClientDetails = ClientDeta
   const sheets = await readSheets(bytes, options.fileName);
   const sheet = chooseSheet(sheets, options);
   const match = matchColumns(sheet, options);
+  if (!sheet.rows.some(({ number }) => number > match.headerRow)) throw new ImportError('empty');
   return { sheets, sheet, match, ...readClients(sheet, match, options) };
 }

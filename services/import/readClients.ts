@@ -6,7 +6,7 @@ import { filledCells, type Row, type Sheet } from './grid';
 import { saysTotal } from './headerMeaning';
 import { ImportError } from './importError';
 import type { Match } from './matchColumns';
-import { isCaption, repeats } from './otherRows';
+import { isCaption, isIndexLetter, repeats } from './otherRows';
 import { rowReader } from './rowReader';
 
 type NoClient = 'caption' | 'repeatedHeader' | 'totals' | 'noName';
@@ -48,7 +48,6 @@ export function readClients<Existing extends ClientDetails = ClientDetails>(
   { headerRow, columns }: Match,
   { today = dayOf(new Date()), existing }: ReadOptions<Existing> = {}
 ): ClientList<Existing> {
-  if (!rows.some(({ number }) => number > headerRow)) throw new ImportError('empty');
   if (!columns.some(({ role }) => isNameRole(role))) throw new ImportError('noNameColumn');
   const header = rows.find(({ number }) => number === headerRow);
   const readRow = rowReader(columns, today);
@@ -59,7 +58,7 @@ export function readClients<Existing extends ClientDetails = ClientDetails>(
     if (row.number < headerRow) return 'caption';
     if (header && repeats(row, header)) return 'repeatedHeader';
     if (isTotals(row, client)) return 'totals';
-    if (isCaption(rows, at, headerRow)) return 'caption';
+    if (isCaption(rows, at, headerRow) || isIndexLetter(row, rows[at + 1])) return 'caption';
     return client.name ? undefined : 'noName';
   }
 

@@ -1,6 +1,7 @@
 import { parse } from 'papaparse';
 import { headerScore, OPENING_ROWS } from './findHeader';
-import { addRow, type Row } from './grid';
+import { addRow, widthOf, type Row } from './grid';
+import { meaningOf } from './headerMeaning';
 import { ImportError } from './importError';
 
 /** The comma is last, so it loses a tie: names and notes are full of commas. */
@@ -23,10 +24,18 @@ function chooseSeparator(text: string): string {
   return scored.reduce((best, next) => (next.score > best.score ? next : best)).delimiter;
 }
 
-/** People type a space after the separator, and a parser then takes the opening quote for text. */
-function closeUpQuotes(text: string, delimiter: string): string {
+/**
+ * A parser takes an opening quote after a space for text, and a cell that only begins with a quotation, such as
+ * `"ash" not gold`, for one that never ends.
+ */
+function mendQuotes(text: string, delimiter: string): string {
   const mark = delimiter.replace(/\W/, '\\$&');
-  return text.replace(new RegExp(`(^|${mark}) *("[^"]*(?:""[^"]*)*") *(?=${mark}|$)`, 'gm'), '$1$2');
+  const quoted = `("[^"]*(?:""[^"]*)*") *(?=${mark}|$)`;
+  const quoting = `("[^"${mark}\n]+"[^"${mark}\n][^${mark}\n]*)`;
+  return text.replace(
+    new RegExp(`(^|${mark}) *(?:${quoted}|${quoting})`, 'gm'),
+    (_, before: string, whole: string | undefined, bare: string) => before + (whole ?? `"${bare.replace(/"/g, '""')}"`)
+  );
 }
 
 export function readDelimited(written: string): Row[] {
@@ -37,7 +46,7 @@ export function readDelimited(written: string): Row[] {
 
   const rows: Row[] = [];
   let number = 0;
-  parse<string[]>(closeUpQuotes(text, delimiter), {
+  parse<string[]>(mendQuotes(text, delimiter), {
     delimiter,
     newline: '\n',
     step({ data, errors }) {
@@ -47,4 +56,13 @@ export function readDelimited(written: string): Row[] {
     },
   });
   return rows;
+}
+
+/** A spreadsheet that expects another separator puts each line of a CSV into one cell, and saves it so. */
+export function splitLoneColumn(rows: Row[]): Row[] {
+  const top = rows[0]?.cells[0] ?? '';
+  if (widthOf(rows) > 1 || meaningOf(top) || !SEPARATORS.some((mark) => headerScore(top.split(mark)) > 1)) return rows;
+  const lines: string[] = [];
+  for (const { number, cells } of rows) lines[number - 1] = cells.join('');
+  return readDelimited(lines.join('\n'));
 }

@@ -1,7 +1,7 @@
 import { IMPORT_LIMITS } from '@/constants/import';
 import type { Sheet } from './grid';
 import { ImportError, type ImportErrorCode } from './importError';
-import { readDelimited } from './readDelimited';
+import { readDelimited, splitLoneColumn } from './readDelimited';
 import { readWorkbook } from './readWorkbook';
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
@@ -43,7 +43,9 @@ async function readAllSheets(bytes: Uint8Array, fileName: string): Promise<Sheet
 /** The sheets that hold something; a text file is one sheet. The content decides the format, not the name. */
 export async function readSheets(bytes: Uint8Array, fileName: string): Promise<[Sheet, ...Sheet[]]> {
   if (bytes.length > IMPORT_LIMITS.fileBytes) throw new ImportError('tooLarge');
-  const [first, ...others] = (await readAllSheets(bytes, fileName)).filter(({ rows }) => rows.length > 0);
+  const [first, ...others] = (await readAllSheets(bytes, fileName))
+    .map((sheet) => ({ ...sheet, rows: splitLoneColumn(sheet.rows) }))
+    .filter(({ rows }) => rows.length > 0);
   if (!first) throw new ImportError('empty');
   return [first, ...others];
 }

@@ -23,6 +23,8 @@ interface Value {
   text: string;
 }
 
+const DATE_PARTS: Meaning[] = ['birthDate', 'birthMonth', 'birthYear'];
+
 const labelled = ({ column, text }: Value): string => (column.label ? `${column.label}: ${text}` : text);
 
 const joined = (values: Value[]): string => values.map(({ text }) => text).join(' ');
@@ -61,6 +63,23 @@ function takeContacts(client: ClientDetails, values: Value[], spare: Value[]): v
   }
 }
 
+/** The date that a row spreads over columns for the day, the month and perhaps the year. */
+function dateFromParts(values: Value[], today: string): string | undefined {
+  const parts = DATE_PARTS.flatMap((part) => values.find(({ column }) => column.meaning === part) ?? []);
+  const isSpread = parts.length === values.length && parts[1]?.column.meaning === 'birthMonth';
+  return isSpread ? readBirthDate(joined(parts), 'dayFirst', today) : undefined;
+}
+
+function takeBirthDate(client: ClientDetails, values: Value[], spare: Value[], today: string): void {
+  const dates = values.map(({ column, text }) =>
+    column.role === 'birthDate' ? readBirthDate(text, column.dates.order, today) : undefined
+  );
+  const whole = dates.find(Boolean);
+  const date = whole ?? dateFromParts(values, today);
+  if (date) client.birthDate = date;
+  if (date === whole) spare.push(...values.filter((_, at) => !whole || dates[at] !== whole));
+}
+
 /** Gives the function that turns a row into a client. */
 export function rowReader(columns: Column[], today: string): (row: Row) => RowReading {
   const byRole = new Map<ColumnRole, Source[]>();
@@ -94,11 +113,7 @@ export function rowReader(columns: Column[], today: string): (row: Row) => RowRe
       .filter(({ text }) => !name.includes(text) && !fold(name).includes(fold(text)));
 
     takeContacts(client, valuesOf('phone', 'email'), spare);
-    for (const { column, text } of valuesOf('birthDate')) {
-      const date = column.role === 'birthDate' && readBirthDate(text, column.dates.order, today);
-      if (date) client.birthDate ??= date;
-      if (!date || date !== client.birthDate) spare.push({ column, text });
-    }
+    takeBirthDate(client, valuesOf('birthDate'), spare, today);
 
     const added = valuesOf('addToNotes').filter(({ column, text }) => column.meaning !== 'flag' || !saysNo(text));
     const allNotes = valuesOf('notes')

@@ -27,6 +27,8 @@ export function kindOf(value: string): Kind | undefined {
   return isNumber && isPhone(first) ? 'phone' : undefined;
 }
 
+export const isContact = (value: string): boolean => (kindOf(value) ?? 'date') !== 'date';
+
 export function kindOfColumn(values: string[]): Kind | undefined {
   const kinds = values.map((value) => kindOf(value) ?? '');
   return (['phone', 'email', 'date'] as const).find((kind) => mostly(kinds, (found) => found === kind));

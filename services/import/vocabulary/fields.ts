@@ -15,7 +15,8 @@ export const FIELD_HEADERS: Record<string, Partial<Record<Field, string>>> = {
     phone: `phone, phones, telephone, tel, ph, whatsapp, viber, sms, contact number, day phone, daytime phone,
       night phone, evening phone, landline`,
     email: 'email, emails, mail',
-    birthDate: 'birthday, birthdays, birth date, date of birth, dob, bday, birth, born',
+    birthDate:
+      'birthday, birthdays, birth date, date of birth, dob, bday, birth, born, birthday day, bday day, dob day, day of birth',
     notes: 'notes, note, memo, comment, comments, remarks, description, details, info',
   },
   es: {
@@ -28,7 +29,7 @@ export const FIELD_HEADERS: Record<string, Partial<Record<Field, string>>> = {
     phone: 'teléfono, teléfonos, tlf, tfno, telf, fijo, teléfono fijo',
     email: 'correo, correo electrónico, correo e',
     birthDate:
-      'cumpleaños, cumple, nacimiento, fecha de nacimiento, fecha de cumpleaños, fecha nac, f nacimiento, f nac',
+      'cumpleaños, cumple, nacimiento, fecha de nacimiento, fecha de cumpleaños, día de nacimiento, fecha nac, f nacimiento, f nac',
     notes: 'notas, nota, observaciones, comentario, comentarios',
   },
   pt: {
@@ -41,7 +42,7 @@ export const FIELD_HEADERS: Record<string, Partial<Record<Field, string>>> = {
     phone: 'telefone, telefones, fone, fixo, telefone fixo, zap, whats',
     email: 'correio eletrônico',
     birthDate:
-      'aniversário, nascimento, nasc, data de nascimento, data de aniversário, data nasc, dt nasc, dt nascimento',
+      'aniversário, niver, nascimento, nasc, data de nascimento, data de aniversário, data nasc, dt nasc, dt nascimento',
     notes: 'observações, observação, obs, anotações',
   },
   fr: {
@@ -85,10 +86,10 @@ export const FIELD_HEADERS: Record<string, Partial<Record<Field, string>>> = {
     firstName: 'imię',
     middleName: 'drugie imię',
     lastName: 'nazwisko',
-    mobile: 'komórka, telefon komórkowy, tel kom',
+    mobile: 'komórka, komórki, telefon komórkowy, tel kom',
     phone: 'numer telefonu',
     email: 'poczta, poczta elektroniczna',
-    birthDate: 'urodziny, data urodzenia, data urodzin, data ur',
+    birthDate: 'urodziny, data urodzenia, data urodzin, data ur, ur',
     notes: 'notatki, notatka, uwagi, komentarz, opis',
   },
   ru: {
@@ -110,7 +111,7 @@ export const FIELD_HEADERS: Record<string, Partial<Record<Field, string>>> = {
     mobile: 'мобільний, мобільний телефон',
     phone: 'номер телефону',
     email: 'пошта, електронна пошта, ел пошта, електронна адреса',
-    birthDate: 'день народження, дата народження, ДН',
+    birthDate: 'день народження, дата народження, дата нар, ДН',
     notes: 'нотатки, нотатка, примітка, примітки, замітки, коментар, коментарі',
   },
   tr: {
@@ -120,7 +121,7 @@ export const FIELD_HEADERS: Record<string, Partial<Record<Field, string>>> = {
     lastName: 'soyad, soyadı, soyisim',
     mobile: 'cep, cep telefonu, cep tel',
     email: 'e-posta',
-    birthDate: 'doğum günü, doğum tarihi',
+    birthDate: 'doğum günü, doğum tarihi, d tarihi',
     notes: 'not, notlar, notu, açıklama, yorum',
   },
   ja: {
@@ -129,7 +130,7 @@ export const FIELD_HEADERS: Record<string, Partial<Record<Field, string>>> = {
     firstName: '名, 下の名前',
     middleName: 'ミドルネーム',
     lastName: '姓, 名字, 苗字, 氏',
-    mobile: '携帯, 携帯電話, 携帯番号, 携帯電話番号',
+    mobile: '携帯, 携帯電話, 携帯番号, 携帯電話番号, 携帯TEL',
     phone: '電話, 電話番号, 連絡先, 自宅電話, 固定電話',
     email: 'メール, メールアドレス, Eメール, Eメールアドレス, 電子メール, 電子メールアドレス, メアド',
     birthDate: '誕生日, 生年月日',
@@ -150,6 +151,7 @@ export const FIELD_HEADERS: Record<string, Partial<Record<Field, string>>> = {
 /** Words that do not change what a header means: `Client's phone number` is `phone`. */
 export const FILLERS = `client, clients, customer, customers, guest, contact, s, of, the, and, number, no, nr, n, num,
   address, value, primary, main, home, work, business, other, personal, secondary, alternate, alt,
+  your, what, is, tu, su, seu, sua, votre, Ihr, Ihre, dein, deine, twoje, twój, ваш, ваше, ваша,
   de, del, la, y, cliente, clienta, clientes, número, dirección, contacto, principal, casa, trabajo,
   do, da, e, endereço, contato, residencial, comercial, du, d, et, adresse, domicile, bureau,
   des, der, und, Kunde, Kunden, Kundin, Nummer, privat, geschäftlich, di, indirizzo, ufficio, clienti,

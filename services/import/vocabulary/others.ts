@@ -16,20 +16,27 @@ export const OTHER_HEADERS = {
   /** Worth a note only where the value is not what everyone starts with. */
   flag: 'blocked, banned, labels, group membership',
   aside: 'business name, other name, nickname',
+  /** Parts of a birth date in columns of their own. */
+  birthMonth: 'birth month, birthday month, bday month, dob month, month of birth, mes de nacimiento, Geburtsmonat',
+  birthYear: 'birth year, birthday year, bday year, dob year, year of birth, año de nacimiento, Geburtsjahr',
   /** Vagaro's `Day` and `Night` are phones, but only the values can tell. */
   maybePhone:
     'day, night, evening, home, work, number, número, Nummer, numer, номер, numara, contact info, contacto, contato, Kontakt, контакт, контакты',
 };
 
 /** A header with one of these is not the client's own name, phone or email. */
-export const ASIDES = `emergency, spouse, husband, wife, partner, parent, mother, mom, assistant, manager, referred,
+export const ASIDES = `emergency, spouse, husband, wife, partner, parent, mother, mom, child, kid, kids, daughter,
+  assistant, manager, referred,
   refered, referral, stylist, staff, company, fax, pager, card, phonetic, emergencia, urgence, Notfall, emergenza,
   CPF, DNI, PESEL, факс, карта, карты, faks`;
 export const JOINED_ASIDES = 'カナ, かな, フリガナ, ふりがな, 緊急, 担当, 비상, 담당';
 
+/** A birthday, unless another column is one. */
+export const ANNIVERSARIES = 'aniversario, anniversaire';
+
 export const NO = 'no, n, false, não, non, nein, nie, нет, ні, hayır, いいえ, 아니요';
 
-export const TOTALS = `total, totals, grand total, subtotal, sum, count, total count, total records, total rows,
+export const TOTALS = `total, totals, grand total, subtotal, sum, average, count, total count, total records, total rows,
   totales, total general, total geral, soma, totaux, somme, Summe, Gesamt, Gesamtsumme, insgesamt, Anzahl, Ergebnis,
   totale, razem, suma, łącznie, итого, итог, всего, разом, всього, усього, toplam, genel toplam,
   合計, 総計, 小計, 計, 합계, 총계, 소계`;
