@@ -31,6 +31,8 @@ export interface LastImport {
   id: string;
   fileName: string;
   count: number;
+  /** The cards that were there before, each with the rev that the import left and the fields that had been empty. */
+  filledIn: { id: string; rev?: string; blanks: string[] }[];
 }
 
 export interface BackupMarks {

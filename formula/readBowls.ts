@@ -57,7 +57,7 @@ export function toStoredBowl({ text, bowl, unread }: BowlReading, options: BowlO
 
   const pieces = unread.map((piece) => piece.text);
   const isWhole = lines.length === weighed.length && (lines.some((line) => !line.additive) || !(developerPct ?? ratio));
-  const note = (isWhole ? pieces : [text, ...pieces.filter((piece) => !text.includes(piece))]).join('\n');
+  const note = (isWhole ? pieces : [text, ...pieces.filter((piece) => !text.includes(piece))]).join(' · ');
   if (note.length > LIMITS.longText) return { needs: 'shorterText' };
   return {
     bowl: {

@@ -14,9 +14,16 @@ test.each([
   expect(at(now, { allergyTests: [tested('2027-01-07', result)] }).standing.state).toBe(state);
 });
 
-test('a later test without a reaction hides no earlier reaction', () => {
-  const allergyTests = [tested('2027-01-01', 'noReaction'), tested('2019-05-01', 'reaction')];
-  expect(at('2027-01-07T12:00', { allergyTests }).reactions).toEqual([allergyTests[1]]);
+test('a later test without a reaction hides no earlier reaction, and none that awaits its result', () => {
+  const allergyTests = [
+    tested('2027-01-01', 'noReaction'),
+    tested('2019-05-01', 'reaction'),
+    tested('2026-12-31', 'pending'),
+  ];
+  expect(at('2027-01-07T12:00', { allergyTests })).toMatchObject({
+    reactions: [allergyTests[1]],
+    unread: [allergyTests[2]],
+  });
 });
 
 test.each([

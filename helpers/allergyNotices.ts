@@ -13,6 +13,8 @@ export type TestStanding =
 export interface AllergyNotices {
   /** All of them, however old, and whatever later tests showed. */
   reactions: AllergyTest[];
+  /** Tests whose 48 hours have passed with no result recorded. */
+  unread: AllergyTest[];
   allergies: Caution[];
   chemicalHistory: Caution[];
   isUnder16: boolean;
@@ -45,6 +47,7 @@ export function allergyNotices(
   const bornBy = `${Number(today.slice(0, 4)) - ALLERGY_TEST.youngestAge}${today.slice(4)}`;
   return {
     reactions: allergyTests.filter(({ result }) => result === 'reaction'),
+    unread: allergyTests.filter((test) => standingOf(test, now, months).state === 'pending'),
     allergies: cautions.filter(({ kind }) => kind === 'allergy'),
     chemicalHistory: cautions.filter(({ kind }) => kind !== 'allergy'),
     isUnder16: (client.birthDate ?? '') > bornBy,

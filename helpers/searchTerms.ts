@@ -12,8 +12,8 @@ export interface SearchTerm {
 export const LOCAL_DIGITS = 9;
 
 const PHONE_PART = /^[\d+()./\u2010-\u2015-]+$/;
-/** `7/1` and `7.10` are shades, and should not find every phone with those digits. */
-const SHADE = /^\d{1,2}[./]\d{1,2}$/;
+/** `7/1`, `7.10` and `7-65` are shades, and should not find every phone with those digits. */
+const SHADE = /^(\d{1,2}[./]|(\d|1[0-2])-)\d{1,2}$/;
 
 /** The digits of a phone that are the same with or without a country code or a trunk 0 or 8 in front. */
 function localDigits(phone: string): string {

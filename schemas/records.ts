@@ -61,6 +61,8 @@ export const recordSchemas = {
     notes: longText.optional(),
     /** The import that the card came from. Such a client is not a new one in analytics. */
     importId: z.uuid().optional(),
+    mergedInto: z.uuid().optional(),
+    mergedAt: z.iso.datetime().optional(),
   }),
   visits: z
     .object({

@@ -3,7 +3,7 @@ import { PROFILE_ID } from '@/constants/book';
 import type { Book } from '@/db/book';
 import { summaryColumns, type VisitSummary } from '@/db/clientIndex';
 import type { Db } from '@/db/connection';
-import { findLive, listOnCard, liveIn, liveOnCard, storedColumns, toStored } from '@/db/rows';
+import { findLive, listOnCard, liveIn, liveOnCard, rowsAt, storedColumns, toStored } from '@/db/rows';
 import { clientIndex, contactLinks, records } from '@/db/tables';
 import type { Edit, Seen } from '@/db/writer';
 import type { AllergyTest, CareAdvice, Caution, Client, PlanStep, Visit } from '@/schemas/records';
@@ -97,7 +97,13 @@ export function createClientService(book: Book): ClientService {
           .where(eq(records.clientId, id))
           .get();
         const moment = Math.max(writer.now.getTime(), last?.at ? Date.parse(last.at) + 1 : 0);
-        await writer.removeAll(seen ?? (await contentsOf(writer.db, id)), new Date(moment).toISOString());
+        // A recovered client is deleted already. They get 30 days anew, and the new records join those that went before.
+        const [stored] = (await rowsAt(writer.db, [{ table: 'clients', id }])).values();
+        if (stored?.deletedAt) await writer.put([{ stored, row: { ...stored, ...writer.stamp(stored) } }]);
+        await writer.removeAll(
+          seen ?? (await contentsOf(writer.db, id)),
+          stored?.deletedAt ?? new Date(moment).toISOString()
+        );
       }),
   };
 }

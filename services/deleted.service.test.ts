@@ -1,4 +1,6 @@
 import { fileOf, openSalon } from '@/test/support/salon';
+import { gainsOf } from './import.service';
+import { readClientFile } from './import/readClientFile';
 
 let salon, mira, earlier, visit;
 const listed = () => salon.deleted.page({ offset: 0, limit: 99 });
@@ -69,10 +71,7 @@ test('a merge whose notes cannot fit changes nothing', async () => {
 });
 
 test('undoing an import keeps the clients that were worked on since', async () => {
-  await salon.imports.add(
-    ['Ada', 'Bea', 'Cleo'].map((name) => ({ name })),
-    'list.csv'
-  );
+  await salon.imports.add({ clients: ['Ada', 'Bea', 'Cleo'].map((name) => ({ name })) }, 'list.csv');
   const { existing } = await salon.imports.open(fileOf('Name\nAda', 'list.csv'));
   await salon.addVisit(
     existing.find(({ name }) => name === 'Ada'),
@@ -82,6 +81,22 @@ test('undoing an import keeps the clients that were worked on since', async () =
   expect(salon.driver.database.prepare('select count(added_at) from client_index').pluck().get()).toBe(1);
   expect(await salon.imports.undo((await salon.imports.last()).id)).toBe(1);
   expect(await salon.names()).toEqual(['Ada', 'Bea', 'Mira']);
+});
+
+test('an import fills the blanks of a card, from the first namesake only, until it is undone', async () => {
+  const ann = await salon.addClient('Ann Lee');
+  const bytes = Buffer.from('Name,Phone,Notes\nAnn Lee,555 0101,PPD\nAnn Lee,555 0202,');
+  const { clients, skipped } = await readClientFile(bytes, { fileName: 'a.csv', locale: 'en-US', existing: [ann] });
+  await salon.imports.add({ clients, gains: gainsOf(skipped) }, 'a.csv');
+  expect([(await salon.clients.find(ann.id)).notes, await salon.names({ search: 'ann' })]).toEqual([
+    'PPD',
+    ['Ann Lee', 'Ann Lee'],
+  ]);
+  await salon.imports.undo((await salon.imports.last()).id);
+  expect([(await salon.clients.find(ann.id)).notes, await salon.names({ search: 'ann' })]).toEqual([
+    undefined,
+    ['Ann Lee'],
+  ]);
 });
 
 test('a backup is due after 30 days with changes and no export or dismissal', async () => {

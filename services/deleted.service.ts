@@ -5,6 +5,7 @@ import { PURGE_AFTER_DAYS } from '@/constants/limits';
 import { EARLIER_VERSIONS } from '@/constants/sync';
 import type { Book } from '@/db/book';
 import type { Db } from '@/db/connection';
+import { wasMerged } from '@/db/mergedCards';
 import { columnsOf, contentOf, hasLiveRecords, keyedBy, type Page, type RecordKey, type RecordRow } from '@/db/rows';
 import { among } from '@/db/sqlLists';
 import { contactLinks, drafts, records, unreadable } from '@/db/tables';
@@ -63,7 +64,7 @@ export function createDeletedService(book: Book): DeletedService {
         const rows = await db
           .select()
           .from(records)
-          .where(and(which, isKept, notExists(wentWithClient), not(hasLiveRecords(db))))
+          .where(and(which, isKept, notExists(wentWithClient), not(hasLiveRecords(db)), not(wasMerged)))
           .orderBy(desc(records.deletedAt))
           .limit(limit)
           .offset(offset);

@@ -1,15 +1,18 @@
 import { and, eq, not, sql } from 'drizzle-orm';
+import isEqual from 'fast-deep-equal';
 import { PROFILE_ID } from '@/constants/book';
 import { IMPORT_LIMITS } from '@/constants/import';
 import type { Book } from '@/db/book';
 import { readDeviceValue, writeDeviceValue, type LastImport } from '@/db/deviceValues';
-import { hasLiveRecords, liveIn, storedColumns, toStored } from '@/db/rows';
+import { findLive, hasLiveRecords, liveIn, storedColumns, toStored } from '@/db/rows';
 import { records } from '@/db/tables';
 import { inPages } from '@/helpers/inPages';
 import type { ClientDetails } from '@/schemas/forms/clientForm';
 import type { Client } from '@/schemas/records';
+import { combine } from './import/duplicates';
 import type { Sheet } from './import/grid';
 import { ImportError } from './import/importError';
+import type { SkippedRow } from './import/readClients';
 import { readSheets } from './import/readSheets';
 import type { IncomingFile } from './ports/device';
 
@@ -20,13 +23,41 @@ export interface OpenedList {
   existing: Client[];
 }
 
+/** A card that the book has, with the blanks that a list fills in. */
+export interface Gain {
+  card: Client;
+  details: Partial<ClientDetails>;
+}
+
+const detailsOf = ({ phone, email, birthDate, notes }: Partial<ClientDetails>): Partial<ClientDetails> => ({
+  phone,
+  email,
+  birthDate,
+  notes,
+});
+
+export function gainsOf(skipped: SkippedRow<Client>[]): Gain[] {
+  const fuller = new Map<Client, ClientDetails>();
+  for (const row of skipped) {
+    if (row.reason === 'alreadyInBook')
+      fuller.set(row.existing, combine(fuller.get(row.existing) ?? row.existing, row.client));
+  }
+  return [...fuller]
+    .map(([card, client]) => ({ card, details: detailsOf(client) }))
+    .filter(({ card, details }) => !isEqual(detailsOf(card), details));
+}
+
 export interface ImportService {
   /** Rejects with an `ImportError`. */
   open(file: IncomingFile): Promise<OpenedList>;
   /** Adds all of the clients or none. */
-  add(clients: ClientDetails[], fileName: string, onProgress?: (share: number) => void): Promise<void>;
+  add(
+    list: { clients: ClientDetails[]; gains?: Gain[] },
+    fileName: string,
+    onProgress?: (share: number) => void
+  ): Promise<void>;
   last(): Promise<LastImport | undefined>;
-  /** Deletes the clients of an import, apart from any that have been edited or given a record since. Counts them. */
+  /** Takes an import back, apart from cards that have been worked on since. Counts the clients that it deletes. */
   undo(importId: string): Promise<number>;
 }
 
@@ -39,7 +70,7 @@ export function createImportService(book: Book): ImportService {
       return { fileName: name, sheets, existing: rows.map(toStored<'clients'>) };
     },
 
-    add: (clients, fileName, onProgress) =>
+    add: ({ clients, gains = [] }, fileName, onProgress) =>
       book.write(async (writer) => {
         const importId = writer.newId();
         const edits = clients.map((client) => ({
@@ -47,7 +78,21 @@ export function createImportService(book: Book): ImportService {
           fields: { ownerId: PROFILE_ID, ...client, importId },
         }));
         await inPages(edits, (page) => writer.saveAll('clients', page), onProgress);
-        await writeDeviceValue(writer.db, 'lastImport', { id: importId, fileName, count: clients.length });
+        const saved = await writer.saveAll(
+          'clients',
+          gains.map(({ card, details }) => ({ id: card.id, baseRev: card.rev, fields: details }))
+        );
+        const filledIn = gains.map(({ card }, index) => ({
+          id: card.id,
+          rev: saved[index]?.rev,
+          blanks: Object.entries(detailsOf(card)).flatMap(([field, value]) => (value ? [] : field)),
+        }));
+        await writeDeviceValue(writer.db, 'lastImport', {
+          id: importId,
+          fileName,
+          count: clients.length + gains.length,
+          filledIn,
+        });
       }),
 
     last: () => book.read((db) => readDeviceValue(db, 'lastImport')),
@@ -61,6 +106,11 @@ export function createImportService(book: Book): ImportService {
           .from(records)
           .where(and(liveIn('clients'), sql`${records.data} ->> 'importId' = ${importId}`, isUntouched));
         await inPages(clients, (page) => writer.removeAll(page));
+        for (const { id, rev, blanks } of (await readDeviceValue(db, 'lastImport'))?.filledIn ?? []) {
+          const [card] = await findLive(db, 'clients', [id]);
+          if (card && card.rev === rev)
+            await writer.save('clients', { id, fields: Object.fromEntries(blanks.map((field) => [field, undefined])) });
+        }
         await writeDeviceValue(db, 'lastImport', undefined);
         writer.topics.add('clients');
         return clients.length;

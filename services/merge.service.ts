@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 import { LIMITS } from '@/constants/limits';
 import type { Book } from '@/db/book';
-import { columnsOf, contentOf, findLive, liveOnCard } from '@/db/rows';
-import { contactLinks, drafts, records } from '@/db/tables';
-import { stampAfter } from '@/db/versions';
+import { moveRecords } from '@/db/mergedCards';
+import { findLive } from '@/db/rows';
+import { contactLinks, drafts } from '@/db/tables';
 import type { Writer } from '@/db/writer';
 import { digitsOf, fold } from '@/helpers/fold';
 import type { Client, Fields } from '@/schemas/records';
@@ -21,10 +21,10 @@ export interface MergeService {
 
 function mergedDetails(kept: Client, other: Client, describe: Describe): Partial<Fields<'clients'>> {
   const merged: Partial<Fields<'clients'>> = {};
-  const notes = [kept.notes, kept.notes?.includes(other.notes ?? '') ? undefined : other.notes];
+  const notes = [kept.notes, `\n${kept.notes}\n`.includes(`\n${other.notes}\n`) ? undefined : other.notes];
   for (const detail of DETAILS) {
     // One may be the other with more to it: a phone with its country code, or a birthday with its year.
-    const isDigits = detail === 'phone' || detail === 'birthDate';
+    const isDigits = detail !== 'name' && !/\p{L}/u.test(`${kept[detail] ?? ''}${other[detail] ?? ''}`);
     const [ours = '', theirs = ''] = [kept, other].map((client) => (isDigits ? digitsOf : fold)(client[detail] ?? ''));
     const covers = (fuller: string, part: string): boolean =>
       !part || (isDigits ? fuller.endsWith(part) : fuller === part);
@@ -35,19 +35,11 @@ function mergedDetails(kept: Client, other: Client, describe: Describe): Partial
   return { ...merged, notes: notes.filter(Boolean).join('\n') || undefined };
 }
 
-/** A move is stamped just after what it moves, so an edit or a delete that another device has yet to send wins over it. */
 async function moveCard(writer: Writer, fromId: string, clientId: string): Promise<void> {
   const { db } = writer;
   const planShift =
     ((await readPlan(db, clientId)).at(-1)?.order ?? 0) + 1 - ((await readPlan(db, fromId))[0]?.order ?? 0);
-  const rows = await db.select().from(records).where(liveOnCard(fromId));
-  await writer.put(
-    rows.map((stored) => {
-      const content = Object.assign(contentOf(stored), { clientId });
-      if (stored.table === 'planSteps') content.order = Number(content.order) + planShift;
-      return { stored, row: { ...stored, ...columnsOf(content), ...stampAfter(stored, writer.newId()) } };
-    })
-  );
+  await moveRecords(writer, fromId, clientId, planShift);
 
   const link = await db.select().from(contactLinks).where(eq(contactLinks.clientId, fromId)).get();
   if (link)
@@ -72,6 +64,10 @@ export function createMergeService(book: Book): MergeService {
         if ((fields.notes?.length ?? 0) > LIMITS.longText) return 'notesTooLong';
         await writer.save('clients', { id: keptId, fields });
         await moveCard(writer, otherId, keptId);
+        await writer.save('clients', {
+          id: otherId,
+          fields: { mergedInto: keptId, mergedAt: writer.now.toISOString() },
+        });
         await writer.remove('clients', otherId);
         return 'merged';
       }),

@@ -21,7 +21,13 @@ export function ShareFormulaButton({ date, bowls }: { date: string; bowls: Bowl[
       decimalMark: decimalMarkOf(locale),
       oxidantScale,
     };
-    return bowls.map((bowl) => [printBowl(bowl, words), bowl.note].filter(Boolean).join('\n')).join('\n\n');
+    return bowls
+      .map((bowl) =>
+        [printBowl(bowl, words), bowl.note && t('clients.found.notes', { text: bowl.note.replaceAll('\n', ' · ') })]
+          .filter(Boolean)
+          .join('\n')
+      )
+      .join('\n\n');
   }
 
   return <ShareButton date={date} write={write} />;

@@ -20,7 +20,11 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
 
   // Only the owner can take the passcode off a phone, and without one the records must still open.
   const isOwnerHere = async (): Promise<boolean> => !(await lock.isSetUp()) || lock.ask(t('lock.unlock'));
-  const unlock = (): Promise<unknown> => isOwnerHere().then((isHere) => isHere && setIsLocked(false), () => undefined);
+  const unlock = (): Promise<unknown> =>
+    isOwnerHere().then(
+      (isHere) => isHere && setIsLocked(false),
+      () => undefined
+    );
   const askAtOnce = useEffectEvent(unlock);
 
   useEffect(() => {
@@ -45,7 +49,7 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
   const isCovered = !!isLocked || isAway;
   return (
     <View className="flex-1">
-      <View className="flex-1" collapsable={false} aria-hidden={isCovered}>
+      <View className="flex-1" style={isLocked && { display: 'none' }} collapsable={false} aria-hidden={isCovered}>
         {children}
       </View>
       {isCovered && (

@@ -52,7 +52,7 @@ export function BowlPreview({
       {asksAmount && (
         <TextField
           control={control}
-          name={`typed.amounts.${index}`}
+          name={`typed.amounts.${typed.key}`}
           label={t('rescale.amount', { unit: t(`units.${unit}`) })}
           inputMode="decimal"
         />

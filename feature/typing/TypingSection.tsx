@@ -52,9 +52,9 @@ function OpenSection({ onUse, hasZones }: Props): ReactNode {
         </Text>
       )}
       {bowls.map((bowl, index) => (
-        <View key={index} role="group" aria-label={`${t('typing.preview')} ${index + 1}`} className="gap-2">
+        <View key={bowl.key} role="group" aria-label={`${t('typing.preview')} ${index + 1}`} className="gap-2">
           <BowlPreview typed={bowl} index={index} wholeText={typed.text} />
-          {hasZones && <ZoneChips index={index} zones={bowl.zones} />}
+          {hasZones && <ZoneChips bowlKey={bowl.key} zones={bowl.zones} />}
         </View>
       ))}
       <Button label={t('typing.use')} disabled={!finishedBowls(bowls)} onPress={onUse} />

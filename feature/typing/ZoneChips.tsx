@@ -6,12 +6,12 @@ import { Chip } from '@/components/Chip';
 import { ZONES, type Zone } from '@/constants/trade';
 import type { TypingHost } from './useTyping';
 
-export function ZoneChips({ index, zones }: { index: number; zones: Zone[] }): ReactNode {
+export function ZoneChips({ bowlKey, zones }: { bowlKey: string; zones: Zone[] }): ReactNode {
   const { t } = useTranslation();
   const { setValue } = useFormContext<TypingHost>();
   const toggle = (pressed: Zone): void =>
     setValue(
-      `typed.zones.${index}`,
+      `typed.zones.${bowlKey}`,
       ZONES.filter((zone) => zones.includes(zone) !== (zone === pressed))
     );
   return (

@@ -6,21 +6,19 @@ import { DayField } from '@/components/form/DayField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
-import { toast } from '@/components/overlay/overlays';
-import { LIMITS } from '@/constants/limits';
 import { AllergyLink } from '@/feature/allergy/components/AllergyLink';
 import { RecordEditor, type EditorProps } from '@/feature/card/RecordEditor';
 import { useEditorContext } from '@/feature/formula/useEditorContext';
 import { TypingSection } from '@/feature/typing/TypingSection';
-import { useTyping } from '@/feature/typing/useTyping';
 import { repeatOf } from '@/formula/repeat';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
-import { bowlToForm, currencyOf, isBlankBowl, visitForm, visitToForm } from '@/schemas/forms/visitForm';
+import { currencyOf, visitForm, visitToForm } from '@/schemas/forms/visitForm';
 import { BowlSections } from './components/BowlSections';
 import { DiagnosticSection } from './components/DiagnosticSection';
 import { NextTimeNotes } from './components/NextTimeNotes';
 import { ProceduresField } from './components/ProceduresField';
+import { useTypingIntoBowls } from './useTypingIntoBowls';
 
 function VisitEditor({ record, editOf, clientId, source, ...frame }: EditorProps<'visits'>): ReactNode {
   const { t } = useTranslation();
@@ -31,18 +29,8 @@ function VisitEditor({ record, editOf, clientId, source, ...frame }: EditorProps
     visitForm(context, record),
     visitToForm(context, record ?? (source && repeatOf(source, context.newId, format.zones))),
   ]);
-  const { control, getValues, setValue } = form;
-
-  const typing = useTyping(form, (typed) => {
-    const bowls = [
-      ...getValues('bowls').filter((bowl) => !isBlankBowl(bowl)),
-      ...typed.map((bowl) => bowlToForm(bowl, context)),
-    ];
-    const isRoom = bowls.length <= LIMITS.bowls;
-    if (isRoom) setValue('bowls', bowls, { shouldDirty: true });
-    else toast(t('formula.tooManyBowls', { max: LIMITS.bowls }));
-    return isRoom;
-  });
+  const { control } = form;
+  const typing = useTypingIntoBowls(form);
 
   return (
     <FormScreen

@@ -27,11 +27,11 @@ export interface MixtureFormValues {
 export interface TypedFormula {
   isOpen: boolean;
   text: string;
-  amounts: string[];
-  zones: (Zone[] | null)[];
+  amounts: Record<string, string>;
+  zones: Record<string, Zone[]>;
 }
 
-export const NOTHING_TYPED: TypedFormula = { isOpen: false, text: '', amounts: [], zones: [] };
+export const NOTHING_TYPED: TypedFormula = { isOpen: false, text: '', amounts: {}, zones: {} };
 
 /** Text that has not become bowls would be lost by a save. */
 export const typedFormulaForm: z.ZodType<unknown, TypedFormula> = z

@@ -85,13 +85,21 @@ export function findDuplicates<Existing extends ClientDetails>(
 ): Verdict<Existing>[] {
   const inBook = new Map<string, Namesakes>();
   existing.forEach((client, id) => put(inBook, fold(client.name), id, client));
+  const filledIn = new Map<number, ClientDetails>();
   const inList = new Map<string, Namesakes>();
   const kept = new Map<number, { kind: 'new'; client: ClientDetails }>();
 
   return incoming.map((client, id) => {
     const name = fold(client.name);
-    const known = existing[inBook.get(name)?.find(client) ?? -1];
-    if (known) return { kind: 'alreadyInBook', existing: known };
+    const place = inBook.get(name)?.find(client) ?? -1;
+    const known = existing[place];
+    if (known) {
+      // A bare card is the first namesake that matches it, and not every one after.
+      const fuller = combine(filledIn.get(place) ?? known, client);
+      filledIn.set(place, fuller);
+      put(inBook, name, place, fuller);
+      return { kind: 'alreadyInBook', existing: known };
+    }
 
     const first = inList.get(name)?.find(client) ?? id;
     const verdict = kept.get(first) ?? { kind: 'new', client };
@@ -102,7 +110,7 @@ export function findDuplicates<Existing extends ClientDetails>(
   });
 }
 
-function combine(first: ClientDetails, later: ClientDetails): ClientDetails {
+export function combine(first: ClientDetails, later: ClientDetails): ClientDetails {
   const client = { ...first };
   for (const field of ['phone', 'email', 'birthDate', 'notes'] as const) {
     const lacksYear = field === 'birthDate' && first.birthDate?.startsWith('-');

@@ -1,6 +1,7 @@
 import { SYNC_LIMITS } from '@/constants/sync';
 import type { Book } from '@/db/book';
 import { readDeviceValue, writeDeviceValue, type Binding } from '@/db/deviceValues';
+import { followMerges } from '@/db/mergedCards';
 import { startOver } from '@/db/sync/binding';
 import { batchAfter, countQueued, reject, setPending, stillAsSent, type Queued } from '@/db/sync/queue';
 import { receive, setAsideWhole } from '@/db/sync/receive';
@@ -84,6 +85,7 @@ export class Round {
       await this.write(async (writer) => {
         await receive(writer, records);
         await setAsideWhole(writer, unreadable);
+        if (!more) await followMerges(writer);
         await this.note(writer, { cursor });
       });
       done += records.length;

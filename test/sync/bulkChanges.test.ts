@@ -27,7 +27,7 @@ describe('a second device follows', () => {
 
   test('an import and its undoing', async () => {
     const { phone, tablet } = await twoDevices(world);
-    await phone.imports.add([{ name: 'Ada' }], 'list.csv');
+    await phone.imports.add({ clients: [{ name: 'Ada' }] }, 'list.csv');
     await syncInTurn(phone, tablet);
     assert.deepEqual(await tablet.names(), ['Ada', 'Mira']);
     await phone.imports.undo((await phone.imports.last()).id);
@@ -53,12 +53,12 @@ describe('a second device follows', () => {
     );
   });
 
-  test('a merge, and keeps an allergy that was added while the card was edited elsewhere', async () => {
+  test('a merge, and keeps an allergy that it added to the other card meanwhile', async () => {
     const { phone, tablet, mira } = await twoDevices(world);
     const twin = await phone.addClient('Mira', { notes: 'Twin' });
     await phone.addVisit(twin, '2027-01-06');
     await syncInTurn(phone, tablet);
-    await tablet.add('cautions', mira, { kind: 'allergy', text: 'PPD' });
+    await tablet.add('cautions', twin, { kind: 'allergy', text: 'PPD' });
     await phone.merge.merge(mira.id, twin.id);
     await syncInTurn(phone, tablet, phone);
     for (const device of [phone, tablet]) {

@@ -24,14 +24,21 @@ export function AllergyNotices({ clientId }: { clientId: string }): ReactNode {
   useEffect(() => asTimePasses(() => setNow(book.now())), [book]);
   if (!facts) return null;
 
-  const { reactions, allergies, chemicalHistory, isUnder16, standing } = allergyNotices(facts, now, months);
+  const { reactions, unread, allergies, chemicalHistory, isUnder16, standing } = allergyNotices(facts, now, months);
   const alerts = [
     ...reactions.map(({ product, date }) => t('allergy.reactionTo', { product, day: format.day(date) })),
     ...allergies.map(({ text }) => t('allergy.allergyIs', { text })),
   ];
   const lines: Line[] = [];
   if (isUnder16) lines.push({ icon: 'alert-circle-outline', tone: 'amber', text: t('allergy.under16') });
-  if (standing.state !== 'reaction') {
+  for (const { product, date } of unread) {
+    lines.push({
+      icon: 'hourglass-outline',
+      tone: 'amber',
+      text: t('allergy.awaitsResult', { product, day: format.day(date) }),
+    });
+  }
+  if (standing.state !== 'reaction' && standing.state !== 'pending') {
     const day = standing.state === 'missing' ? '' : format.day(standing.test.date);
     const when = standing.state === 'tooRecent' ? format.moment(standing.readyAt.toISOString()) : day;
     const tone = standing.state === 'noReaction' ? 'ink' : 'amber';
@@ -49,8 +56,8 @@ export function AllergyNotices({ clientId }: { clientId: string }): ReactNode {
           ))}
         </View>
       )}
-      {lines.map((line) => (
-        <IconLine key={line.icon} {...line} />
+      {lines.map((line, index) => (
+        <IconLine key={index} {...line} />
       ))}
     </View>
   );

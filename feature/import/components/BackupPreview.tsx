@@ -15,6 +15,7 @@ import { useWhileInFront } from '@/hooks/useWhileInFront';
 import type { OpenedBackup } from '@/services/restore.service';
 import { JobButton } from './JobButton';
 
+const NAMES_SHOWN = 20;
 const TILES = [
   ['added', 'accent'],
   ['differing', 'amber'],
@@ -56,6 +57,16 @@ export function BackupPreview({ backup }: { backup: OpenedBackup }): ReactNode {
           label={t('restore.bringBack', { number: deletedSince })}
           isOn={bringsBack}
           onChange={setBringsBack}
+        />
+      )}
+      {backup.deletedNames.length > 0 && (
+        <IconLine
+          icon="trash-outline"
+          tone="muted"
+          text={
+            format.list(backup.deletedNames.slice(0, NAMES_SHOWN)) +
+            (backup.deletedNames.length > NAMES_SHOWN ? '…' : '')
+          }
         />
       )}
       {added + differing + deletedSince > 0 ? (

@@ -9,7 +9,8 @@ import { ClientFacts } from '@/feature/card/components/ClientFacts';
 import { useFormat } from '@/hooks/useFormat';
 import { useLongJob } from '@/hooks/useLongJob';
 import { useServices } from '@/hooks/useServices';
-import type { OpenedList } from '@/services/import.service';
+import type { Client } from '@/schemas/records';
+import { gainsOf, type OpenedList } from '@/services/import.service';
 import { isNameRole } from '@/services/import/columnRoles';
 import { chooseSheet, matchColumns } from '@/services/import/matchColumns';
 import { readClients, type ClientList } from '@/services/import/readClients';
@@ -20,7 +21,7 @@ import { JobButton } from './JobButton';
 import { RowNotes } from './RowNotes';
 
 const CLIENTS_SHOWN = 3;
-const NOBODY: ClientList = { clients: [], skipped: [], shortened: [] };
+const NOBODY: ClientList<Client> = { clients: [], skipped: [], shortened: [] };
 
 /** How a client list reads, with the means to correct that, and the button that imports it. */
 export function ListPreview({ list, onDone }: { list: OpenedList; onDone(): void }): ReactNode {
@@ -39,7 +40,9 @@ export function ListPreview({ list, onDone }: { list: OpenedList; onDone(): void
     () => (hasNames ? readClients(reading.sheet, reading.match, { today, existing }) : NOBODY),
     [hasNames, reading, today, existing]
   );
-  const job = useLongJob((onProgress) => imports.add(clients, fileName, onProgress).then(onDone));
+  const gains = useMemo(() => gainsOf(skipped), [skipped]);
+  const count = clients.length + gains.length;
+  const job = useLongJob((onProgress) => imports.add({ clients, gains }, fileName, onProgress).then(onDone));
 
   return (
     <>
@@ -54,8 +57,20 @@ export function ListPreview({ list, onDone }: { list: OpenedList; onDone(): void
           <Text variant="small" tone="muted">{`${t('import.skipped')}: ${format.number(skipped.length)}`}</Text>
         )}
         {shortened.length > 0 && <Notice tint="amber" text={`${t('import.shortened')}: ${shortened.length}`} />}
-        {clients.length > 0 ? (
-          <JobButton label={t('import.start', { count: clients.length })} job={job} />
+        {gains.length > 0 && <Text variant="small">{t('import.gains', { number: format.number(gains.length) })}</Text>}
+        {sheets.length > 1 && (
+          <Notice
+            tint="blue"
+            icon="albums-outline"
+            text={t('import.sheetOf', {
+              number: sheets.indexOf(reading.sheet) + 1,
+              total: sheets.length,
+              name: reading.sheet.name,
+            })}
+          />
+        )}
+        {count > 0 ? (
+          <JobButton label={t('import.start', { count })} job={job} />
         ) : (
           <Notice tint="amber" text={t(hasNames ? 'import.nobodyNew' : 'import.errors.noNameColumn')} />
         )}

@@ -69,7 +69,7 @@ export function BowlSections(): ReactNode {
             />
           </View>
           <RowErrors names={[`bowls.${index}.label`, `bowls.${index}.minutes`]} />
-          <TextField control={control} name={`bowls.${index}.note`} label={t('formula.bowlNote')} />
+          <TextField multiline control={control} name={`bowls.${index}.note`} label={t('formula.bowlNote')} />
         </Section>
       ))}
       <Button

@@ -1,0 +1,40 @@
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { askWhich, toast } from '@/components/overlay/overlays';
+import { LIMITS } from '@/constants/limits';
+import { useEditorContext } from '@/feature/formula/useEditorContext';
+import { useTyping, type Typing } from '@/feature/typing/useTyping';
+import { fold } from '@/helpers/fold';
+import { useFormat } from '@/hooks/useFormat';
+import { bowlToForm, isBlankBowl, type BowlFormValues, type VisitFormValues } from '@/schemas/forms/visitForm';
+
+/** Typed bowls follow those that the visit has. One with the same label, as after a Repeat, can take its place. */
+export function useTypingIntoBowls<Read>(form: UseFormReturn<VisitFormValues, unknown, Read>): Typing {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const context = useEditorContext();
+
+  return useTyping(form, async (typed) => {
+    const held = form.getValues('bowls').filter((bowl) => !isBlankBowl(bowl));
+    const added = typed.map((bowl) => bowlToForm(bowl, context));
+    const rivalOf = ({ label }: BowlFormValues): BowlFormValues | undefined =>
+      added.find((bowl) => label && fold(bowl.label) === fold(label.trim()));
+    const labels = held.filter(rivalOf).map(({ label }) => label);
+    const answer =
+      labels.length > 0 &&
+      (await askWhich({
+        icon: 'swap-horizontal',
+        title: t('typing.replaceQuestion', { zones: format.list(labels) }),
+        yes: t('typing.replace'),
+        other: t('formula.addBowl'),
+        no: t('common.cancel'),
+      }));
+    if (answer === 'no') return false;
+
+    const bowls = [...new Set([...held.map((bowl) => (answer === 'yes' && rivalOf(bowl)) || bowl), ...added])];
+    const isRoom = bowls.length <= LIMITS.bowls;
+    if (isRoom) form.setValue('bowls', bowls, { shouldDirty: true });
+    else toast(t('formula.tooManyBowls', { max: LIMITS.bowls }));
+    return isRoom;
+  });
+}
