@@ -7,6 +7,8 @@ module.exports = function metroConfigFor(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
   config.resolver.assetExts.push('wasm');
+  // Paper bundles this 1.3 MB icon font if it can find it. It is given Ionicons instead.
+  config.resolver.blockList = [config.resolver.blockList, /vector-icons[\\/]MaterialCommunityIcons\.js$/].flat();
   // A module is evaluated when first used, so editors, export and their libraries cost nothing at start.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },

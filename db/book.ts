@@ -21,14 +21,16 @@ export interface Book extends Stamper {
   purge(): Promise<void>;
   /** Waits for the work that has been asked for so far. */
   idle(): Promise<void>;
+  isWaitedFor(): boolean;
 }
 
 export async function openBook(driver: SqlDriver, { now, newId }: Stamper): Promise<Book> {
   const connection = connect(driver);
   const today = (): string => dayOf(now());
   try {
-    // Without secure_delete, purged text would stay readable in the file's free pages.
-    await driver.execute('pragma secure_delete = on');
+    // Without secure_delete, purged text would stay readable in the file's free pages. The cache is 16 MB,
+    // which holds the index that a search reads.
+    await driver.execute('pragma secure_delete = on; pragma cache_size = -16000');
     await migrate(driver, () => connection.alone((db) => deriveAfresh(db, today())));
   } catch (error) {
     await driver.close().catch(() => undefined);
@@ -67,6 +69,7 @@ export async function openBook(driver: SqlDriver, { now, newId }: Stamper): Prom
       await connection.transaction((db) => sortIndexIn(db, alphabet));
       indexed.alphabet = alphabet;
     },
+    isWaitedFor: connection.isWaitedFor,
     idle: () => connection.alone(async () => undefined),
     purge: () => connection.transaction((db) => purge(db, now())),
   };

@@ -9,6 +9,8 @@ export interface Connection {
   /** Runs work with the connection to itself, so it sees no write half done. */
   alone<Result>(work: Work<Result>): Promise<Result>;
   transaction<Result>(work: Work<Result>): Promise<Result>;
+  /** Whether work is queued behind what is running. */
+  isWaitedFor(): boolean;
 }
 
 export async function inTransaction<Result>(driver: SqlDriver, work: () => Promise<Result>): Promise<Result> {
@@ -31,6 +33,17 @@ export function connect(driver: SqlDriver): Connection {
     return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
   });
   const inTurn = inTurns();
-  const alone: Connection['alone'] = (work) => inTurn(() => work(db));
-  return { alone, transaction: (work) => alone(() => inTransaction(driver, () => work(db))) };
+  let waiting = 0;
+  const alone: Connection['alone'] = (work) => {
+    waiting += 1;
+    return inTurn(() => {
+      waiting -= 1;
+      return work(db);
+    });
+  };
+  return {
+    alone,
+    isWaitedFor: () => waiting > 0,
+    transaction: (work) => alone(() => inTransaction(driver, () => work(db))),
+  };
 }

@@ -24,7 +24,7 @@ export async function derive(
     return [before, after].flatMap((rows) =>
       rows
         .filter((row) => row.table === table && !row.deletedAt)
-        .map((row) => contentOf(row) as Fields<T>)
+        .map((row) => (row.content ?? contentOf(row)) as Fields<T>)
         .map((fields) => ({ fields, mixtures: mixturesOf(fields), sign: rows === after ? 1 : -1 }))
     );
   }

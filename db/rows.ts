@@ -11,7 +11,10 @@ export type RecordRow = typeof records.$inferSelect;
 
 export type RecordKey = Pick<RecordRow, 'table' | 'id'>;
 /** A row on its way into the book, which adds what only this device knows of it. */
-export type NewRow = Omit<RecordRow, 'keptSince' | 'rejection'>;
+export type NewRow = Omit<RecordRow, 'keptSince' | 'rejection'> & {
+  /** What `data` was made from, which saves reading it back. */
+  content?: Content | null;
+};
 
 export interface Page {
   offset: number;
@@ -27,8 +30,11 @@ export function contentOf(row: Pick<RecordRow, 'data'> | undefined): Content {
 const textOrNull = (value: unknown): string | null => (typeof value === 'string' ? value : null);
 
 /** The columns that hold content. Null makes a stub. */
-export function columnsOf(content: Content | null): Pick<RecordRow, 'data' | 'clientId' | 'date' | 'createdAt'> {
+export function columnsOf(
+  content: Content | null
+): Pick<NewRow, 'content' | 'data' | 'clientId' | 'date' | 'createdAt'> {
   return {
+    content,
     data: content && JSON.stringify(content),
     clientId: textOrNull(content?.clientId),
     date: textOrNull(content?.date),

@@ -39,7 +39,7 @@ test.each([
 });
 
 test.each([
-  ['30g 6N + 2 cm 0/66 + 20 or 30 vol', '2 cm 0/66\n20 or 30 vol'],
+  ['30g 6N + 2 cm 0/66 + 20 or 30 vol', '2 cm 0/66 · 20 or 30 vol'],
   ['2 scoops lightener + 25 vol', '2 scoops lightener + 25 vol'],
   ['30g 6N + 6% + Olaplex', '30g 6N + 6% + Olaplex'],
   ['she loved it', 'she loved it'],

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { findDuplicates } from './duplicates';
+import { combine, findDuplicates } from './duplicates';
 
 const added = (list, book = []) => findDuplicates(list, book).flatMap(({ client }) => client ?? []);
 const zoe = {
@@ -62,11 +62,13 @@ test('the index agrees with comparing each with each, and a second import adds n
     fc.array(client, { maxLength: 4 }),
     (list, book) => {
       const fresh = added(list, book);
-      expect(findDuplicates(list, book).map(({ kind }) => kind === 'alreadyInBook')).toEqual(
-        list.map((a) => book.some((b) => same(a, b)))
-      );
+      const filledIn = structuredClone(book);
+      for (const [index, { kind, existing }] of findDuplicates(list, book).entries()) {
+        expect(kind === 'alreadyInBook').toBe(filledIn.some((card) => same(list[index], card)));
+        if (existing) filledIn[book.indexOf(existing)] = combine(filledIn[book.indexOf(existing)], list[index]);
+      }
       expect(fresh.filter((a) => fresh.some((b) => a !== b && same(a, b)))).toEqual([]);
-      expect(added(list, [...fresh, ...book])).toEqual([]);
+      expect(added(list, [...fresh, ...filledIn])).toEqual([]);
     }
   );
   fc.assert(property, { seed: 1, numRuns: 300 });

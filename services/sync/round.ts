@@ -27,6 +27,9 @@ interface RoundOptions {
   onProgress(progress: Progress): void;
 }
 
+const MOST_IN_A_COMMIT = 20_000;
+const NEXT_PAGE_MS = 100;
+
 /** The account or the book has changed under the round, or sync was turned off. Nothing is wrong. */
 export class RoundOutdated extends Error {}
 
@@ -68,28 +71,39 @@ export class Round {
   }
 
   private async pull(waitUntil?: AbortSignal): Promise<void> {
-    const { signal } = this.options;
+    const { book, signal, onProgress } = this.options;
     const wait = waitUntil && SYNC_LIMITS.waitSeconds;
     let next: Promise<PullReply> | undefined = this.call((api) =>
       api.pull({ since: this.binding.cursor, wait }, waitUntil ?? signal)
     );
+    if ((await next).cursor === this.binding.cursor) return;
     let done = 0;
-    while (next) {
-      const { records, unreadable, cursor, more, remaining }: PullReply = await next;
-      if (cursor === this.binding.cursor) return;
+
+    const take = async (writer: Writer, { records, unreadable, cursor, more, remaining }: PullReply): Promise<void> => {
       next = more ? early(this.call((api) => api.pull({ since: cursor }, signal))) : undefined;
       const total = done + records.length + remaining;
-      this.options.onProgress({ direction: 'down', done, total });
+      onProgress({ direction: 'down', done, total });
       // The request leaves, and the screen gets a turn, before the page is written.
       if (more) await pause(0);
-      await this.write(async (writer) => {
-        await receive(writer, records);
-        await setAsideWhole(writer, unreadable);
-        if (!more) await followMerges(writer);
-        await this.note(writer, { cursor });
-      });
+      await receive(writer, records);
+      await setAsideWhole(writer, unreadable);
+      if (!more) await followMerges(writer);
+      await this.note(writer, { cursor });
       done += records.length;
-      this.options.onProgress({ direction: 'down', done, total });
+      onProgress({ direction: 'down', done, total });
+    };
+
+    // A commit costs more as the book grows. So later pages share one, while they keep coming and no screen is waiting.
+    while (next) {
+      const first: PullReply = await next;
+      const commitAt = done + Math.min(done / 2, MOST_IN_A_COMMIT);
+      await this.write(async (writer) => {
+        for (let page: PullReply | void = first; page;) {
+          await take(writer, page);
+          if (done >= commitAt || book.isWaitedFor()) return;
+          page = await Promise.race([next?.catch(() => undefined), pause(NEXT_PAGE_MS)]);
+        }
+      });
     }
   }
 

@@ -40,7 +40,7 @@ describe('the rules of sync', () => {
     await phone.synced();
     assert.ok(shown.has(waiting));
 
-    tablet.dieAt(() => tablet.sync.activity().progress?.done >= 2000);
+    tablet.dieAt(() => tablet.sync.activity().progress?.done >= 3000);
     assert.equal((await tablet.sync.now()).end, 'failed');
     const held = dump(await tablet.restart(), 'records').length;
     let fetched = 0;

@@ -10,7 +10,7 @@ export function TileGroup({ title, children }: PropsWithChildren<{ title: string
   return (
     <View>
       <Caption role="heading" aria-level={2} aria-label={title} text={title} />
-      <View className="-mx-2 flex-row flex-wrap">{children}</View>
+      <View className="-mx-4 flex-row flex-wrap">{children}</View>
     </View>
   );
 }

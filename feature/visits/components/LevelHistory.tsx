@@ -16,16 +16,20 @@ export function LevelHistory({ levels }: { levels: { id: string; date: string; l
       <Section title={t('history.levels')}>
         <View className="flex-row items-end gap-1">
           {levels.map(({ id, date, level }) => (
-            <View
-              key={id}
-              accessible
-              role="img"
-              aria-label={t('history.levelOn', { level, day: format.day(date) })}
-              className="max-w-16 flex-1">
-              <View style={{ height: 26 + level * 3 }}>
+            <View key={id} className="max-w-16 flex-1">
+              <View
+                accessible
+                role="img"
+                aria-label={t('history.levelOn', { level, day: format.day(date) })}
+                style={{ height: 26 + level * 3 }}>
                 <Swatch text={String(level)} level={level} className="flex-1 rounded-xl" />
               </View>
-              <Text variant="tiny" tone="muted" maxFontSizeMultiplier={1.1} className="-mx-1 mt-1 text-center">
+              <Text
+                aria-hidden
+                variant="tiny"
+                tone="muted"
+                maxFontSizeMultiplier={1.1}
+                className="-mx-1 mt-1 text-center">
                 {`${format.shortMonth(date)}\n${date.slice(0, 4)}`}
               </Text>
             </View>
