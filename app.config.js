@@ -48,24 +48,22 @@ module.exports = {
       monochromeImage: asset('adaptive-icon.png'),
       backgroundColor: PALETTES.light['accent-tint'],
     },
-    blockedPermissions: [
-      'READ_EXTERNAL_STORAGE',
-      'WRITE_EXTERNAL_STORAGE',
-      'SYSTEM_ALERT_WINDOW',
-      'SCHEDULE_EXACT_ALARM',
-    ].map((name) => `android.permission.${name}`),
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW', 'SCHEDULE_EXACT_ALARM'].map(
+      (name) => `android.permission.${name}`
+    ),
   },
   experiments: { reactCompiler: true },
   web: { favicon: asset('favicon.png'), output: 'single' },
   locales: Object.fromEntries(
     Object.entries(LANGUAGES).map(([tag, language]) => {
-      const { contacts, photos, faceId } = promptsOf(language);
+      const { contacts, photoLibrary, camera, faceId } = promptsOf(language);
       return [
         tag,
         {
           ios: {
             NSContactsUsageDescription: contacts,
-            NSPhotoLibraryUsageDescription: photos,
+            NSPhotoLibraryUsageDescription: photoLibrary,
+            NSCameraUsageDescription: camera,
             NSFaceIDUsageDescription: faceId,
           },
         },
@@ -76,12 +74,16 @@ module.exports = {
     ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { ...splash('light'), imageWidth: 200, dark: splash('dark') }],
     ['expo-contacts', { contactsPermission: prompts.contacts }],
-    ['expo-image-picker', { photosPermission: prompts.photos, cameraPermission: false, microphonePermission: false }],
+    [
+      'expo-image-picker',
+      { photosPermission: prompts.photoLibrary, cameraPermission: prompts.camera, microphonePermission: false },
+    ],
     ['expo-localization', { supportedLocales: LOCALE_TAGS }],
     'expo-sqlite',
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: prompts.faceId }],
     ['expo-local-authentication', { faceIDPermission: prompts.faceId }],
     require.resolve('./platform/withAndroidBackup'),
+    require.resolve('./platform/withOldAndroidCamera'),
     [
       'expo-build-properties',
       { android: { extraMavenRepos: [notifeeLibraries] }, ios: { extraPods: googleIosId ? [] : googlePods } },

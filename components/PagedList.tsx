@@ -3,10 +3,10 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useCallback, type ComponentType, type ReactNode, type Ref } from 'react';
 import { Column } from './layout/Column';
 import { useBottomClearance } from './layout/FloatingBar';
-import { Loaded } from './states/Loaded';
+import { Loaded, type Loadable } from './states/Loaded';
 
 interface Props<Item> {
-  query: Pick<UseInfiniteQueryResult<Item[]>, 'data' | 'isError' | 'refetch' | 'hasNextPage' | 'fetchNextPage'>;
+  query: Loadable<Item[]> & Partial<Pick<UseInfiniteQueryResult<Item[]>, 'hasNextPage' | 'fetchNextPage'>>;
   Row: ComponentType<{ item: Item }>;
   empty: ReactNode;
   header?: ReactNode;
@@ -45,7 +45,7 @@ export function PagedList<Item extends { id: string }>({ query, Row, empty, head
             ListHeaderComponent={header ? <Column className="px-4">{header}</Column> : undefined}
             keyExtractor={idOf}
             renderItem={renderItem}
-            onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+            onEndReached={() => query.hasNextPage && query.fetchNextPage?.({ cancelRefetch: false })}
             overrideProps={FIRST_DRAW}
             drawDistance={150}
             onEndReachedThreshold={0.5}

@@ -9,7 +9,12 @@ export const API_LIMITS = {
   receipt: 32_768,
   jsonBytes: 64 * 1024,
   photoBytes: 5 * 1024 * 1024,
+  /** How many photos one request may ask about. */
+  photoIds: 400,
 } as const;
+
+/** The room for one account's photos of clients, unless the server is set otherwise. */
+export const PHOTO_QUOTA_MB = 2048;
 
 export const MAILED_CODE = { digits: 6, minutes: 15, attempts: 5 } as const;
 

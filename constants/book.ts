@@ -14,3 +14,6 @@ export const CARD_TABLES = ['visits', 'strandTests', 'planSteps', 'careAdvice', 
 
 /** The tables that hold the colorist's work. */
 export const BOOK_TABLES = ['clients', ...CARD_TABLES] as const;
+
+/** Those, and the photos, which only some exports hold. */
+export const WORK_TABLES = [...BOOK_TABLES, 'photos'] as const;

@@ -19,6 +19,8 @@ const light = {
   'amber-tint': '#FEF3C7',
   'backdrop-from': '#FBE3EC',
   'backdrop-to': '#D5EEEC',
+  // Middle gray in both themes, so that a hair color looks the same in each.
+  'photo-ground': '#777777',
 };
 
 export type ColorToken = keyof typeof light;
@@ -46,6 +48,7 @@ const dark: Palette = {
   'amber-tint': '#382C12',
   'backdrop-from': '#2B1722',
   'backdrop-to': '#10262B',
+  'photo-ground': light['photo-ground'],
 };
 
 /** The one palette. Tailwind, Paper and the navigation theme all read it. */

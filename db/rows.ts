@@ -59,7 +59,7 @@ export function liveIn(table: Table): SQL | undefined {
   return and(eq(records.table, table), isNull(records.deletedAt));
 }
 
-export function liveOnCard(clientId: string | SQLWrapper, table?: CardTable): SQL | undefined {
+export function liveOnCard(clientId: string | SQLWrapper, table?: CardTable | 'photos'): SQL | undefined {
   return and(eq(records.clientId, clientId), table ? liveIn(table) : isNull(records.deletedAt));
 }
 

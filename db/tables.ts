@@ -152,6 +152,15 @@ export const drafts = sqliteTable(
   (row) => [primaryKey({ columns: [row.clientId, row.table, row.recordId, row.from] })]
 );
 
+/** The photos whose pictures are on this device, and whether the account has them too. It never syncs. */
+export const photoFiles = sqliteTable('photo_files', {
+  id: text('id').primaryKey(),
+  bytes: integer('bytes').notNull(),
+  upload: text('upload', { enum: ['waiting', 'sent', 'overQuota'] })
+    .notNull()
+    .default('waiting'),
+});
+
 /** Which entry of this device's address book a client is. It never syncs. */
 export const contactLinks = sqliteTable('contact_links', {
   clientId: text('client_id').primaryKey(),

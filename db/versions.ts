@@ -4,8 +4,8 @@ import { columnsOf, contentOf, keyOf, type NewRow } from './rows';
 
 type Stamp = Pick<NewRow, 'updatedAt' | 'rev' | 'replaces' | 'pending'>;
 
-/** The app writes these by itself, so no one's work is in them. */
-const UNVERSIONED = [EARLIER_VERSIONS, 'profilePhoto'];
+/** The app writes these by itself, or never edits them, so no version holds work that another lacks. */
+const UNVERSIONED = [EARLIER_VERSIONS, 'profilePhoto', 'photos'];
 
 /**
  * The stamp of a record's next version. It moves forward even when the clock has gone back. The oldest revs are

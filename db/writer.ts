@@ -4,6 +4,7 @@ import { mergeFields } from '@/helpers/mergeFields';
 import { recordSchemas, type Fields, type Stored, type Table } from '@/schemas/records';
 import type { Db } from './connection';
 import { derive } from './derived';
+import { followUndeletes } from './photoRows';
 import { columnsOf, contentOf, keyOf, rowsAt, toStored, type NewRow, type RecordKey, type RecordRow } from './rows';
 import { putAll } from './sqlLists';
 import { records } from './tables';
@@ -22,8 +23,11 @@ export interface Edit<T extends Table> {
   baseRev?: string;
 }
 
-/** What a commit announces: its tables, `queue` when it left something to send, and `sync` when sync got further. */
-export type Topic = Table | 'drafts' | 'backup' | 'queue' | 'sync';
+/**
+ * What a commit announces: its tables, `queue` when it left something to send, `sync` when sync got further, and
+ * `erased` when something is gone for good.
+ */
+export type Topic = Table | 'drafts' | 'backup' | 'queue' | 'sync' | 'photoFiles' | 'erased';
 
 /** A record as the colorist saw it. */
 export type Seen = RecordKey & { rev?: string };
@@ -93,6 +97,11 @@ export class Writer {
     );
   }
 
+  async undelete(rows: readonly RecordRow[]): Promise<void> {
+    if (rows.length === 0) return;
+    await this.put(rows.map((stored) => ({ stored, row: { ...stored, ...this.stamp(stored), deletedAt: null } })));
+  }
+
   stamp(stored: RecordRow | undefined, seenRev = stored?.rev): ReturnType<typeof stampAfter> {
     return stampAfter(stored, this.newId(), this.now.getTime(), seenRev === stored?.rev);
   }
@@ -112,10 +121,12 @@ export class Writer {
       rows,
       dayOf(this.now)
     );
-    for (const { table, pending } of rows) {
+    for (const { table, pending, data } of rows) {
       this.topics.add(table);
       if (pending) this.topics.add('queue');
+      if (!data) this.topics.add('erased');
     }
+    await this.undelete(await followUndeletes(this.db, changes));
     await this.keepVersions(changes.flatMap(({ row, stored }) => (stored && isLostTo(stored, row) ? stored : [])));
   }
 

@@ -6,6 +6,7 @@ import type { StandInPurchase } from './backend/standInStore';
 
 const DEFAULTS = {
   denyContacts: false,
+  denyCamera: false,
   failWrites: false,
   failNextStart: false,
   crashDateFields: false,

@@ -35,6 +35,12 @@ export function withSwitches(adapters: DeviceAdapters): Adapters {
       requestAccess: async () => !switches().denyContacts && adapters.addressBook.requestAccess(),
     },
 
+    photos: {
+      ...adapters.photos,
+      pick: async (source, ...rest) =>
+        source === 'camera' && switches().denyCamera ? 'denied' : adapters.photos.pick(source, ...rest),
+    },
+
     DayPicker(props) {
       if (switches().crashDateFields) throw new Error('The dev panel crashed this date field.');
       return <adapters.DayPicker {...props} />;

@@ -6,15 +6,20 @@ import { GZIP } from '@/constants/sync';
 import { accountReply, sessionReply } from '@/schemas/api/accounts';
 import { entitlement, entitlementsReply } from '@/schemas/api/entitlements';
 import { errorReply } from '@/schemas/api/errors';
-import { photoReply, photoTypeOf } from '@/schemas/api/media';
+import { photoReply, photoStandingReply, photoTypeOf } from '@/schemas/api/media';
 import { pullReply, pushReply, recordsText } from '@/schemas/api/sync';
 import { BackendError, type ConnectBackend } from '@/services/ports/backendApi';
 
 type Reply = AxiosResponse<ArrayBuffer>;
 
-const PROFILE_PHOTO = { url: '/media/profile', timeout: API_TIMEOUT_MS.photo };
+const PROFILE_PHOTO = '/media/profile';
 const SLOWEST_BYTES_PER_MS = 1;
 const noContent = z.undefined();
+
+const photoAt = (id?: string): AxiosRequestConfig => ({
+  url: id ? `/media/photos/${id}` : PROFILE_PHOTO,
+  timeout: API_TIMEOUT_MS.photo,
+});
 
 /** A body of any other shape was written by something on the way, such as a proxy or a Wi-Fi login page. */
 function read<T>(schema: z.ZodType<T>, reply: Reply): T {
@@ -83,14 +88,14 @@ export function httpBackend(baseURL: string, timeout: number = API_TIMEOUT_MS.re
       redeemPromoCode: (code) => call(entitlement, 'POST', '/entitlements/redeem', { code }),
       verifyReceipt: (receipt) => call(entitlement, 'POST', '/entitlements/verify', receipt),
 
-      async putProfilePhoto(bytes) {
+      async putPhoto(bytes, id) {
         if (bytes.length > API_LIMITS.photoBytes) throw new BackendError('too_large');
         const body = binaryBody(bytes, 'application/octet-stream');
-        return read(photoReply, await send({ ...PROFILE_PHOTO, method: 'PUT', ...body }));
+        return read(photoReply, await send({ ...photoAt(id), method: 'PUT', ...body }));
       },
-      async getProfilePhoto() {
+      async getPhoto(id) {
         try {
-          const { data, headers } = await send(PROFILE_PHOTO);
+          const { data, headers } = await send(photoAt(id));
           const bytes = new Uint8Array(data);
           const type = photoTypeOf(bytes);
           const key = headers[PHOTO_KEY_HEADER];
@@ -101,7 +106,8 @@ export function httpBackend(baseURL: string, timeout: number = API_TIMEOUT_MS.re
           throw error;
         }
       },
-      removeProfilePhoto: () => call(noContent, 'DELETE', PROFILE_PHOTO.url),
+      getPhotoStanding: (ids) => call(photoStandingReply, 'POST', '/media/standing', { ids }),
+      removeProfilePhoto: () => call(noContent, 'DELETE', PROFILE_PHOTO),
 
       // A page must get through on the weakest signal that works at all, or it would be tried again for ever.
       async push(records, since, signal) {

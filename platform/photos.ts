@@ -1,28 +1,33 @@
 import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import type { Photos } from '@/services/ports/device';
-import { pickSquareJpeg } from './pickPhoto';
+import { pictureTools } from './pickPhoto';
 
 const fileAt = (path: string): File => new File(Paths.document, path);
+const uriOf = async (path: string): Promise<string> => fileAt(path).uri;
+
+function remove(file: File): void {
+  if (file.exists) file.delete();
+}
 
 export const photos: Photos = {
-  async pickSquare(size) {
-    const uri = await pickSquareJpeg(size);
-    if (!uri) return undefined;
-    const temporary = new File(uri);
-    return temporary.bytes().finally(() => temporary.delete());
-  },
-  async keep(bytes) {
-    const path = `photos/${randomUUID()}.jpg`;
+  ...pictureTools({
+    uriOf,
+    bytesAt: (uri) => new File(uri).bytes(),
+    // A `content:` address would be the colorist's own original.
+    discard: (uri) => uri.startsWith('file:') && remove(new File(uri)),
+  }),
+  async keep(bytes, path = `photos/${randomUUID()}.jpg`) {
     const file = fileAt(path);
-    file.create({ intermediates: true });
+    file.create({ intermediates: true, overwrite: true });
     file.write(bytes);
     return path;
   },
   read: (path) => fileAt(path).bytes(),
-  uriOf: (path) => fileAt(path).uri,
-  async remove(path) {
-    const file = fileAt(path);
-    if (file.exists) file.delete();
+  uriOf,
+  async list(path) {
+    const folder = new Directory(Paths.document, path);
+    return folder.exists ? folder.list().map(({ name }) => `${path}/${name}`) : [];
   },
+  remove: async (path) => remove(fileAt(path)),
 };

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 import type { IncomingFile } from '@/services/ports/device';
 
 /** Any file can be picked: mail and chat apps label the same CSV in many ways, and a filter would gray it out. */
@@ -11,6 +11,15 @@ export async function pickFile(): Promise<IncomingFile | undefined> {
     name: assets[0].name,
     size: copy.size,
     bytes: () => copy.bytes(),
+    async slice(offset, length) {
+      const handle = copy.open(FileMode.ReadOnly);
+      try {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      } finally {
+        handle.close();
+      }
+    },
     discard() {
       if (copy.exists) copy.delete();
     },

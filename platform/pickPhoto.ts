@@ -1,23 +1,69 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { ImageManipulator, SaveFormat, type ImageManipulatorContext, type ImageRef } from 'expo-image-manipulator';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import type { Photos } from '@/services/ports/device';
 
-/** Gives the address of a temporary square JPEG. Drawing it anew drops the original's location and other metadata. */
-export async function pickSquareJpeg(size: number): Promise<string | undefined> {
-  // The system's photo picker needs no permission.
-  const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images', quality: 1 });
-  if (!assets?.[0]) return undefined;
+/** How a host reaches the files that the image libraries make. */
+interface Files {
+  bytesAt(uri: string): Promise<Uint8Array>;
+  discard(uri: string): void;
+  uriOf: Photos['uriOf'];
+}
 
-  const upright = await ImageManipulator.manipulate(assets[0].uri).renderAsync();
-  const side = Math.min(upright.width, upright.height);
-  const middle = {
-    originX: (upright.width - side) >> 1,
-    originY: (upright.height - side) >> 1,
-    width: side,
-    height: side,
+type Shape = (context: ImageManipulatorContext, upright: ImageRef) => unknown;
+
+const AS_IT_IS = { mediaTypes: 'images', quality: 1 } as const;
+
+const within =
+  (size: number): Shape =>
+  (context, { width, height }) =>
+    Math.max(width, height) > size && context.resize(width > height ? { width: size } : { height: size });
+
+const square =
+  (size: number): Shape =>
+  (context, { width, height }) => {
+    const side = Math.min(width, height);
+    const middle = { originX: (width - side) >> 1, originY: (height - side) >> 1, width: side, height: side };
+    return context.crop(middle).resize({ width: Math.min(side, size) });
   };
-  const square = await ImageManipulator.manipulate(upright)
-    .crop(middle)
-    .resize({ width: Math.min(side, size) })
-    .renderAsync();
-  return (await square.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 })).uri;
+
+export function pictureTools({ bytesAt, discard, uriOf }: Files): Pick<Photos, 'pick' | 'pickSquare' | 'shrink'> {
+  /** Loading turns a picture upright, and saving it anew drops its location and other metadata. */
+  async function redraw(uri: string, shape: Shape): Promise<Uint8Array> {
+    // Each of these holds a whole bitmap, which is too much to leave to the garbage collector.
+    const context = ImageManipulator.manipulate(uri);
+    let upright: ImageRef | undefined;
+    let shaped: ImageRef | undefined;
+    try {
+      upright = await context.renderAsync();
+      shape(context, upright);
+      shaped = await context.renderAsync();
+      const saved = await shaped.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+      return await bytesAt(saved.uri).finally(() => discard(saved.uri));
+    } finally {
+      for (const held of [context, upright, shaped]) held?.release();
+    }
+  }
+
+  /** The picker's copy still has the metadata. */
+  const consume = (uri: string, shape: Shape): Promise<Uint8Array> => redraw(uri, shape).finally(() => discard(uri));
+
+  return {
+    async pickSquare(size) {
+      // The system's photo picker needs no permission.
+      const { assets } = await launchImageLibraryAsync(AS_IT_IS);
+      return assets?.[0] && consume(assets[0].uri, square(size));
+    },
+
+    async pick(source, size, selectionLimit) {
+      if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
+      const { assets } = await (source === 'camera'
+        ? launchCameraAsync(AS_IT_IS)
+        : launchImageLibraryAsync({ ...AS_IT_IS, allowsMultipleSelection: true, selectionLimit }));
+      const pictures: (Uint8Array | undefined)[] = [];
+      for (const { uri } of assets ?? []) pictures.push(await consume(uri, within(size)).catch(() => undefined));
+      return pictures;
+    },
+
+    shrink: async (path, size) => redraw(await uriOf(path), within(size)),
+  };
 }

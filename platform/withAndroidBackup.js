@@ -2,19 +2,25 @@ const { mkdir, writeFile } = require('node:fs/promises');
 const path = require('node:path');
 const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
 
-/** The book and its photos are files, and small settings are a database. The secure store is neither. */
-const include = (attributes = '') =>
-  ['file', 'database'].map((domain) => `<include domain="${domain}" path="." ${attributes}/>`).join('');
+const ALL_FILES = ['.'];
+/** The book and the profile photo. Android backs up nothing of an app that has over 25 MB, so clients' photos stay out. */
+const SMALL_FILES = ['SQLite', 'photos'];
+
+/** Small settings are a database. The secure store is neither that nor a file. */
+const include = (folders, attributes = '') =>
+  [...folders.map((folder) => ['file', folder]), ['database', '.']]
+    .map(([domain, folder]) => `<include domain="${domain}" path="${folder}" ${attributes}/>`)
+    .join('');
 
 const RULES = {
   // Android 11 and earlier
   fullBackupContent: `<full-backup-content>
-  ${include('requireFlags="clientSideEncryption"')}
-  ${include('requireFlags="deviceToDeviceTransfer"')}
+  ${include(SMALL_FILES, 'requireFlags="clientSideEncryption"')}
+  ${include(ALL_FILES, 'requireFlags="deviceToDeviceTransfer"')}
 </full-backup-content>`,
   dataExtractionRules: `<data-extraction-rules>
-  <cloud-backup disableIfNoEncryptionCapabilities="true">${include()}</cloud-backup>
-  <device-transfer>${include()}</device-transfer>
+  <cloud-backup disableIfNoEncryptionCapabilities="true">${include(SMALL_FILES)}</cloud-backup>
+  <device-transfer>${include(ALL_FILES)}</device-transfer>
 </data-extraction-rules>`,
 };
 

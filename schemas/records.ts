@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { CARD_TABLES } from '@/constants/book';
 import { LIMITS } from '@/constants/limits';
+import { PHOTO_STAGES } from '@/constants/photos';
 import { ALLERGY_RESULTS, CAUTION_KINDS, LEVELS, OXIDANT_SCALES, POROSITIES, UNITS, ZONES } from '@/constants/trade';
 import { amount, birthDate, day, email, oxidantPct, phone, price, ratio, requiredText, text, whole } from './values';
 
@@ -109,6 +110,16 @@ export const recordSchemas = {
     kind: z.enum(CAUTION_KINDS),
     text: longText.optional(),
     date: day.optional(),
+  }),
+  /** Each photo is a record, so that two devices can add to one visit. Its picture is found by its id. */
+  photos: z.object({
+    clientId: z.uuid(),
+    /** Its visit or strand test. Without one it belongs to the card. */
+    parentId: z.uuid().optional(),
+    stage: z.enum(PHOTO_STAGES).optional(),
+    date: day,
+    /** Its place among those that were saved with it. */
+    order: z.number().optional(),
   }),
   earlierVersions: z.object({ table: z.string(), recordId: z.string(), fields: z.record(z.string(), z.unknown()) }),
 };

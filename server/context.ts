@@ -20,5 +20,6 @@ export interface Context extends Adapters {
   db: Database;
   limits: Limiters;
   log: Logger;
+  photoQuotaBytes: number;
   waiting: WaitingRoom;
 }

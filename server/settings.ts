@@ -1,5 +1,6 @@
 import addressparser from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
+import { PHOTO_QUOTA_MB } from '@/constants/api';
 
 export type Environment = Record<string, string | undefined>;
 
@@ -36,6 +37,7 @@ export const serverSettings = databaseSettings.extend({
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumber(0, 65_535).default(3000),
   TRUSTED_PROXIES: wholeNumber(0, 10).default(0),
+  PHOTO_QUOTA_MB: wholeNumber(0, 1_000_000).default(PHOTO_QUOTA_MB),
 });
 export type ServerSettings = z.infer<typeof serverSettings>;
 

@@ -5,6 +5,7 @@ import { format } from 'node:url';
 import type { Router } from 'express';
 import type { Logger } from 'pino';
 import { API_TIMEOUT_MS } from '@/constants/api';
+import { MEGABYTE } from '@/constants/import';
 import type { Adapters, Context } from './context';
 import { connectionTo, openDatabase } from './db/database';
 import { createApp } from './http/app';
@@ -39,7 +40,8 @@ export async function startServer({
 }: StartOptions): Promise<RunningServer> {
   const db = await openDatabase(settings.DATABASE_URL, log);
   const limits = createLimiters(db.$client, { ...RATE_LIMITS, ...rateLimits });
-  const context = { ...adapters, db, limits, log, waiting: createWaitingRoom() };
+  const photoQuotaBytes = settings.PHOTO_QUOTA_MB * MEGABYTE;
+  const context = { ...adapters, db, limits, log, photoQuotaBytes, waiting: createWaitingRoom() };
   const server = createServer(createApp(context, settings.TRUSTED_PROXIES, await routes?.(context)));
 
   try {

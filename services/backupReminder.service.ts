@@ -1,6 +1,6 @@
 import type { Book } from '@/db/book';
 import { readDeviceValue, writeDeviceValue, type BackupMarks } from '@/db/deviceValues';
-import { countQueued } from '@/db/sync/queue';
+import { readBacklog } from '@/db/sync/backlog';
 import { daysAfter } from '@/helpers/entitlements';
 
 const QUIET_DAYS = 30;
@@ -33,7 +33,8 @@ export function createBackupReminderService(book: Book): BackupReminderService {
         const { changedAt, exportedAt = changedAt, dismissedAt } = (await readDeviceValue(db, 'backup')) ?? {};
         const isRecent = (moment = ''): boolean => moment > daysAfter(book.now(), -QUIET_DAYS).toISOString();
         if (!changedAt || isRecent(exportedAt) || isRecent(dismissedAt)) return false;
-        return !isRecent((await readDeviceValue(db, 'binding'))?.syncedAt) && (await countQueued(db)) > 0;
+        const { syncedAt, waiting, photos } = await readBacklog(db);
+        return photos.overQuota > 0 || (!isRecent(syncedAt) && waiting + photos.toSend > 0);
       }),
 
     noteExport() {

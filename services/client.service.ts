@@ -3,6 +3,7 @@ import { PROFILE_ID } from '@/constants/book';
 import type { Book } from '@/db/book';
 import { summaryColumns, type VisitSummary } from '@/db/clientIndex';
 import type { Db } from '@/db/connection';
+import { hasPhotos, listPhotos, type ShownPhoto } from '@/db/photoRows';
 import { findLive, listOnCard, liveIn, liveOnCard, storedColumns, toStored } from '@/db/rows';
 import { clientIndex, contactLinks, records } from '@/db/tables';
 import type { Edit, Seen } from '@/db/writer';
@@ -23,6 +24,7 @@ export interface ClientOverview extends VisitSummary {
   /** The newest first. */
   allergyTests: AllergyTest[];
   cautions: Caution[];
+  photos: ShownPhoto[];
 }
 
 export interface ClientService {
@@ -52,7 +54,14 @@ export function createClientService(book: Book): ClientService {
       book.read(async (db) => {
         const { lastVisitId: last, formulaVisitId: formula, diagnosticVisitId: diagnostic } = clientIndex;
         const row = await db
-          .select({ client: storedColumns, summary: summaryColumns, last, formula, diagnostic })
+          .select({
+            client: storedColumns,
+            summary: summaryColumns,
+            last,
+            formula,
+            diagnostic,
+            hasPhotos: hasPhotos(clientIndex.id),
+          })
           .from(clientIndex)
           .innerJoin(records, and(liveIn('clients'), eq(records.id, clientIndex.id)))
           .where(eq(clientIndex.id, id))
@@ -75,6 +84,7 @@ export function createClientService(book: Book): ClientService {
           latestCare,
           allergyTests: tests.sort((a, b) => (b.date + b.time).localeCompare(a.date + a.time)),
           cautions: await listOnCard(db, 'cautions', id),
+          photos: row.hasPhotos ? await listPhotos(db, id) : [],
         };
       }),
 

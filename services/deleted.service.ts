@@ -1,10 +1,11 @@
 import { and, desc, eq, isNotNull, not, notExists, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
-import { BOOK_TABLES } from '@/constants/book';
+import { WORK_TABLES } from '@/constants/book';
 import { PURGE_AFTER_DAYS } from '@/constants/limits';
 import { EARLIER_VERSIONS } from '@/constants/sync';
 import type { Book } from '@/db/book';
 import type { Db } from '@/db/connection';
+import { photosOf, takesPhotos, wentWithParent } from '@/db/photoRows';
 import { columnsOf, contentOf, hasLiveRecords, keyedBy, type Page, type RecordKey, type RecordRow } from '@/db/rows';
 import { among } from '@/db/sqlLists';
 import { contactLinks, drafts, records, unreadable } from '@/db/tables';
@@ -15,7 +16,7 @@ import { withClientNames, type NamedRecord } from './namedRecords';
 
 export interface DeletedRecord extends NamedRecord {
   keptUntil: string;
-  /** For a client, how many records of each table were deleted with them. */
+  /** How many records of each table were deleted with it. */
   alongWith: Record<string, number>;
 }
 
@@ -33,15 +34,19 @@ const isKept = and(isNotNull(records.deletedAt), isNotNull(records.data));
 const keptWhere = (db: Db, which: SQL | undefined): Promise<RecordRow[]> =>
   db.select().from(records).where(and(which, isKept));
 
-async function deletedWith(db: Db, { table, id, deletedAt }: RecordRow): Promise<RecordRow[]> {
-  return table === 'clients'
-    ? keptWhere(db, and(eq(records.clientId, id), eq(records.deletedAt, deletedAt ?? '')))
-    : [];
+/** What belongs to a record: a client's whole card, or the photos of a visit or a strand test. */
+function partsOf(row: RecordRow): SQL | undefined {
+  if (row.table === 'clients') return eq(records.clientId, row.id);
+  return takesPhotos(row.table) ? photosOf(row) : undefined;
 }
 
-function undelete(writer: Writer, rows: readonly RecordRow[]): Promise<void> {
-  return writer.put(rows.map((stored) => ({ stored, row: { ...stored, ...writer.stamp(stored), deletedAt: null } })));
+async function keptPartsOf(db: Db, row: RecordRow, which?: SQL): Promise<RecordRow[]> {
+  const parts = partsOf(row);
+  return parts ? keptWhere(db, and(parts, which)) : [];
 }
+
+const deletedWith = (db: Db, row: RecordRow): Promise<RecordRow[]> =>
+  keptPartsOf(db, row, eq(records.deletedAt, row.deletedAt ?? ''));
 
 export function createDeletedService(book: Book): DeletedService {
   return {
@@ -59,11 +64,11 @@ export function createDeletedService(book: Book): DeletedService {
               isNotNull(client.data)
             )
           );
-        const which = clientId ? eq(records.clientId, clientId) : among(sql`+${records.table}`, BOOK_TABLES);
+        const which = clientId ? eq(records.clientId, clientId) : among(sql`+${records.table}`, WORK_TABLES);
         const rows = await db
           .select()
           .from(records)
-          .where(and(which, isKept, notExists(wentWithClient), not(hasLiveRecords(db))))
+          .where(and(which, isKept, notExists(wentWithClient), notExists(wentWithParent(db)), not(hasLiveRecords(db))))
           .orderBy(desc(records.deletedAt))
           .limit(limit)
           .offset(offset);
@@ -81,9 +86,9 @@ export function createDeletedService(book: Book): DeletedService {
         const asked = await keptWhere(writer.db, keyedBy(keys));
         const owners = asked.map(({ id, clientId }) => ({ table: 'clients', id: clientId ?? id }));
         for (const client of await keptWhere(writer.db, keyedBy(owners))) {
-          await undelete(writer, [client, ...(await deletedWith(writer.db, client))]);
+          await writer.undelete([client, ...(await deletedWith(writer.db, client))]);
         }
-        await undelete(writer, await keptWhere(writer.db, keyedBy(keys)));
+        await writer.undelete(await keptWhere(writer.db, keyedBy(keys)));
       }),
 
     erase: (key) =>
@@ -91,7 +96,7 @@ export function createDeletedService(book: Book): DeletedService {
         const { db } = writer;
         const [record] = await keptWhere(db, keyedBy([key]));
         if (!record) return;
-        const rows = [record, ...(await keptWhere(db, eq(records.clientId, key.id)))];
+        const rows = [record, ...(await keptPartsOf(db, record))];
         const ids = rows.map(({ id }) => id);
         const versions = await db
           .select()

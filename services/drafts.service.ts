@@ -1,4 +1,4 @@
-import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Book } from '@/db/book';
 import { putAll } from '@/db/sqlLists';
 import { drafts } from '@/db/tables';
@@ -24,8 +24,10 @@ const at = ({ clientId, table, recordId, from }: DraftKey): SQL | undefined =>
   and(eq(drafts.clientId, clientId), eq(drafts.table, table), eq(drafts.recordId, recordId), eq(drafts.from, from));
 
 export async function dropDraft({ db, topics }: Writer, id: string): Promise<void> {
-  const dropped = await db.delete(drafts).where(eq(drafts.id, id)).returning({ id: drafts.id });
+  const photos = sql<number | null>`json_array_length(${drafts.values}, '$.photos.added')`;
+  const dropped = await db.delete(drafts).where(eq(drafts.id, id)).returning({ photos });
   if (dropped.length > 0) topics.add('drafts');
+  if (dropped.some((draft) => draft.photos)) topics.add('erased');
 }
 
 export function createDraftsService(book: Book): DraftsService {

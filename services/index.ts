@@ -13,6 +13,10 @@ import { createHistoryService, type HistoryService } from './history.service';
 import { createImportService, type ImportService } from './import.service';
 import { loadMembership, type Membership } from './membership';
 import { createMergeService, type MergeService } from './merge.service';
+import { createPhotoService, type PhotoService } from './photo.service';
+import { courierOf } from './photos/courier';
+import { createPhotoStore } from './photos/photoStore';
+import { createPhotoSync, type PhotoSync } from './photos/photoSync';
 import { createPlanService, type PlanService } from './plan.service';
 import type { Device } from './ports/device';
 import { createProService, type ProService } from './pro.service';
@@ -48,6 +52,8 @@ export interface Services {
   account: AccountService;
   pro: ProService;
   profilePhoto: ProfilePhotoService;
+  clientPhotos: PhotoService;
+  photoSync: PhotoSync;
   sync: SyncService;
   versions: VersionsService;
   recovered: RecoveredService;
@@ -61,6 +67,8 @@ export async function openServices(device: Device): Promise<Services> {
   const membership = await loadMembership(book, device, profile.language);
   const pro = createProService(membership, device, book.now);
   const profilePhoto = createProfilePhotoService(book, membership, profile, device.photos);
+  const store = createPhotoStore(book, device.photos);
+  const photoSync = createPhotoSync(book, membership, store, courierOf(membership, device.photos));
   const backupReminder = createBackupReminderService(book);
   return {
     book,
@@ -73,9 +81,9 @@ export async function openServices(device: Device): Promise<Services> {
     plan: createPlanService(book),
     contacts: createContactsService(book, device.addressBook),
     profile,
-    exports: createExportService(book, profile, membership, device.outbox, backupReminder.noteExport),
+    exports: createExportService(book, profile, membership, device, store, backupReminder.noteExport),
     imports: createImportService(book),
-    restore: createRestoreService(book),
+    restore: createRestoreService(book, store, device.photos),
     backupReminder,
     deleted: createDeletedService(book),
     merge: createMergeService(book),
@@ -84,10 +92,12 @@ export async function openServices(device: Device): Promise<Services> {
     account: createAccountService(book, membership, device, pro.checkIfDue),
     pro,
     profilePhoto,
-    sync: createSyncService(book, membership, pro, profilePhoto),
+    clientPhotos: createPhotoService(book, store, device.photos),
+    photoSync,
+    sync: createSyncService(book, membership, pro, profilePhoto, photoSync),
     versions: createVersionsService(book),
     recovered: createRecoveredService(book),
     setAside: createSetAsideService(book),
-    wipe: () => wipe(book, profile, device.outbox),
+    wipe: () => wipe(book, profile, device.outbox).finally(store.tidy),
   };
 }

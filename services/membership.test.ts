@@ -27,7 +27,7 @@ async function phone({ driver = sqliteDriver(), secrets = memorySecrets(), photo
         .enter((api) => api.signIn(login), { mayTakeBook: async () => true })
         .then(salon.profilePhoto.catchUp),
     standing: () => proStanding(salon.membership.state().entitlements, clock.now).state,
-    remotePhoto: async () => (await salon.membership.call((api) => api.getProfilePhoto()))?.bytes,
+    remotePhoto: async () => (await salon.membership.call((api) => api.getPhoto()))?.bytes,
     async pickPhoto(bytes) {
       photos.pickSquare = async () => bytes;
       await salon.profile.pickPhoto();

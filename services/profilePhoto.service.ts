@@ -4,6 +4,7 @@ import { readDeviceValue, writeDeviceValue } from '@/db/deviceValues';
 import { findLive } from '@/db/rows';
 import { inTurns } from '@/helpers/inTurns';
 import type { Membership } from './membership';
+import { courierOf } from './photos/courier';
 import type { Photos } from './ports/device';
 import type { ProfileService } from './profile.service';
 
@@ -20,6 +21,7 @@ export function createProfilePhotoService(
   photos: Photos
 ): ProfilePhotoService {
   const inTurn = inTurns();
+  const courier = courierOf(membership, photos);
   const localPath = (): Promise<string | undefined> => book.read((db) => readDeviceValue(db, 'photoPath'));
 
   function settle(settled: { userId: string; path?: string; key?: string }, isNews = false): Promise<void> {
@@ -39,20 +41,18 @@ export function createProfilePhotoService(
 
   /** Signing in never overwrites an account's photo, nor gives it the photo of whoever was signed in before. */
   async function meet(userId: string, path: string | undefined, previous?: { path?: string }): Promise<void> {
-    const remote = await membership.call((api) => api.getProfilePhoto());
+    const remote = await courier.fetch();
     await settle({ userId, path: remote || previous ? await adopt(remote?.bytes, path) : undefined, key: remote?.key });
   }
 
   async function send(userId: string, path: string | undefined): Promise<void> {
-    const reply = await membership.call(async (api) =>
-      path ? api.putProfilePhoto(await photos.read(path)) : api.removeProfilePhoto()
-    );
+    const reply = await (path ? courier.send(path) : membership.call((api) => api.removeProfilePhoto()));
     await settle({ userId, path, key: reply?.photoRemoteKey }, true);
   }
 
   /** When two devices upload at once, the key that wins may not be of the photo that did. The photo's is announced. */
   async function fetch(userId: string, path: string | undefined, announcedKey: string | undefined): Promise<void> {
-    const remote = await membership.call((api) => api.getProfilePhoto());
+    const remote = await courier.fetch();
     if (!remote && announcedKey) return;
     await settle({ userId, path: await adopt(remote?.bytes, path), key: remote?.key }, remote?.key !== announcedKey);
   }

@@ -150,6 +150,6 @@ describe('into a book that has data', () => {
     ['foreign', () => fileOf('{"clients":[]}')],
     ['foreign', () => fileOf('Name,Phone')],
     ['newer', () => fileOf('{"format":"tintkeep","version":2}')],
-    ['tooLarge', () => ({ size: 2 ** 30 })],
+    ['tooLarge', () => ({ ...fileOf('{'), size: 2 ** 30 })],
   ])('a file is refused as %s', (code, make) => expect(salon.restore.open(make())).rejects.toMatchObject({ code }));
 });

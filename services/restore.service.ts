@@ -1,14 +1,18 @@
-import { BOOK_TABLES } from '@/constants/book';
-import { BACKUP_RECORD_BYTES } from '@/constants/import';
+import { WORK_TABLES } from '@/constants/book';
 import type { Book } from '@/db/book';
+import { readDeviceValue, writeDeviceValue } from '@/db/deviceValues';
 import { keyOf, rowsAt, type NewRow, type RecordRow } from '@/db/rows';
 import { merge } from '@/db/sync/merge';
 import type { Writer } from '@/db/writer';
 import { countBy } from '@/helpers/countBy';
 import { inPages } from '@/helpers/inPages';
+import { inTurns } from '@/helpers/inTurns';
 import { beats } from '@/helpers/lastWriter';
-import type { IncomingFile } from './ports/device';
-import { readBackup, RestoreError, type Backup } from './restore/readBackup';
+import { splitProgress } from '@/helpers/splitProgress';
+import type { PhotoStore } from './photos/photoStore';
+import type { IncomingFile, Photos } from './ports/device';
+import { findPictures, unpackBackup, type PackedPicture } from './restore/backupFile';
+import { readBackup, type Backup } from './restore/readBackup';
 
 type Outcome = 'added' | 'differing' | 'same' | 'deletedSince';
 
@@ -16,16 +20,22 @@ export interface OpenedBackup extends Backup {
   /** How many records it has of each table, and how many stand in each way to the book's. */
   counts: Record<string, number>;
   outcomes: Record<Outcome, number>;
+  /** The pictures in it that this device lacks, apart from those of photos that were deleted since. */
+  pictures: PackedPicture[];
+  deletedPictures: PackedPicture[];
+  damagedPictures: number;
 }
 
 export interface RestoreService {
   /** Changes nothing. Rejects with a `RestoreError`. */
   open(file: IncomingFile, onProgress?: (share: number) => void): Promise<OpenedBackup>;
   /** Merges all of a backup into the book, or none of it. */
-  restore(backup: Backup, options?: { bringsBack?: boolean; onProgress?(share: number): void }): Promise<void>;
+  restore(backup: OpenedBackup, options?: { bringsBack?: boolean; onProgress?(share: number): void }): Promise<void>;
+  /** Discards the file that was opened, once a restore that is reading it has ended. So does opening the next. */
+  close(): void;
 }
 
-const isWork = ({ table }: NewRow): boolean => BOOK_TABLES.some((name) => name === table);
+const isWork = ({ table }: NewRow): boolean => WORK_TABLES.some((name) => name === table);
 
 function outcomeOf(row: NewRow, stored: RecordRow | undefined): Outcome {
   if (!stored) return 'added';
@@ -46,27 +56,84 @@ async function bringBack(writer: Writer, page: NewRow[]): Promise<void> {
   );
 }
 
-export function createRestoreService(book: Book): RestoreService {
-  return {
-    async open({ size, bytes }, onProgress) {
-      if (size > BACKUP_RECORD_BYTES) throw new RestoreError('tooLarge');
-      const backup = await readBackup(await bytes(), (share) => onProgress?.(share * 0.8));
-      const outcomes = { added: 0, differing: 0, same: 0, deletedSince: 0 };
-      async function compare(page: NewRow[]): Promise<void> {
-        const found = await book.read((db) => rowsAt(db, page));
-        for (const row of page) outcomes[outcomeOf(row, found.get(keyOf(row)))] += 1;
-      }
-      await inPages(backup.rows, compare, (share) => onProgress?.(0.8 + share * 0.2));
-      return { ...backup, outcomes, counts: countBy(backup.rows, 'table') };
-    },
+export function createRestoreService(book: Book, store: PhotoStore, photos: Photos): RestoreService {
+  const inTurn = inTurns();
+  let openFile: IncomingFile | undefined;
 
-    restore: ({ rows }, { bringsBack, onProgress } = {}) =>
-      book.write((writer) => {
+  function close(): void {
+    const file = openFile;
+    openFile = undefined;
+    inTurn(async () => file?.discard()).catch(() => undefined);
+  }
+
+  const open: RestoreService['open'] = async (file, onProgress) => {
+    const { json, entries } = await unpackBackup(file);
+    const [ofRecords, ofPictures] = splitProgress(onProgress, entries.size > 1 ? 0.2 : 1);
+    const [ofReading, ofComparing] = splitProgress(ofRecords, 0.8);
+    const backup = await readBackup(json, ofReading);
+    const outcomes = { added: 0, differing: 0, same: 0, deletedSince: 0 };
+    const deletedPhotos = new Set<string | undefined>();
+    async function compare(page: NewRow[]): Promise<void> {
+      const found = await book.read((db) => rowsAt(db, page));
+      for (const row of page) {
+        const outcome = outcomeOf(row, found.get(keyOf(row)));
+        outcomes[outcome] += 1;
+        if (outcome === 'deletedSince' && row.table === 'photos') deletedPhotos.add(row.id);
+      }
+    }
+    await inPages(backup.rows, compare, ofComparing);
+
+    const here = await store.idsHere();
+    const lacking = backup.rows.filter(({ table, id }) => table === 'photos' && !here.has(id)).map(({ id }) => id);
+    const hasProfilePhoto = await book.read((db) => readDeviceValue(db, 'photoPath'));
+    const found = await findPictures(entries, hasProfilePhoto ? lacking : [...lacking, undefined], ofPictures);
+    return {
+      ...backup,
+      outcomes,
+      counts: countBy(backup.rows, 'table'),
+      pictures: found.pictures.filter(({ id }) => !deletedPhotos.has(id)),
+      deletedPictures: found.pictures.filter(({ id }) => deletedPhotos.has(id)),
+      damagedPictures: found.damagedPictures,
+    };
+  };
+
+  /** The pictures go in first. If the records then fail, nothing names them and they are swept. */
+  const restore: RestoreService['restore'] = async (backup, { bringsBack, onProgress } = {}) => {
+    const pictures = [...backup.pictures, ...(bringsBack ? backup.deletedPictures : [])];
+    const [ofPictures, ofRecords] = splitProgress(onProgress, pictures.length > 0 ? 0.8 : 0);
+    const release = store.hold();
+    let profilePath: string | undefined;
+    try {
+      for (const [index, { id, read }] of pictures.entries()) {
+        if (id) await store.keep(id, await read());
+        else profilePath = await photos.keep(await read());
+        ofPictures((index + 1) / pictures.length);
+      }
+      profilePath = await book.write(async (writer) => {
         async function restorePage(page: NewRow[]): Promise<void> {
           if (bringsBack) await bringBack(writer, page);
           await merge(writer, page);
         }
-        return inPages(rows, restorePage, onProgress);
-      }),
+        await inPages(backup.rows, restorePage, ofRecords);
+        if (!profilePath || (await readDeviceValue(writer.db, 'photoPath'))) return profilePath;
+        await writeDeviceValue(writer.db, 'photoPath', profilePath);
+        writer.topics.add('profile');
+        return undefined;
+      });
+    } finally {
+      // It is still set only if the profile did not take it.
+      if (profilePath) await photos.remove(profilePath);
+      await release();
+    }
+  };
+
+  return {
+    open(file, onProgress) {
+      close();
+      openFile = file;
+      return inTurn(() => open(file, onProgress));
+    },
+    restore: (backup, options) => inTurn(() => restore(backup, options)),
+    close,
   };
 }

@@ -1,10 +1,11 @@
 import type { Book } from '@/db/book';
 import { readDeviceValue, type Binding } from '@/db/deviceValues';
+import { readBacklog } from '@/db/sync/backlog';
 import { bind } from '@/db/sync/binding';
-import { countQueued } from '@/db/sync/queue';
 import { retryUnreadable } from '@/db/sync/receive';
 import { inTurns } from '@/helpers/inTurns';
 import type { Membership } from './membership';
+import type { PhotoSync } from './photos/photoSync';
 import { BackendError } from './ports/backendApi';
 import type { ProService } from './pro.service';
 import type { ProfilePhotoService } from './profilePhoto.service';
@@ -30,7 +31,8 @@ export function createSyncService(
   book: Book,
   membership: Membership,
   pro: ProService,
-  photo: ProfilePhotoService
+  photo: ProfilePhotoService,
+  photos: PhotoSync
 ): SyncService {
   const inTurn = inTurns();
   const listeners = new Set<() => void>();
@@ -52,6 +54,7 @@ export function createSyncService(
     loop?.wake();
   });
   book.onCommit((topics) => topics.has('queue') && loop?.wake());
+  photos.onPass((photosFailed) => photosFailed !== !!activity.photosFailed && show({ photosFailed }));
 
   /** A book that was wiped has no account, and takes the one that is signed in. */
   async function readBinding(userId: string): Promise<Binding> {
@@ -74,6 +77,7 @@ export function createSyncService(
       );
       show({ trouble: undefined });
       void photo.catchUp();
+      void (loop ? photos.persist(loop.stopped) : photos.catchUp());
       return { end: 'synced' };
     } catch (error) {
       if (error instanceof RoundOutdated || waitUntil?.aborted || signal.aborted) return { end: 'interrupted' };
@@ -96,8 +100,7 @@ export function createSyncService(
 
     ledger: () =>
       book.read(async (db) => ({
-        syncedAt: (await readDeviceValue(db, 'binding'))?.syncedAt,
-        waiting: await countQueued(db),
+        ...(await readBacklog(db)),
         setAside: await countSetAside(db),
       })),
 

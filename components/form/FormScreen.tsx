@@ -35,6 +35,8 @@ interface Props<Typed extends FieldValues, Read, Saved> extends PropsWithChildre
   draft?: DraftStore;
   /** A preview follows the field being typed in, and should stay in sight. */
   hasPreview?: boolean;
+  /** Something is still on its way into the form, which cannot be saved until it is there. */
+  isBusy?: boolean;
   /** A last chance to finish a field before the form is checked. */
   beforeSave?(): unknown;
 }
@@ -53,6 +55,7 @@ export function FormScreen<Typed extends FieldValues, Read, Saved>(props: Props<
     removal,
     draft,
     hasPreview,
+    isBusy,
     beforeSave,
     children,
   } = props;
@@ -119,7 +122,14 @@ export function FormScreen<Typed extends FieldValues, Read, Saved>(props: Props<
             </Text>
           )}
         </View>
-        <Button kind="plain" compact label={t('common.save')} onPress={submit} className="min-w-[72px]" />
+        <Button
+          kind="plain"
+          compact
+          label={t('common.save')}
+          disabled={isBusy}
+          onPress={submit}
+          className="min-w-[72px]"
+        />
       </View>
       {notice && (
         <View className="px-4 pb-3">

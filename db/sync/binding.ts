@@ -2,7 +2,7 @@ import { and, eq, like, or } from 'drizzle-orm';
 import { EARLIER_VERSIONS } from '@/constants/sync';
 import { readDeviceValue, writeDeviceValue, type Binding } from '../deviceValues';
 import { among } from '../sqlLists';
-import { records } from '../tables';
+import { photoFiles, records } from '../tables';
 import type { Writer } from '../writer';
 import { setPending } from './queue';
 
@@ -11,6 +11,7 @@ export async function bind(writer: Writer, userId: string): Promise<Binding> {
   const binding = { id: writer.newId(), userId };
   await writeDeviceValue(writer.db, 'binding', binding);
   await setPending(writer, true);
+  await writer.db.update(photoFiles).set({ upload: 'waiting' });
   return binding;
 }
 

@@ -7,6 +7,7 @@ import type { MemoryAccount, MemoryState } from './state';
 export interface Call extends Credentials {
   state: MemoryState;
   now: Date;
+  photoQuotaBytes: number;
 }
 
 export function refuse(code: ApiErrorCode): never {

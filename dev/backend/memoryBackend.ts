@@ -1,3 +1,5 @@
+import { PHOTO_QUOTA_MB } from '@/constants/api';
+import { MEGABYTE } from '@/constants/import';
 import { installSecret } from '@/schemas/api/entitlements';
 import { type PackedRecord, type PullReply, type PullRequest, pullRequest } from '@/schemas/api/sync';
 import { createWaitingRoom } from '@/server/sync/waitingRoom';
@@ -19,6 +21,7 @@ export interface MemoryBackendOptions {
   onChange?: (state: MemoryState) => unknown;
   /** While this is false every call fails as `unreachable`. */
   isOnline?: () => boolean;
+  photoQuotaBytes?: number;
 }
 
 export interface MemoryBackend {
@@ -38,6 +41,7 @@ export function memoryBackend({
   state = seededState(now()),
   onChange,
   isOnline = () => true,
+  photoQuotaBytes = PHOTO_QUOTA_MB * MEGABYTE,
 }: MemoryBackendOptions): MemoryBackend {
   const waiting = createWaitingRoom();
   const purge = (): void => state.accounts.forEach((owner) => sync.purge(owner, now()));
@@ -47,7 +51,7 @@ export function memoryBackend({
     function answer(caller: Credentials, signal?: AbortSignal): Call {
       if (!isOnline() || signal?.aborted) throw new BackendError('unreachable');
       checked(installSecret, caller.installSecret);
-      return { ...caller, state, now: now() };
+      return { ...caller, state, now: now(), photoQuotaBytes };
     }
 
     async function pull(request: PullRequest, signal?: AbortSignal): Promise<PullReply> {
@@ -96,8 +100,9 @@ export function memoryBackend({
       getEntitlements: serve(entitlements.getEntitlements),
       redeemPromoCode: serve(entitlements.redeemPromoCode),
       verifyReceipt: serve(entitlements.verifyReceipt),
-      putProfilePhoto: serve(photo.putProfilePhoto),
-      getProfilePhoto: serve(photo.getProfilePhoto),
+      putPhoto: serve(photo.putPhoto),
+      getPhoto: serve(photo.getPhoto),
+      getPhotoStanding: serve(photo.getPhotoStanding),
       removeProfilePhoto: serve(photo.removeProfilePhoto),
       push: serve((call, records: PackedRecord[], since?: string) => {
         const reply = sync.push(call, records, since);

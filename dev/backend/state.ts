@@ -8,9 +8,16 @@ import type { StandInPurchase } from './standInStore';
 
 export type MemoryRecord = Arrival & { position: number; receivedAt: number };
 
+export interface MemoryPhoto {
+  key: string;
+  /** A character for each byte. */
+  text: string;
+}
+
 export interface MemoryBook extends Head {
   /** In order of position. */
   records: MemoryRecord[];
+  photos?: Record<string, MemoryPhoto>;
 }
 
 export interface MemoryAccount {
@@ -23,8 +30,7 @@ export interface MemoryAccount {
   /** The subject at each linked provider. */
   links: Partial<Record<Provider, string>>;
   codes: Partial<Record<CodePurpose, { address: string; code: string; attempts: number; expiresAt: number }>>;
-  /** `text` has a character for each byte. */
-  photo: { key: string; text: string } | null;
+  photo: MemoryPhoto | null;
   /** Made at the first sync. */
   book?: MemoryBook;
 }

@@ -12,11 +12,15 @@ import { type MemoryAccount, type MemoryBook, type MemoryRecord, randomText } fr
 const sizeOf = (text: string): number => strToU8(text).length;
 const newEpoch = (): string => randomText(16, 36);
 
-function bookOf(call: Call): MemoryBook {
+export function bookOf(call: Call): MemoryBook {
   const account = signedIn(call);
   if (!account.confirmed) refuse('email_unconfirmed');
   if (!isPro(getEntitlements(call))) refuse('pro_required');
   return (account.book ??= { syncEpoch: newEpoch(), syncCounter: 0, records: [] });
+}
+
+function dropErasedPhotos({ records, photos = {} }: MemoryBook): void {
+  for (const { table, id, data } of records) if (table === 'photos' && !data) delete photos[id];
 }
 
 export function push(call: Call, packed: wire.PackedRecord[], since?: string): wire.PushReply {
@@ -33,6 +37,7 @@ export function push(call: Call, packed: wire.PackedRecord[], since?: string): w
     ...book.records.filter((record) => !changed.has(keyOf(record))),
     ...changes.map((change) => ({ ...change, position: ++book.syncCounter, receivedAt: call.now.getTime() })),
   ];
+  dropErasedPhotos(book);
   const sentBack = book.records.filter((record) => won.has(keyOf(record)));
   const span = { from, to: cursorAt(book, book.syncCounter) };
   return wire.pushReply.parse(JSON.parse(pushReplyText(verdicts, sentBack, span)));
@@ -59,6 +64,7 @@ export function purge({ book }: MemoryAccount, now: Date): void {
   old.filter(({ table, id, deletedAt }) => deletedAt && !(table === 'clients' && inUse.has(id))).forEach(erase);
   const stubs = new Set(records.filter(({ data }) => data === null).map(keyOf));
   old.filter(({ table, id }) => table === EARLIER_VERSIONS && stubs.has(id.replace(/:[^:]+$/, ''))).forEach(erase);
+  if (book) dropErasedPhotos(book);
 }
 
 export function renewEpoch({ book }: MemoryAccount): void {

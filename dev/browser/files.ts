@@ -1,4 +1,4 @@
-import { pickSquareJpeg } from '@/platform/pickPhoto';
+import { pictureTools } from '@/platform/pickPhoto';
 import type { IncomingFile, Outbox, Photos } from '@/services/ports/device';
 
 /** Sharing a file is a download here, which leaves no copy behind. */
@@ -32,6 +32,7 @@ export function pickFile(): Promise<IncomingFile | undefined> {
           name: file.name,
           size: file.size,
           bytes: async () => new Uint8Array(await file.arrayBuffer()),
+          slice: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
           discard: () => undefined,
         }
       );
@@ -41,23 +42,28 @@ export function pickFile(): Promise<IncomingFile | undefined> {
 }
 
 const bytesAt = async (uri: string): Promise<Uint8Array> => new Uint8Array(await (await fetch(uri)).arrayBuffer());
-const uriOf = (path: string): string => localStorage.getItem(path) ?? '';
+const folder = (): Promise<Cache> => caches.open('tintkeep-files');
 
-/** The browser's own storage stands in for the app's folder. */
+async function blobAt(path: string): Promise<Blob> {
+  const found = await (await folder()).match(`/${path}`);
+  if (!found) throw new Error(`There is no file at ${path}.`);
+  return found.blob();
+}
+
+const uriOf = async (path: string): Promise<string> => URL.createObjectURL(await blobAt(path));
+
+/** The browser's cache storage stands in for the app's folder. */
 export const photos: Photos = {
-  async pickSquare(size) {
-    const uri = await pickSquareJpeg(size);
-    return uri ? bytesAt(uri) : undefined;
-  },
-  async keep(bytes) {
-    const path = `photos/${crypto.randomUUID()}.jpg`;
-    localStorage.setItem(
-      path,
-      `data:image/jpeg;base64,${btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''))}`
-    );
+  ...pictureTools({ bytesAt, uriOf, discard: (uri) => URL.revokeObjectURL(uri) }),
+  async keep(bytes, path = `photos/${crypto.randomUUID()}.jpg`) {
+    await (await folder()).put(`/${path}`, new Response(new Blob([bytes as BlobPart], { type: 'image/jpeg' })));
     return path;
   },
-  read: (path) => bytesAt(uriOf(path)),
+  read: async (path) => new Uint8Array(await (await blobAt(path)).arrayBuffer()),
   uriOf,
-  remove: async (path) => localStorage.removeItem(path),
+  async list(name) {
+    const paths = (await (await folder()).keys()).map(({ url }) => new URL(url).pathname.slice(1));
+    return paths.filter((path) => path.startsWith(`${name}/`));
+  },
+  remove: async (path) => void (await (await folder()).delete(`/${path}`)),
 };

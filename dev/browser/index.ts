@@ -32,8 +32,8 @@ export const browserAdapters: DeviceAdapters = {
   links: {
     open: async (url) => void window.open(url, '_blank', 'noopener'),
     async openAppSettings() {
-      useSwitches.setState({ denyContacts: false });
-      toast('A phone would open Settings here. Contacts are now allowed.');
+      useSwitches.setState({ denyContacts: false, denyCamera: false });
+      toast('A phone would open Settings here. Contacts and the camera are now allowed.');
     },
   },
   // In a browser, NativeWind never sets its dark class for "system".

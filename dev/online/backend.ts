@@ -31,6 +31,9 @@ function devServer(baseURL: string): DevBackend {
   };
 }
 
+/** A few would fill the browser's storage, so the in-memory backend has them only until a reload. */
+const withoutClientPhotos = (key: string, value: unknown): unknown => (key === 'photos' ? undefined : value);
+
 let chosen: DevBackend;
 
 export const devBackend = (): DevBackend => chosen;
@@ -39,7 +42,8 @@ export const devBackend = (): DevBackend => chosen;
 export async function chooseBackend(): Promise<void> {
   const url = useSwitches.getState().serverUrl || process.env.EXPO_PUBLIC_DEV_SERVER_URL;
   const kept = await AsyncStorage.getItem(STATE_KEY);
-  const onChange = (state: unknown): Promise<void> => AsyncStorage.setItem(STATE_KEY, JSON.stringify(state));
+  const onChange = (state: unknown): Promise<void> =>
+    AsyncStorage.setItem(STATE_KEY, JSON.stringify(state, withoutClientPhotos));
   chosen = url
     ? devServer(url)
     : memoryBackend({ now, isOnline, onChange, state: kept ? JSON.parse(kept) : undefined });

@@ -39,6 +39,7 @@ function openPanel(): void {
         <Group title="Faults">
           <Toggle name="offline" label="Offline" />
           <Toggle name="denyContacts" label="Deny contacts" />
+          <Toggle name="denyCamera" label="Deny the camera" />
           <Toggle name="failWrites" label="Disk full" />
           <Toggle name="failNextStart" label="Fail the next start" />
           <Toggle name="crashDateFields" label="Crash date fields" />

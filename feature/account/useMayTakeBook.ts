@@ -18,7 +18,7 @@ export function useMayTakeBook(): () => Promise<boolean> {
     });
     if (answer !== 'other') return answer === 'yes';
 
-    await exports.share('json');
+    await exports.shareEverything();
     // A share sheet does not tell whether it was cancelled.
     const isSaved = await ask({
       icon: 'trash-outline',

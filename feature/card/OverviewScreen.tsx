@@ -6,6 +6,7 @@ import { LinkRow } from '@/components/LinkRow';
 import { AllergyLink } from '@/feature/allergy/components/AllergyLink';
 import { AdviceText } from '@/feature/care/AdviceText';
 import { DeletedLink } from '@/feature/deleted/DeletedLink';
+import { PhotosLink } from '@/feature/photos/components/PhotosLink';
 import { StepRow } from '@/feature/plan/StepRow';
 import { VersionsLink } from '@/feature/sync/components/VersionsLink';
 import { DiagnosticTiles } from '@/feature/visits/components/DiagnosticTiles';
@@ -28,6 +29,7 @@ export function OverviewScreen(): ReactNode {
       {alert && <AllergyLink clientId={client.id} />}
       <LastFormula />
       {!alert && <AllergyLink clientId={client.id} />}
+      <PhotosLink />
       <ClientDetails />
       {diagnosticVisit?.diagnostic && (
         <Section title={t('diagnostic.title')} aside={format.day(diagnosticVisit.date)}>

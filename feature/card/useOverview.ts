@@ -4,7 +4,16 @@ import { useBookQuery } from '@/hooks/useBookQuery';
 import { useServices } from '@/hooks/useServices';
 import type { ClientOverview } from '@/services/client.service';
 
-const TOPICS = ['clients', 'visits', 'planSteps', 'careAdvice', 'allergyTests', 'cautions'] as const;
+const TOPICS = [
+  'clients',
+  'visits',
+  'planSteps',
+  'careAdvice',
+  'allergyTests',
+  'cautions',
+  'photos',
+  'photoFiles',
+] as const;
 
 /** A screen that is opened from the card shares the card's answer. */
 export function useOverviewQuery(clientId: string): UseQueryResult<ClientOverview | null> {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkRow } from '@/components/LinkRow';
-import { BOOK_TABLES } from '@/constants/book';
+import { WORK_TABLES } from '@/constants/book';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { useServices } from '@/hooks/useServices';
 
@@ -10,7 +10,7 @@ import { useServices } from '@/hooks/useServices';
 export function DeletedLink({ clientId }: { clientId: string }): ReactNode {
   const { t } = useTranslation();
   const { deleted } = useServices();
-  const { data } = useBookQuery([BOOK_TABLES, 'anyDeleted', clientId], () =>
+  const { data } = useBookQuery([WORK_TABLES, 'anyDeleted', clientId], () =>
     deleted.page({ offset: 0, limit: 1 }, clientId)
   );
   if (!data?.length) return null;

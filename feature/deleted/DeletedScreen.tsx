@@ -10,7 +10,7 @@ import { attempt } from '@/components/overlay/attempt';
 import { askToDelete, toast } from '@/components/overlay/overlays';
 import { PagedList } from '@/components/PagedList';
 import { Message } from '@/components/states/Message';
-import { BOOK_TABLES } from '@/constants/book';
+import { WORK_TABLES } from '@/constants/book';
 import { RecordBody } from '@/feature/records/RecordBody';
 import { RecordCard } from '@/feature/records/RecordCard';
 import { useRecordCounts } from '@/feature/records/useRecordCounts';
@@ -64,7 +64,7 @@ export function DeletedScreen(): ReactNode {
   const { t } = useTranslation();
   const { deleted } = useServices();
   const { clientId } = useLocalSearchParams<{ clientId?: string }>();
-  const query = useBookPages([BOOK_TABLES, 'deleted', clientId], 6, (page) => deleted.page(page, clientId));
+  const query = useBookPages([WORK_TABLES, 'deleted', clientId], 6, (page) => deleted.page(page, clientId));
   const bringAll = async (): Promise<void> => deleted.bringBack(await deleted.page(EVERY_ONE, clientId));
   return (
     <Screen header={<BackBar title={t('deleted.title')} />}>

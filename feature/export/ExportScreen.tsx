@@ -6,10 +6,14 @@ import { CardColumn, Screen } from '@/components/layout/Screen';
 import { BackBar } from '@/components/layout/TitleBar';
 import { Notice } from '@/components/Notice';
 import { MessageCard } from '@/components/states/Message';
+import { Text } from '@/components/Text';
 import { useServices } from '@/hooks/useServices';
 import type { ExportFormat } from '@/services/export.service';
+import { BackupTooLargeError } from '@/services/export/photoBackup';
+import { usePhotoBackupLimits } from './usePhotoBackupLimits';
 
 const FORMATS = [
+  { format: 'backup', icon: 'images-outline', tint: 'violet' },
   { format: 'json', icon: 'archive-outline', tint: 'accent' },
   { format: 'csv', icon: 'grid-outline', tint: 'blue' },
 ] as const;
@@ -17,11 +21,15 @@ const FORMATS = [
 export function ExportScreen(): ReactNode {
   const { t } = useTranslation();
   const { exports } = useServices();
+  const photoLimits = usePhotoBackupLimits();
   const [percent, setPercent] = useState(0);
   const run = useMutation({
     onMutate: () => setPercent(0),
     mutationFn: (format: ExportFormat) => exports.share(format, (progress) => setPercent(Math.round(progress * 100))),
   });
+
+  const failure =
+    run.error instanceof BackupTooLargeError ? t('export.tooManyPhotos', photoLimits) : t('export.failed');
 
   return (
     <Screen header={<BackBar title={t('export.title')} />}>
@@ -31,7 +39,12 @@ export function ExportScreen(): ReactNode {
           const isRunning = isThis && run.isPending;
           return (
             <MessageCard key={format} {...look} title={t(`export.${format}.title`)} hint={t(`export.${format}.hint`)}>
-              {isThis && run.isError && <Notice text={t('export.failed')} />}
+              {format === 'json' && (
+                <Text variant="label" tone="muted" className="text-center">
+                  {t('export.withoutPhotos')}
+                </Text>
+              )}
+              {isThis && run.isError && <Notice text={failure} />}
               <Button
                 icon="share-outline"
                 label={isRunning ? t('export.progress', { percent }) : t(`export.${format}.button`)}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { CardColumn, Screen } from '@/components/layout/Screen';
@@ -16,6 +16,7 @@ export function ImportScreen(): ReactNode {
   const { imports, restore } = useServices();
   const [opened, setOpened] = useState<{ list?: OpenedList; backup?: OpenedBackup }>();
   const close = (): void => setOpened(undefined);
+  useEffect(() => restore.close, [restore]);
 
   return (
     <Screen
@@ -36,7 +37,7 @@ export function ImportScreen(): ReactNode {
               title={t('import.clients')}
               hint={t('import.clientsHint')}
               button={t('import.chooseFile')}
-              open={async (file) => setOpened({ list: await imports.open(file) })}
+              open={async (file) => setOpened({ list: await imports.open(file).finally(file.discard) })}
             />
             <FileCard
               icon="archive-outline"

@@ -1,27 +1,22 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
+import { StoredImage } from '@/components/StoredImage';
 import { Text } from '@/components/Text';
 import { initials } from '@/helpers/initials';
-import { useAdapters } from '@/hooks/useAdapters';
 import type { Profile } from '@/services/profile.service';
 
 /** The photo, or else the initials, or else a figure. */
 export function ProfilePhoto({ profile, size }: { profile?: Profile | null; size: number }): ReactNode {
   const { t } = useTranslation();
-  const { photos } = useAdapters();
   const frame = { width: size, height: size, borderRadius: size * 0.3 };
   const letters = initials(profile?.name ?? '', profile?.locale);
   if (profile?.photoPath) {
     return (
-      <Image
-        source={photos.uriOf(profile.photoPath)}
-        accessibilityLabel={t('profile.photo')}
-        cachePolicy="memory"
-        style={frame}
-      />
+      <View style={frame}>
+        <StoredImage path={profile.photoPath} accessibilityLabel={t('profile.photo')} style={frame} />
+      </View>
     );
   }
   return (

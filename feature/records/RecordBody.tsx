@@ -4,6 +4,7 @@ import { IconLine } from '@/components/IconLine';
 import { AllergyTestFacts, CautionFacts } from '@/feature/allergy/components/AllergyFacts';
 import { ClientFacts } from '@/feature/card/components/ClientFacts';
 import { AdviceText } from '@/feature/care/AdviceText';
+import { LonePhoto } from '@/feature/photos/components/LonePhoto';
 import { ProfileFacts } from '@/feature/profile/ProfileFacts';
 import { StrandTestFacts } from '@/feature/strandTests/StrandTestFacts';
 import { VisitFacts } from '@/feature/visits/components/VisitFacts';
@@ -11,10 +12,11 @@ import { useFormat } from '@/hooks/useFormat';
 import type { Content } from '@/schemas/api/sync';
 import { isReadable, type CardTable, type Fields } from '@/schemas/records';
 import { day } from '@/schemas/values';
+import type { NamedRecord } from '@/services/namedRecords';
 
-type Kind = CardTable | 'clients' | 'profile';
+type Kind = CardTable | 'clients' | 'profile' | 'photos';
 
-const BODIES: { [T in Kind]: ComponentType<{ fields: Fields<T> }> } = {
+const BODIES: { [T in Kind]: ComponentType<{ id: string; fields: Fields<T> }> } = {
   profile: ({ fields }) => <ProfileFacts profile={fields} />,
   clients: ({ fields }) => (
     <>
@@ -30,6 +32,7 @@ const BODIES: { [T in Kind]: ComponentType<{ fields: Fields<T> }> } = {
   careAdvice: ({ fields }) => <AdviceText advice={fields} />,
   allergyTests: AllergyTestFacts,
   cautions: CautionFacts,
+  photos: LonePhoto,
 };
 
 export const kindOf = (table: string): Kind | 'unknown' => (Object.hasOwn(BODIES, table) ? (table as Kind) : 'unknown');
@@ -41,17 +44,17 @@ export function RecordDate({ fields }: { fields: Content }): ReactNode {
 }
 
 /** All that a record of any kind says, to be read and not edited. */
-export function RecordBody({ table, fields }: { table: string; fields: Content }): ReactNode {
+export function RecordBody({ table, id, fields }: NamedRecord): ReactNode {
   const { t } = useTranslation();
   const kind = kindOf(table);
   if (kind === 'unknown' || !isReadable(table, fields)) {
     return <IconLine icon="alert-circle-outline" tone="muted" text={t('setAside.reasons.unreadable')} />;
   }
-  const Body = BODIES[kind] as ComponentType<{ fields: Content }>;
+  const Body = BODIES[kind] as ComponentType<{ id: string; fields: Content }>;
   return (
     <>
       {kind !== 'allergyTests' && kind !== 'cautions' && <RecordDate fields={fields} />}
-      <Body fields={fields} />
+      <Body id={id} fields={fields} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { BOOK_TABLES } from '@/constants/book';
+import { WORK_TABLES } from '@/constants/book';
 import { useFormat } from '@/hooks/useFormat';
 
 /** Puts counts by table into words, such as "2 visits, 1 care note". */
@@ -8,7 +8,7 @@ export function useRecordCounts(): (counts: Record<string, number | undefined>) 
   const format = useFormat();
   return (counts) =>
     format.list(
-      BOOK_TABLES.flatMap((table) => {
+      WORK_TABLES.flatMap((table) => {
         const count = counts[table];
         return count === undefined ? [] : t(`records.${table}.count`, { count });
       })

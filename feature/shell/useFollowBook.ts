@@ -9,8 +9,11 @@ import { useToday } from '@/store/today';
 /** What fails here is made up by the next commit or the next day. */
 const ignore = (): void => undefined;
 
+/** Long enough for the first screen to be drawn and used. */
+const TIDY_AFTER_MS = 10_000;
+
 /** Keeps the screens in step with the book's commits and with the calendar, and purges at start and each new day. */
-export function useFollowBook({ book, profile }: Services): void {
+export function useFollowBook({ book, profile, clientPhotos }: Services): void {
   const queries = useQueryClient();
 
   useEffect(
@@ -31,4 +34,10 @@ export function useFollowBook({ book, profile }: Services): void {
       book.purge().catch(ignore);
     });
   }, [book, queries]);
+
+  const today = useToday();
+  useEffect(() => {
+    const timer = setTimeout(() => clientPhotos.tidy().catch(ignore), TIDY_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [clientPhotos, today]);
 }

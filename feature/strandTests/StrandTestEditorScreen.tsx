@@ -10,27 +10,31 @@ import { ZONES } from '@/constants/trade';
 import { RecordEditor, type EditorProps } from '@/feature/card/RecordEditor';
 import { MixtureEditor } from '@/feature/formula/MixtureEditor';
 import { useEditorContext } from '@/feature/formula/useEditorContext';
+import { PhotosSection } from '@/feature/photos/components/PhotosSection';
+import { useIsPickingPhotos } from '@/feature/photos/usePickPhotos';
 import { TypeItButton } from '@/feature/typing/TypeItButton';
 import { TypingSection } from '@/feature/typing/TypingSection';
 import { useServices } from '@/hooks/useServices';
 import { strandTestForm, strandTestToForm } from '@/schemas/forms/strandTestForm';
 import { useTypingIntoZones } from './useTypingIntoZones';
 
-function StrandTestEditor({ record, editOf, ...frame }: EditorProps<'strandTests'>): ReactNode {
+function StrandTestEditor({ record, editOf, clientId, ...frame }: EditorProps<'strandTests'>): ReactNode {
   const { t } = useTranslation();
   const { card } = useServices();
   const context = useEditorContext();
+  const isPicking = useIsPickingPhotos();
   const form = useSchemaForm(() => [strandTestForm(context), strandTestToForm(context, record)]);
-  const { control } = form;
+  const { control, getValues } = form;
   const typing = useTypingIntoZones(form);
 
   return (
     <FormScreen
       {...frame}
       form={form}
+      isBusy={isPicking}
       hasPreview={typing.isOpen}
       beforeSave={typing.adoptIfClear}
-      save={(fields) => card.save('strandTests', editOf(fields))}
+      save={(fields) => card.save('strandTests', editOf(fields), getValues('photos'))}
       onSaved={({ clientId }) => router.dismissTo(`/clients/${clientId}/strand-tests`)}>
       <Card className="flex-row flex-wrap items-end gap-2 p-4">
         <DayField control={control} name="date" label={t('form.date')} className="grow-[9] basis-48" />
@@ -52,6 +56,7 @@ function StrandTestEditor({ record, editOf, ...frame }: EditorProps<'strandTests
           <TextField multiline control={control} name={`zones.${index}.result`} label={t('strandTest.result')} />
         </Section>
       ))}
+      <PhotosSection clientId={clientId} parentId={record?.id} />
       <Section title={t('strandTest.wholeTest')}>
         <TextField multiline control={control} name="notes" label={t('form.notes')} />
       </Section>

@@ -4,6 +4,7 @@ import { Button, QuietRow } from '@/components/Button';
 import { DatedCard, RecordTab } from '@/feature/card/components/RecordTab';
 import { repeat } from '@/feature/card/routes';
 import { ShareFormulaButton } from '@/feature/formula/ShareFormulaButton';
+import { PhotoStrip } from '@/feature/photos/components/PhotoStrip';
 import { bowlsOfTest } from '@/formula/repeat';
 import { useFormat } from '@/hooks/useFormat';
 import type { StrandTest } from '@/schemas/records';
@@ -15,6 +16,7 @@ function StrandTestCard({ item: test }: { item: StrandTest }): ReactNode {
   return (
     <DatedCard table="strandTests" record={test}>
       <StrandTestFacts test={test} />
+      <PhotoStrip parentId={test.id} />
       {bowls.length > 0 && (
         <QuietRow>
           <Button

@@ -42,7 +42,7 @@ function RecoveredCard({ client }: { client: RecoveredClient }): ReactNode {
       {client.records.map(({ id, table, fields }) => (
         <View key={id} className="gap-3 border-t border-divider pt-3">
           <Caption text={t(`records.${kindOf(table)}.name`)} />
-          <RecordBody table={table} fields={fields} />
+          <RecordBody table={table} id={id} fields={fields} />
         </View>
       ))}
     </Section>

@@ -25,7 +25,7 @@ const WAYS_ON = {
   proEnded: { label: 'sync.seePro', route: '/subscription' },
 } as const;
 
-function StatusCard({ state, icon, tint, title, waiting, syncedAt }: SyncStatus): ReactNode {
+function StatusCard({ state, icon, tint, title, waiting, photos, syncedAt }: SyncStatus): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { sync } = useServices();
@@ -33,6 +33,9 @@ function StatusCard({ state, icon, tint, title, waiting, syncedAt }: SyncStatus)
   const way = state in WAYS_ON ? WAYS_ON[state as keyof typeof WAYS_ON] : undefined;
   const facts = [
     waiting > 0 && (syncedAt || !way) && t('sync.waiting', { count: waiting }),
+    photos.toSend > 0 && (syncedAt || !way) && t('sync.photosToSend', { count: photos.toSend }),
+    photos.toFetch > 0 && t('sync.photosToFetch', { count: photos.toFetch }),
+    photos.overQuota > 0 && t('sync.photosOnlyHere', { count: photos.overQuota }),
     state !== 'synced' && syncedAt && t('sync.last', { when: format.moment(syncedAt) }),
   ].filter(Boolean);
 

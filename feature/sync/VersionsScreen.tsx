@@ -41,7 +41,7 @@ function VersionCard({ item }: { item: EarlierVersion }): ReactNode {
   return (
     <RecordCard record={item}>
       <Caption text={t('versions.saved', { when: format.moment(savedAt) })} />
-      <RecordBody table={table} fields={fields} />
+      <RecordBody table={table} id={id} fields={fields} />
       <ButtonRow>
         {isReadable(table, fields) && (
           <Button
@@ -63,7 +63,11 @@ function VersionCard({ item }: { item: EarlierVersion }): ReactNode {
       </ButtonRow>
       <View className="gap-3 border-t border-divider pt-3">
         <Caption text={t('versions.current')} />
-        {current ? <RecordBody table={table} fields={current} /> : <Text variant="small">{t('versions.deleted')}</Text>}
+        {current ? (
+          <RecordBody table={table} id={id} fields={current} />
+        ) : (
+          <Text variant="small">{t('versions.deleted')}</Text>
+        )}
       </View>
     </RecordCard>
   );

@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { CARD_TABLES } from '@/constants/book';
+import { WORK_TABLES } from '@/constants/book';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { useServices } from '@/hooks/useServices';
 import type { RecoveredClient } from '@/services/recovered.service';
 
 export function useRecovered(): UseQueryResult<RecoveredClient[] | null> {
-  return useBookQuery([['clients', ...CARD_TABLES], 'recovered'], useServices().recovered.list);
+  return useBookQuery([WORK_TABLES, 'recovered'], useServices().recovered.list);
 }

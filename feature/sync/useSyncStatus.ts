@@ -17,6 +17,9 @@ const LOOKS: Record<SyncState, Required<Pick<MessageProps, 'icon' | 'tint'>>> = 
   serverBusy: { icon: 'hourglass-outline', tint: 'amber' },
   failed: { icon: 'alert-circle-outline', tint: 'danger' },
   setAside: { icon: 'alert-circle-outline', tint: 'danger' },
+  photosFailed: { icon: 'alert-circle-outline', tint: 'amber' },
+  photosOverQuota: { icon: 'images-outline', tint: 'amber' },
+  photosWaiting: { icon: 'images-outline', tint: 'blue' },
   syncing: { icon: 'sync-outline', tint: 'blue' },
   synced: { icon: 'cloud-done-outline', tint: 'accent' },
 };
@@ -34,7 +37,7 @@ export function useSyncStatus(): SyncStatus | undefined {
   const format = useFormat();
   const { sync, book } = useServices();
   const activity = useSyncExternalStore(sync.subscribe, sync.activity);
-  const { data: ledger } = useBookQuery([['queue', 'sync'], 'ledger'], sync.ledger);
+  const { data: ledger } = useBookQuery([['queue', 'sync', 'photoFiles'], 'ledger'], sync.ledger);
   if (!ledger) return undefined;
 
   const state = stateOf(activity, ledger);

@@ -5,6 +5,7 @@ import { DatedCard, RecordTab } from '@/feature/card/components/RecordTab';
 import { repeat } from '@/feature/card/routes';
 import { useOverview } from '@/feature/card/useOverview';
 import { ShareFormulaButton } from '@/feature/formula/ShareFormulaButton';
+import { PhotoStrip } from '@/feature/photos/components/PhotoStrip';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { useServices } from '@/hooks/useServices';
 import type { VisitInHistory } from '@/services/history.service';
@@ -21,6 +22,7 @@ function VisitCard({ item: visit }: { item: VisitInHistory }): ReactNode {
       <VisitFacts visit={visit}>
         {visit.changes && <FormulaChanges changes={visit.changes} namesBowls={visit.bowls.length > 1} />}
       </VisitFacts>
+      <PhotoStrip parentId={visit.id} />
       <QuietRow>
         <Button kind="plain" compact icon="repeat" label={t('visit.repeat')} onPress={() => repeat(visit)} />
         {visit.bowls.length > 0 && <ShareFormulaButton date={visit.date} bowls={visit.bowls} />}

@@ -11,6 +11,8 @@ import { LIMITS } from '@/constants/limits';
 import { AllergyLink } from '@/feature/allergy/components/AllergyLink';
 import { RecordEditor, type EditorProps } from '@/feature/card/RecordEditor';
 import { useEditorContext } from '@/feature/formula/useEditorContext';
+import { PhotosSection } from '@/feature/photos/components/PhotosSection';
+import { useIsPickingPhotos } from '@/feature/photos/usePickPhotos';
 import { TypingSection } from '@/feature/typing/TypingSection';
 import { useTyping } from '@/feature/typing/useTyping';
 import { repeatOf } from '@/formula/repeat';
@@ -27,6 +29,7 @@ function VisitEditor({ record, editOf, clientId, source, ...frame }: EditorProps
   const format = useFormat();
   const { card } = useServices();
   const context = useEditorContext();
+  const isPicking = useIsPickingPhotos();
   const form = useSchemaForm(() => [
     visitForm(context, record),
     visitToForm(context, record ?? (source && repeatOf(source, context.newId, format.zones))),
@@ -48,9 +51,10 @@ function VisitEditor({ record, editOf, clientId, source, ...frame }: EditorProps
     <FormScreen
       {...frame}
       form={form}
+      isBusy={isPicking}
       hasPreview={typing.isOpen}
       beforeSave={typing.adoptIfClear}
-      save={(fields) => card.save('visits', editOf(fields))}>
+      save={(fields) => card.save('visits', editOf(fields), getValues('photos'))}>
       <AllergyLink clientId={clientId} />
       {!record && <NextTimeNotes clientId={clientId} source={source} />}
       <Card>
@@ -69,6 +73,7 @@ function VisitEditor({ record, editOf, clientId, source, ...frame }: EditorProps
       <TypingSection onUse={typing.adopt} />
       <BowlSections />
       <DiagnosticSection />
+      <PhotosSection hasStages clientId={clientId} parentId={record?.id} />
       <Section title={t('visit.result')}>
         <TextField multiline control={control} name="resultNotes" label={t('visit.resultNotes')} />
         <TextField multiline control={control} name="nextTime" label={t('visit.nextTime')} />

@@ -31,6 +31,7 @@ export const API_ERROR_STATUS = {
   stale_cursor: 409,
   not_an_image: 415,
   too_large: 413,
+  over_quota: 409,
   not_found: 404,
   not_configured: 422,
   rate_limited: 429,

@@ -1,8 +1,16 @@
 import { z } from 'zod';
+import { API_LIMITS } from '@/constants/api';
+import { recordId } from './sync';
 
 /** The key changes whenever the picture does. */
 export const photoReply = z.object({ photoRemoteKey: z.string() });
 export type PhotoReply = z.infer<typeof photoReply>;
+
+export const photoStandingRequest = z.object({ ids: z.array(recordId).max(API_LIMITS.photoIds) });
+
+/** Which of the photos that were asked about have their picture on the server, and the room for more. */
+export const photoStandingReply = z.object({ held: z.array(z.string()), freeBytes: z.number() });
+export type PhotoStanding = z.infer<typeof photoStandingReply>;
 
 const SIGNATURES = [
   ['image/jpeg', /^\xff\xd8\xff/],

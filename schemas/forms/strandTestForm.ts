@@ -12,9 +12,10 @@ import {
   type EditorContext,
   type MixtureFormValues,
 } from './mixtureForm';
+import { NO_PHOTO_CHANGES, type WithPhotoChanges } from './photoChanges';
 import { dayWithinAYearOf } from './visitForm';
 
-export interface StrandTestFormValues {
+export interface StrandTestFormValues extends WithPhotoChanges {
   date: string;
   zones: (MixtureFormValues & { zone: Zone; result: string })[];
   notes: string;
@@ -49,5 +50,6 @@ export function strandTestToForm(context: EditorContext, test?: StrandTest): Str
     })),
     notes: test?.notes ?? '',
     typed: NOTHING_TYPED,
+    photos: NO_PHOTO_CHANGES,
   };
 }

@@ -15,6 +15,7 @@ import {
   type EditorContext,
   type MixtureFormValues,
 } from './mixtureForm';
+import { NO_PHOTO_CHANGES, type WithPhotoChanges } from './photoChanges';
 import { readDecimal, readPrice } from './typedText';
 
 export interface BowlFormValues extends MixtureFormValues {
@@ -22,7 +23,7 @@ export interface BowlFormValues extends MixtureFormValues {
   note: string;
 }
 
-export interface VisitFormValues {
+export interface VisitFormValues extends WithPhotoChanges {
   date: string;
   price: string;
   procedures: string[];
@@ -122,6 +123,7 @@ export function visitToForm(context: EditorContext, visit?: Partial<Visit>): Vis
       porosity: diagnostic.porosity ?? '',
     },
     typed: NOTHING_TYPED,
+    photos: NO_PHOTO_CHANGES,
     bowls: (bowls.length > 0 ? bowls : [undefined]).map((bowl) => bowlToForm(bowl, context)),
     resultNotes: visit?.resultNotes ?? '',
     nextTime: visit?.nextTime ?? '',

@@ -7,6 +7,7 @@ import { lockAccount } from '../accounts/accountRows';
 import type { Context } from '../context';
 import { type Database, transaction } from '../db/database';
 import { records } from '../db/tables';
+import { dropErasedPhotos } from '../media/clientPhotos';
 
 const EVERY_MS = 3_600_000;
 
@@ -38,6 +39,7 @@ export async function purgeRecords(db: Database, now: Date, stop?: AbortSignal):
           where account_id = ${id} and deleted_at is null and client_id is not null
         ))`);
       const versions = await tx.execute(sql`${ERASE} where account_id = ${id} and ${old} and ${VERSION_OF_STUB}`);
+      await dropErasedPhotos(tx, id);
       return (deleted.rowCount ?? 0) + (versions.rowCount ?? 0);
     });
   }

@@ -3,6 +3,7 @@ import type { Bearer } from '../accounts/tokens';
 import { ApiError } from '../apiError';
 import type { Context } from '../context';
 import { transaction } from '../db/database';
+import { dropErasedPhotos } from '../media/clientPhotos';
 import { lockCounter } from './access';
 import { cursorAt, positionOf } from './cursors';
 import { heldRecords, heldVersions, storeChanges } from './recordRows';
@@ -20,6 +21,7 @@ export function push({ db, now }: Context, bearer: Bearer, { records, since }: P
     if (pulledUpTo === undefined) throw new ApiError('stale_cursor');
     const { verdicts, changes, winners } = judge(arrivals, await heldVersions(tx, accountId, sound), pulledUpTo);
     if (changes.length > 0) await storeChanges(tx, member, changes, now());
+    if (changes.some(({ table, data }) => table === 'photos' && !data)) await dropErasedPhotos(tx, accountId);
     return pushReplyText(verdicts, winners.length > 0 ? await heldRecords(tx, accountId, winners) : [], {
       from: cursorAt(member, syncCounter),
       to: cursorAt(member, syncCounter + changes.length),

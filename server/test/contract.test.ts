@@ -1,7 +1,9 @@
 import { before, describe } from 'node:test';
+import { MEGABYTE } from '@/constants/import';
 import { memoryBackend } from '@/dev/backend/memoryBackend';
 import { seed } from '@/dev/server/seed';
 import { accountContract } from './contract/account';
+import { clientPhotoContract } from './contract/clientPhotos';
 import { entitlementContract } from './contract/entitlements';
 import { photoContract } from './contract/photo';
 import { providerContract } from './contract/providers';
@@ -18,6 +20,7 @@ function contract(world) {
   describe('providers', () => providerContract(world));
   describe('entitlements', () => entitlementContract(world));
   describe('the profile photo', () => photoContract(world));
+  describe('photos of clients', () => clientPhotoContract(world));
   describe('sync: pushing', () => pushContract(world));
   describe('sync: pulling', () => pullContract(world));
   describe('sync: the purge', () => purgeContract(world));
@@ -31,6 +34,6 @@ describe('the server, through the HTTP client', () => {
 
 describe('the in-memory backend', () => {
   const clock = testClock();
-  const backend = memoryBackend({ now: clock.now });
+  const backend = memoryBackend({ now: clock.now, photoQuotaBytes: MEGABYTE });
   contract({ ...backend, ...peopleOf(backend.connect, backend.mailbox), clock });
 });

@@ -17,7 +17,7 @@ describe('deleting an account', () => {
   async function withEverything() {
     const user = await world.confirmed();
     await user.link('apple', newProof('apple'));
-    await user.putProfilePhoto(PNG);
+    await user.putPhoto(PNG);
     await user.redeemPromoCode(await world.createPromoCode(30));
     await user.verifyReceipt(standInReceipt({ id: user.userId, expiresAt: world.clock.inDays(30) }));
     await user.push([record({ id: 'in-every-account' })]);

@@ -18,14 +18,14 @@ describe('the in-memory backend', () => {
     let saved;
     const first = memoryBackend({ now, onChange: (state) => (saved = JSON.stringify(state)) });
     const mira = await peopleOf(first.connect, first.mailbox).confirmed();
-    await mira.putProfilePhoto(PNG);
+    await mira.putPhoto(PNG);
     const granted = await mira.redeemPromoCode(await first.createPromoCode(7));
     const client = record();
     const { span } = await mira.push([client]);
 
     const reloaded = memoryBackend({ now, state: JSON.parse(saved) }).connect(() => mira.credentials);
     assert.deepEqual(await reloaded.getAccount(), await mira.getAccount());
-    assert.deepEqual((await reloaded.getProfilePhoto()).bytes, PNG);
+    assert.deepEqual((await reloaded.getPhoto()).bytes, PNG);
     assert.deepEqual(await reloaded.getEntitlements(), [granted]);
     assert.deepEqual(await allRecords(reloaded, span.from), [pulled(client)]);
   });

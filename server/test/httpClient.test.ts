@@ -15,7 +15,7 @@ describe('the HTTP client', () => {
   for (const status of [200, 401, 404, 502]) {
     it(`takes somebody else's ${status} page for neither a success nor a revoked token`, async () => {
       const phone = await deviceOf((_request, response) => response.writeHead(status).end('<h1>Salon Wi-Fi</h1>'));
-      const calls = [phone.getAccount(), phone.deleteAccount(), phone.getEntitlements(), phone.getProfilePhoto()];
+      const calls = [phone.getAccount(), phone.deleteAccount(), phone.getEntitlements(), phone.getPhoto()];
       assert.deepEqual(await outcomes(calls), { unreachable: calls.length });
     });
   }

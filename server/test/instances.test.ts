@@ -123,7 +123,7 @@ describe('two instances on one database', () => {
         () => mira.link('google', newProof('google')),
         () => mira.changePassword({ currentPassword: PASSWORD, newPassword: 'let me back in' }),
         () => on(1, mira).changeEmail({ email: newEmail(), password: PASSWORD }),
-        () => on(1, mira).putProfilePhoto(PNG),
+        () => on(1, mira).putPhoto(PNG),
         () => on(1, mira).redeemPromoCode(code),
       ];
       assert.deepEqual(await whileLocked(mira.userId, writes, statement), { unauthorized: writes.length });

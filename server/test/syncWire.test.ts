@@ -66,7 +66,7 @@ describe('sync over HTTP', () => {
 
   it("lets a page on another origin read the photo's key", async () => {
     const mira = await world.confirmed();
-    const { photoRemoteKey } = await mira.putProfilePhoto(PNG);
+    const { photoRemoteKey } = await mira.putPhoto(PNG);
     const { headers } = await call(mira, '/media/profile', { Origin: 'http://localhost:8081' });
     assert.equal(headers.get(headers.get('access-control-expose-headers')), photoRemoteKey);
   });

@@ -11,7 +11,7 @@ import type {
 } from '@/schemas/api/accounts';
 import type { Entitlement, StoreReceipt } from '@/schemas/api/entitlements';
 import type { ApiErrorCode } from '@/schemas/api/errors';
-import type { PhotoReply, PhotoType } from '@/schemas/api/media';
+import type { PhotoReply, PhotoStanding, PhotoType } from '@/schemas/api/media';
 import type { PackedRecord, PullReply, PullRequest, PushReply } from '@/schemas/api/sync';
 
 /** `unreachable`: no connection, a timeout, or an answer that is not the server's, such as a Wi-Fi login page. */
@@ -74,8 +74,10 @@ export interface BackendApi {
   redeemPromoCode(code: string): Promise<Entitlement>;
   verifyReceipt(receipt: StoreReceipt): Promise<Entitlement>;
 
-  putProfilePhoto(bytes: Uint8Array): Promise<PhotoReply>;
-  getProfilePhoto(): Promise<RemotePhoto | null>;
+  /** The picture of a photo whose record has been pushed or, without an id, the profile photo. */
+  putPhoto(bytes: Uint8Array, id?: string): Promise<PhotoReply>;
+  getPhoto(id?: string): Promise<RemotePhoto | null>;
+  getPhotoStanding(ids: string[]): Promise<PhotoStanding>;
   removeProfilePhoto(): Promise<void>;
 
   /** Safe to repeat. A batch over `SYNC_LIMITS.pageRecords` or `pushBytes` fails whole, as `too_large`. */

@@ -17,14 +17,22 @@ export interface AddressBook {
   add(contact: { name: string; phone?: string; email?: string }): Promise<string>;
 }
 
+export type PhotoSource = 'camera' | 'library';
+
 /** Photos in the app's own storage. Paths are relative, since iOS moves the app's folder on each update. */
 export interface Photos {
   /** Lets the user choose a picture, and gives a square JPEG of it, or nothing when cancelled. */
   pickSquare(size: number): Promise<Uint8Array | undefined>;
-  /** Gives the path of the new file. */
-  keep(bytes: Uint8Array): Promise<string>;
+  /** Gives an upright JPEG without metadata of each picture, at most `size` long, or nothing for one that is unreadable. */
+  pick(source: PhotoSource, size: number, most: number): Promise<(Uint8Array | undefined)[] | 'denied'>;
+  /** Gives a JPEG of a kept picture, at most `size` long. */
+  shrink(path: string, size: number): Promise<Uint8Array>;
+  /** Gives the path of the file, which is a new one unless it is named. */
+  keep(bytes: Uint8Array, path?: string): Promise<string>;
+  /** The paths of the files in a folder. */
+  list(folder: string): Promise<string[]>;
   read(path: string): Promise<Uint8Array>;
-  uriOf(path: string): string;
+  uriOf(path: string): Promise<string>;
   remove(path: string): Promise<void>;
 }
 
@@ -45,6 +53,8 @@ export interface IncomingFile {
   name: string;
   size: number;
   bytes(): Promise<Uint8Array>;
+  /** Reads a part, which is shorter where the file ends. */
+  slice(offset: number, length: number): Promise<Uint8Array>;
   /** Removes the copy that the picker made. */
   discard(): void;
 }

@@ -6,12 +6,7 @@ import { beats } from '@/helpers/lastWriter';
 import { syncRecord, type Content } from '@/schemas/api/sync';
 import { isReadable } from '@/schemas/records';
 import { FORMAT } from '../export/jsonExport';
-
-export class RestoreError extends Error {
-  constructor(readonly code: 'tooLarge' | 'cutOff' | 'foreign' | 'newer') {
-    super(code);
-  }
-}
+import { RestoreError } from './restoreError';
 
 export interface Backup {
   exportedAt: string;

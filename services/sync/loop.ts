@@ -10,6 +10,7 @@ export interface Loop {
   wake(): void;
   setInForeground(isInForeground: boolean): void;
   stop(): void;
+  stopped: AbortSignal;
 }
 
 /** Doubles with each failure. Half of it is left to chance, so that devices do not all come back at once. */
@@ -44,6 +45,7 @@ export function startLoop(round: (waitUntil?: AbortSignal) => Promise<Outcome>):
   void run();
 
   return {
+    stopped: stopped.signal,
     wake: () => woken.abort(),
     setInForeground(next) {
       isInForeground = next;

@@ -1,3 +1,4 @@
+import type { Backlog } from '@/db/sync/backlog';
 import { isPro } from '@/helpers/entitlements';
 import type { MembershipState } from '../membership';
 import { BackendError } from '../ports/backendApi';
@@ -13,17 +14,19 @@ export interface SyncActivity {
   hold?: Hold;
   /** How the last round went wrong. */
   trouble?: Trouble;
+  /** The last try to move a picture went wrong. */
+  photosFailed?: boolean;
   isRunning?: boolean;
   progress?: Progress;
 }
 
-export interface SyncLedger {
-  syncedAt?: string;
-  waiting: number;
+export interface SyncLedger extends Backlog {
   setAside: number;
 }
 
-export type SyncState = Hold | Trouble | 'syncing' | 'setAside' | 'synced';
+type PhotoState = 'photosFailed' | 'photosOverQuota' | 'photosWaiting';
+
+export type SyncState = Hold | Trouble | PhotoState | 'syncing' | 'setAside' | 'synced';
 
 /** It goes by the server's last word on Pro and not by this device's clock, since the server checks for itself. */
 export function holdOf({ account, entitlements, syncEnabled = true }: MembershipState): Hold | undefined {
@@ -39,9 +42,16 @@ export function troubleOf(error: unknown): Trouble {
 }
 
 /** It is `synced` only when a round has ended and nothing waits. */
-export function stateOf({ hold, trouble, isRunning, progress }: SyncActivity, ledger: SyncLedger): SyncState {
+export function stateOf(
+  { hold, trouble, isRunning, progress, photosFailed }: SyncActivity,
+  ledger: SyncLedger
+): SyncState {
   if (hold) return hold;
   if (trouble && !progress) return trouble;
   if (isRunning || progress || ledger.waiting > 0 || !ledger.syncedAt) return 'syncing';
-  return ledger.setAside > 0 ? 'setAside' : 'synced';
+  if (ledger.setAside > 0) return 'setAside';
+  const { toSend, toFetch, overQuota } = ledger.photos;
+  if (overQuota > 0) return 'photosOverQuota';
+  if (toSend + toFetch > 0) return photosFailed ? 'photosFailed' : 'photosWaiting';
+  return 'synced';
 }

@@ -32,16 +32,27 @@ function checkNativeProjects() {
   );
   assert.deepEqual(
     asked.map(([, name]) => name),
-    ['INTERNET', 'READ_CONTACTS', 'USE_BIOMETRIC', 'USE_FINGERPRINT', 'VIBRATE', 'WRITE_CONTACTS']
+    [
+      'INTERNET',
+      'READ_CONTACTS',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+      'VIBRATE',
+      'WRITE_CONTACTS',
+      'WRITE_EXTERNAL_STORAGE',
+    ]
   );
+  assert.match(manifest, /WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"/);
+  assert.doesNotMatch(manifest, /permission\.CAMERA/, 'the image picker declares it, and nothing may block it');
   assert.ok(read('android/app/src/main/res/mipmap-xhdpi/ic_launcher_monochrome.webp'), 'the icon of notifications');
   assert.match(manifest, /@xml\/dataextractionrules/);
   assert.match(read('android/app/src/main/res/xml/dataextractionrules.xml'), /disableIfNoEncryptionCapabilities/);
+  assert.doesNotMatch(read('android/app/src/main/res/xml/dataextractionrules.xml'), /<cloud-backup.*"file" path="\."/);
   assert.deepEqual(
     read('ios/Tintkeep/Info.plist')
       .match(/NS\w+(?=UsageDescription)/g)
       .sort(),
-    ['NSContacts', 'NSFaceID', 'NSPhotoLibrary']
+    ['NSCamera', 'NSContacts', 'NSFaceID', 'NSPhotoLibrary']
   );
 }
 

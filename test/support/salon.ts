@@ -28,19 +28,31 @@ export function memoryPhotos() {
     files,
     keep: async (bytes, path = randomUUID()) => files.set(path, bytes) && path,
     read: async (path) => files.get(path),
+    shrink: async (path) => files.get(path).slice(0, 4),
+    list: async (folder) => [...files.keys()].filter((path) => path.startsWith(`${folder}/`)),
     remove: async (path) => void files.delete(path),
   };
 }
 
 export function fileOf(content, name = 'file') {
   const bytes = new Uint8Array(Buffer.from(content));
-  return { name, size: bytes.length, bytes: async () => bytes };
+  return {
+    name,
+    size: bytes.length,
+    bytes: async () => bytes,
+    slice: async (at, length) => bytes.slice(at, at + length),
+  };
 }
 
 export const newClock = () => ({ now: new Date('2027-01-07T12:00') });
 
 /** The shipped services on real SQLite, with a clock that the test moves. It starts on 7 January 2027. */
-export async function openSalon({ driver = sqliteDriver(), clock = newClock(), ...overrides } = {}) {
+export async function openSalon({
+  driver = sqliteDriver(),
+  clock = newClock(),
+  photos = memoryPhotos(),
+  ...overrides
+} = {}) {
   const shared: Record<string, Buffer> = {};
   const services = await openServices({
     openDatabase: async () => driver,
@@ -49,7 +61,7 @@ export async function openSalon({ driver = sqliteDriver(), clock = newClock(), .
     locale: () => ({ languageTags: ['en-US'], region: 'US' }),
     providers: {},
     secrets: memorySecrets(),
-    photos: memoryPhotos(),
+    photos,
     outbox: {
       clear: () => Object.keys(shared).forEach((name) => delete shared[name]),
       create(name) {
@@ -66,6 +78,7 @@ export async function openSalon({ driver = sqliteDriver(), clock = newClock(), .
   return {
     ...services,
     driver,
+    photos,
     shared,
     setClock: (localTime) => void (clock.now = new Date(localTime)),
     row: (id) => driver.database.prepare('select * from records where id = ?').get(id),

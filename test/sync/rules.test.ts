@@ -264,11 +264,7 @@ describe('the rules of sync', () => {
     async function everywhere() {
       for (const device of [phone, tablet, phone, tablet, phone])
         await device.synced().then(device.profilePhoto.catchUp);
-      return [
-        ...phone.photos.files.values(),
-        ...tablet.photos.files.values(),
-        (await account.api.getProfilePhoto())?.bytes,
-      ];
+      return [...phone.photos.files.values(), ...tablet.photos.files.values(), (await account.api.getPhoto())?.bytes];
     }
     await pick(phone, jpeg(1));
     assert.deepEqual(await everywhere(), [1, 1, 1].map(jpeg));

@@ -6,6 +6,7 @@ import { IconLine } from '@/components/IconLine';
 import { Text } from '@/components/Text';
 import { BowlSummaries } from '@/feature/formula/MixtureSummary';
 import { ShareFormulaButton } from '@/feature/formula/ShareFormulaButton';
+import { PhotoStrip } from '@/feature/photos/components/PhotoStrip';
 import { useFormat } from '@/hooks/useFormat';
 import { openEditor, repeat } from '../routes';
 import { useOverview } from '../useOverview';
@@ -29,6 +30,7 @@ export function LastFormula(): ReactNode {
           {t('card.noFormula')}
         </Text>
       )}
+      {formulaVisit && <PhotoStrip parentId={formulaVisit.id} />}
       {nextTimeNotes.map((note) => (
         <IconLine key={note} icon="bulb-outline" tone="muted" text={t('visit.nextTimeIs', { note })} />
       ))}

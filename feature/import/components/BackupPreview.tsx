@@ -28,7 +28,7 @@ export function BackupPreview({ backup }: { backup: OpenedBackup }): ReactNode {
   const whileInFront = useWhileInFront();
   const { restore } = useServices().restore;
   const [bringsBack, setBringsBack] = useState(false);
-  const { exportedAt, counts, outcomes, unreadable } = backup;
+  const { exportedAt, counts, outcomes, unreadable, pictures, damagedPictures } = backup;
   const { added, differing, deletedSince } = outcomes;
   const job = useLongJob(async (onProgress) => {
     await restore(backup, { bringsBack, onProgress });
@@ -49,8 +49,12 @@ export function BackupPreview({ backup }: { backup: OpenedBackup }): ReactNode {
           />
         ))}
       </TileRow>
+      {pictures.length > 0 && (
+        <IconLine icon="images-outline" text={t('restore.pictures', { count: pictures.length })} />
+      )}
       {differing > 0 && <IconLine icon="git-branch-outline" tone="muted" text={t('restore.differingHint')} />}
       {unreadable > 0 && <Notice tint="amber" text={t('restore.unreadable', { number: unreadable })} />}
+      {damagedPictures > 0 && <Notice tint="amber" text={t('restore.damagedPictures', { number: damagedPictures })} />}
       {deletedSince > 0 && (
         <SwitchRow
           label={t('restore.bringBack', { number: deletedSince })}
@@ -58,7 +62,7 @@ export function BackupPreview({ backup }: { backup: OpenedBackup }): ReactNode {
           onChange={setBringsBack}
         />
       )}
-      {added + differing + deletedSince > 0 ? (
+      {added + differing + deletedSince + pictures.length > 0 ? (
         <JobButton label={t('restore.start')} job={job} />
       ) : (
         <Notice tint="accent" icon="checkmark" text={t('restore.nothingNew')} />

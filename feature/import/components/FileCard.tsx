@@ -4,15 +4,17 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { MessageCard, type MessageProps } from '@/components/states/Message';
 import { BACKUP_RECORD_BYTES, IMPORT_LIMITS, MEGABYTE } from '@/constants/import';
+import { usePhotoBackupLimits } from '@/feature/export/usePhotoBackupLimits';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useFormat } from '@/hooks/useFormat';
 import { useLongJob } from '@/hooks/useLongJob';
 import { ImportError } from '@/services/import/importError';
 import type { IncomingFile } from '@/services/ports/device';
-import { RestoreError } from '@/services/restore/readBackup';
+import { RestoreError } from '@/services/restore/restoreError';
 
 interface Props extends MessageProps {
   button: string;
+  /** It is left to discard the file. */
   open(file: IncomingFile, onProgress: (share: number) => void): Promise<void>;
 }
 
@@ -20,13 +22,16 @@ interface Props extends MessageProps {
 export function FileCard({ button, open, ...message }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const photoLimits = usePhotoBackupLimits();
   const { pickFile } = useAdapters();
   const { start, share, error } = useLongJob(async (onProgress) => {
     const file = await pickFile();
-    if (file) await open(file, onProgress).finally(file.discard);
+    if (file) await open(file, onProgress);
   });
 
   function describe(failure: Error): string {
+    if (failure instanceof RestoreError && failure.code === 'tooManyPhotos')
+      return t('restore.errors.tooManyPhotos', photoLimits);
     if (failure instanceof RestoreError)
       return t(`restore.errors.${failure.code}`, { megabytes: BACKUP_RECORD_BYTES / MEGABYTE });
     if (!(failure instanceof ImportError)) return t('import.fileFailed');

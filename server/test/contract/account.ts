@@ -81,14 +81,14 @@ export function accountContract(world) {
     const phone = await world.confirmed();
     const tablet = await world.signedIn(phone.login);
     const code = await world.createPromoCode(30);
-    await phone.putProfilePhoto(PNG);
+    await phone.putPhoto(PNG);
     await phone.redeemPromoCode(code);
     await phone.deleteAccount();
 
     await refused(tablet.getAccount(), 'unauthorized');
     await refused(phone.signIn(phone.login), 'wrong_credentials');
     assert.notEqual((await phone.signUp(phone.login)).userId, phone.userId);
-    assert.equal(await phone.getProfilePhoto(), null);
+    assert.equal(await phone.getPhoto(), null);
     assert.deepEqual(await phone.getEntitlements(), []);
     await refused(phone.redeemPromoCode(code), 'promo_used');
   });
@@ -106,8 +106,8 @@ export function accountContract(world) {
         phone.changePassword({ newPassword: PASSWORD }),
         phone.link('apple', newProof('apple')),
         phone.unlink('apple'),
-        phone.putProfilePhoto(PNG),
-        phone.getProfilePhoto(),
+        phone.putPhoto(PNG),
+        phone.getPhoto(),
         phone.removeProfilePhoto(),
         phone.signOut(),
         phone.deleteAccount(),

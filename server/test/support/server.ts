@@ -28,7 +28,13 @@ export function serverForTests({
 
   async function startInstance() {
     const server = await startServer({
-      settings: { DATABASE_URL: world.database.url, HOST: '127.0.0.1', PORT: 0, TRUSTED_PROXIES: proxies },
+      settings: {
+        DATABASE_URL: world.database.url,
+        HOST: '127.0.0.1',
+        PORT: 0,
+        TRUSTED_PROXIES: proxies,
+        PHOTO_QUOTA_MB: 1,
+      },
       adapters: {
         mailer: smtpMailer(world.smtp.url, 'Tintkeep <hello@tintkeep.test>'),
         now: world.clock.now,

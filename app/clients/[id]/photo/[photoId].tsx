@@ -1,0 +1,1 @@
+export { ViewerScreen as default } from '@/feature/photos/ViewerScreen';

@@ -1,0 +1,46 @@
+import { PHOTO_SIZES, PHOTOS_IN_A_PICK } from '@/constants/photos';
+import type { Book } from '@/db/book';
+import { savePhotos } from './photos/photoRecords';
+import type { PhotoStore } from './photos/photoStore';
+import type { Photos, PhotoSource } from './ports/device';
+
+/** One picture that fails does not cost the others that were picked with it. */
+export interface Picked {
+  ids: string[];
+  problem?: 'denied' | 'noCamera' | 'unreadable' | 'noRoom';
+}
+
+export interface PhotoService extends Pick<PhotoStore, 'hold' | 'sweep' | 'tidy' | 'idsHere'> {
+  /** Stores the pictures that the colorist takes or chooses. The caller keeps a `hold` until the book names them. */
+  pick(source: PhotoSource): Promise<Picked>;
+  addToCard(clientId: string, ids: string[]): Promise<void>;
+  remove(id: string): Promise<void>;
+}
+
+export function createPhotoService(book: Book, store: PhotoStore, photos: Photos): PhotoService {
+  const { keep, ...upkeep } = store;
+  return {
+    ...upkeep,
+
+    async pick(source) {
+      const pictures = await photos.pick(source, PHOTO_SIZES.full, PHOTOS_IN_A_PICK).catch(() => undefined);
+      if (!pictures) return { ids: [], problem: source === 'camera' ? 'noCamera' : 'unreadable' };
+      if (pictures === 'denied') return { ids: [], problem: 'denied' };
+      const picked: Picked = { ids: [] };
+      for (const bytes of pictures) {
+        const id = book.newId();
+        try {
+          if (bytes) await keep(id, bytes).then(() => picked.ids.push(id));
+          else picked.problem ??= 'unreadable';
+        } catch {
+          picked.problem = 'noRoom';
+        }
+      }
+      return picked;
+    },
+
+    addToCard: (clientId, ids) =>
+      book.write((writer) => savePhotos(writer, { added: ids.map((id) => ({ id })), removed: [] }, { clientId })),
+    remove: (id) => book.write((writer) => writer.remove('photos', id)),
+  };
+}

@@ -1,0 +1,107 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { shareAsync } from 'expo-sharing';
+import { Linking } from 'react-native';
+import { jpegOf } from '../support/photos';
+import { launch, press, see, type } from './phone';
+
+let temporary, unreleased, crop, resize;
+
+const kept = (name) => new Directory(Paths.document, name);
+const leftOver = () => [...temporary.filter((file) => file.exists), ...unreleased];
+
+function inCache(bytes = jpegOf()) {
+  const file = new File(Paths.cache, `${temporary.length}.tmp`);
+  file.create();
+  file.write(bytes);
+  temporary.push(file);
+  return { uri: file.uri };
+}
+
+function native(members) {
+  const object = { ...members, release: () => unreleased.delete(object) };
+  unreleased.add(object);
+  return object;
+}
+
+beforeEach(async () => {
+  [temporary, unreleased, crop, resize] = [[], new Set(), jest.fn().mockReturnThis(), jest.fn().mockReturnThis()];
+  const renderAsync = async () => native({ width: 4000, height: 3000, saveAsync: async () => inCache() });
+  ImageManipulator.manipulate.mockImplementation(() => native({ crop, resize, renderAsync }));
+  for (const picker of [launchCameraAsync, launchImageLibraryAsync])
+    picker.mockReset().mockImplementation(async () => ({ assets: [inCache()] }));
+  await launch();
+});
+
+async function startVisit() {
+  await press('New');
+  await type('Name', 'Mira Test');
+  await press('Save');
+  await press('Not now');
+  await press('New visit');
+}
+
+test('the profile photo is cropped, kept in the app’s folder, and leaves no file behind', async () => {
+  fireEvent.press(await see('More'));
+  await press(/Profile/);
+  await press('Choose photo');
+  await see('Change photo');
+  expect(crop).toHaveBeenCalledWith({ originX: 500, originY: 0, width: 3000, height: 3000 });
+  expect(kept('photos').list()).toHaveLength(1);
+
+  await press('Remove photo');
+  await press('Delete');
+  await see('Choose photo');
+  expect([...kept('photos').list(), ...leftOver()]).toEqual([]);
+});
+
+test('a denied camera leads to the system settings', async () => {
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  await startVisit();
+  await press('Take a before photo');
+  await press('Open settings');
+  await waitFor(() => expect(Linking.openSettings).toHaveBeenCalled());
+  expect(launchCameraAsync).not.toHaveBeenCalled();
+});
+
+test('photos are taken, shrunk, compared, backed up and restored, and leave no copy or bitmap behind', async () => {
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  await startVisit();
+  for (const [button, name] of [
+    ['Take a before photo', /^Before, /],
+    ['Choose after photos', /^After, /],
+  ]) {
+    await press(button);
+    await screen.findByRole('button', { name });
+    await screen.findByRole('button', { name: 'Save', disabled: false });
+  }
+  expect(resize.mock.calls.flat().map(({ width }) => width)).toEqual([1600, 320, 1600, 320]);
+  await press('Save');
+  await press('History', 'tab');
+  await press(/^After, /);
+  await press('Compare');
+  await press('Zoom in');
+  await see('Show one');
+  await press('Back');
+  await press('Back');
+  fireEvent.press(await see('More'));
+  await press('Export');
+  await press('Export backup');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+
+  const zip = await new File(shareAsync.mock.lastCall[0]).bytes();
+  getDocumentAsync.mockResolvedValue({ assets: [inCache(zip)] });
+  kept('client-photos').delete();
+  screen.unmount();
+  await launch();
+  fireEvent.press(await see('More'));
+  await press(/^Import/);
+  await press('Choose a backup');
+  await press('Restore');
+  await see('The backup is restored');
+  expect(kept('client-photos').list()).toHaveLength(4);
+  await waitFor(() => expect(leftOver()).toEqual([]));
+});
