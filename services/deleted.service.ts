@@ -9,7 +9,6 @@ import { photosOf, takesPhotos, wentWithParent } from '@/db/photoRows';
 import { columnsOf, contentOf, hasLiveRecords, keyedBy, type Page, type RecordKey, type RecordRow } from '@/db/rows';
 import { among } from '@/db/sqlLists';
 import { contactLinks, drafts, records, unreadable } from '@/db/tables';
-import type { Writer } from '@/db/writer';
 import { countBy } from '@/helpers/countBy';
 import { daysAfter } from '@/helpers/entitlements';
 import { withClientNames, type NamedRecord } from './namedRecords';

@@ -44,7 +44,7 @@ export function createPhotoSync(book: Book, membership: Membership, store: Photo
   }
 
   async function mark(binding: Binding, photos: DuePhoto[], upload: 'sent' | 'overQuota'): Promise<void> {
-    const ids = photos.filter(({ file }) => file && file.upload !== upload).map(({ id }) => id);
+    const ids = photos.filter(({ file }) => file?.upload !== upload).map(({ id }) => id);
     if (ids.length === 0) return;
     await book.write(async ({ db, topics }) => {
       if (await isCurrent(db, binding)) await db.update(photoFiles).set({ upload }).where(among(photoFiles.id, ids));
@@ -60,7 +60,7 @@ export function createPhotoSync(book: Book, membership: Membership, store: Photo
     let { freeBytes } = standing;
     await mark(
       binding,
-      due.filter(({ id }) => held.has(id)),
+      due.filter(({ id, file }) => file && held.has(id)),
       'sent'
     );
 
@@ -75,11 +75,11 @@ export function createPhotoSync(book: Book, membership: Membership, store: Photo
         if (file) {
           await courier.send(photoPath(id), id);
           freeBytes -= file.bytes;
-          await mark(binding, [photo], 'sent');
         } else {
           const remote = await courier.fetch(id);
           if (remote) await store.keep(id, remote.bytes);
         }
+        await mark(binding, [photo], 'sent');
       } catch (error) {
         if (error instanceof BackendError && error.code === 'over_quota') overQuota.push(photo);
         else failures += 1;

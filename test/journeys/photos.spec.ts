@@ -189,6 +189,8 @@ withServer.describe(() => {
       for (const device of [app, tablet]) {
         await device.openFromMore('Sign in');
         await device.signIn(TEST_LOGINS.pro);
+        await device.see('You’re signed in');
+        await device.tab('More');
         await device.see('Synced just now');
         await device.tab('Clients');
       }

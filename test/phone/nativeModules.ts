@@ -59,7 +59,11 @@ jest.mock('expo-local-authentication', () => ({
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-contacts', () => ({ requestPermissionsAsync: jest.fn(), Contact: { create: jest.fn() } }));
 jest.mock('expo-contacts/legacy', () => ({ presentContactPickerAsync: jest.fn() }));
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },

@@ -29,6 +29,14 @@ describe('photos on two devices', () => {
     }
   });
 
+  test('one that was fetched does not wait to be sent', async () => {
+    const { phone, tablet, mira, visit } = await twoDevices(world);
+    await addToVisit(phone, visit, one);
+    await settle(tablet, phone);
+    await Promise.all([new Promise(tablet.photoSync.onPass), tablet.synced()]);
+    assert.deepEqual([await state(tablet), await picturesOf(tablet, mira)], ['synced', [one]]);
+  });
+
   test('a failed upload holds back no record and no other photo', async () => {
     const { phone, tablet, mira, visit } = await twoDevices(world);
     const [stuck] = await addToVisit(phone, visit, one, two);

@@ -21,7 +21,7 @@ export function PhotoStrip({ parentId }: { parentId: string }): ReactNode {
   const rest = own.filter((photo) => !shown.includes(photo));
   const [next] = rest;
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row gap-2">
       {shown.map((photo) => (
         <Thumbnail key={photo.id} photo={photo} onPress={() => openViewer(client.id, photo.id)} />
       ))}

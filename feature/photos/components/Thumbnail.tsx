@@ -16,7 +16,8 @@ interface Props {
   isChosen?: boolean;
 }
 
-export const THUMBNAIL_FRAME = 'h-[72px] w-[72px] items-center justify-center overflow-hidden rounded-2xl bg-tile';
+export const THUMBNAIL_FRAME =
+  'h-[72px] w-[72px] shrink items-center justify-center overflow-hidden rounded-2xl bg-tile';
 
 export function Thumbnail({ photo, onPress, isChosen }: Props): ReactNode {
   const { t } = useTranslation();
