@@ -5,6 +5,7 @@ import { PURGE_AFTER_DAYS } from '@/constants/limits';
 import { EARLIER_VERSIONS } from '@/constants/sync';
 import type { Book } from '@/db/book';
 import type { Db } from '@/db/connection';
+import { wasMerged } from '@/db/mergedCards';
 import { photosOf, takesPhotos, wentWithParent } from '@/db/photoRows';
 import { columnsOf, contentOf, hasLiveRecords, keyedBy, type Page, type RecordKey, type RecordRow } from '@/db/rows';
 import { among } from '@/db/sqlLists';
@@ -67,7 +68,16 @@ export function createDeletedService(book: Book): DeletedService {
         const rows = await db
           .select()
           .from(records)
-          .where(and(which, isKept, notExists(wentWithClient), notExists(wentWithParent(db)), not(hasLiveRecords(db))))
+          .where(
+            and(
+              which,
+              isKept,
+              notExists(wentWithClient),
+              notExists(wentWithParent(db)),
+              not(hasLiveRecords(db)),
+              not(wasMerged)
+            )
+          )
           .orderBy(desc(records.deletedAt))
           .limit(limit)
           .offset(offset);

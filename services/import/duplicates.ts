@@ -1,5 +1,6 @@
 import { digitsOf, fold } from '@/helpers/fold';
 import type { ClientDetails } from '@/schemas/forms/clientForm';
+import { WHOLE_PHONE_DIGITS } from './contactValues';
 
 export type Verdict<Existing> =
   /** `client` also holds the details that only its later duplicates have. */
@@ -8,14 +9,20 @@ export type Verdict<Existing> =
   | { kind: 'duplicate'; of: number }
   | { kind: 'alreadyInBook'; existing: Existing };
 
-/** Enough of a phone's end to tell it, with or without its country code. */
-const PHONE_END = 9;
+/** What comes before the last ten digits only says how to dial, as Russia's 8 and +7 do. */
+const NATIONAL_DIGITS = 10;
+
+/** Whether one is the other with a country or area code. */
+function phonesAgree(...phones: (string | undefined)[]): boolean {
+  const [a = '', b = ''] = phones.map((phone = '') => digitsOf(phone).slice(-NATIONAL_DIGITS).replace(/^0+/, ''));
+  return a.endsWith(b) || b.endsWith(a);
+}
 
 /** The details that tell namesakes apart; empty where unknown. The year is its own, since a birth date may lack it. */
 function detailsOf({ phone = '', email = '', birthDate = '', notes = '' }: ClientDetails): string[] {
   const year = birthDate.startsWith('-') ? '' : birthDate.slice(0, 4);
   const text = notes.toLowerCase().replace(/\s+/g, ' ');
-  return [digitsOf(phone).slice(-PHONE_END), email.toLowerCase(), birthDate.slice(-5), year, text];
+  return [digitsOf(phone).slice(-WHOLE_PHONE_DIGITS), email.toLowerCase(), birthDate.slice(-5), year, text];
 }
 
 /** `shape` has a bit for each detail to keep. */
@@ -54,8 +61,10 @@ class Namesakes {
       this.people.forEach((person, id) => this.file(shape, id, person));
     }
     for (let shared = shape; ; shared = (shared - 1) & shape) {
-      const [id] = this.indexes.get(shape)?.get(keyOf(details, shared)) ?? [];
-      if (id !== undefined || shared === 0) return id;
+      for (const id of this.indexes.get(shape)?.get(keyOf(details, shared)) ?? []) {
+        if (phonesAgree(client.phone, this.people.get(id)?.phone)) return id;
+      }
+      if (shared === 0) return undefined;
     }
   }
 }
@@ -76,13 +85,21 @@ export function findDuplicates<Existing extends ClientDetails>(
 ): Verdict<Existing>[] {
   const inBook = new Map<string, Namesakes>();
   existing.forEach((client, id) => put(inBook, fold(client.name), id, client));
+  const filledIn = new Map<number, ClientDetails>();
   const inList = new Map<string, Namesakes>();
   const kept = new Map<number, { kind: 'new'; client: ClientDetails }>();
 
   return incoming.map((client, id) => {
     const name = fold(client.name);
-    const known = existing[inBook.get(name)?.find(client) ?? -1];
-    if (known) return { kind: 'alreadyInBook', existing: known };
+    const place = inBook.get(name)?.find(client) ?? -1;
+    const known = existing[place];
+    if (known) {
+      // A bare card is the first namesake that matches it, and not every one after.
+      const fuller = combine(filledIn.get(place) ?? known, client);
+      filledIn.set(place, fuller);
+      put(inBook, name, place, fuller);
+      return { kind: 'alreadyInBook', existing: known };
+    }
 
     const first = inList.get(name)?.find(client) ?? id;
     const verdict = kept.get(first) ?? { kind: 'new', client };
@@ -93,7 +110,7 @@ export function findDuplicates<Existing extends ClientDetails>(
   });
 }
 
-function combine(first: ClientDetails, later: ClientDetails): ClientDetails {
+export function combine(first: ClientDetails, later: ClientDetails): ClientDetails {
   const client = { ...first };
   for (const field of ['phone', 'email', 'birthDate', 'notes'] as const) {
     const lacksYear = field === 'birthDate' && first.birthDate?.startsWith('-');
