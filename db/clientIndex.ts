@@ -98,7 +98,7 @@ export async function indexRows(
   after: readonly NewRow[],
   today: string
 ): Promise<void> {
-  const clients = after.filter((row) => row.table === 'clients');
+  const clients = [...new Map(after.filter((row) => row.table === 'clients').map((row) => [row.id, row])).values()];
   const deleted = clients.filter((row) => row.deletedAt).map((row) => row.id);
   const live = clients.filter((row) => !row.deletedAt).map(toStored<'clients'>);
   if (deleted.length > 0) await db.delete(clientIndex).where(among(clientIndex.id, deleted));

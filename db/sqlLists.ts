@@ -32,11 +32,13 @@ export async function putAll<T extends SQLiteTable>(
   const tuples = rows.map((row: Record<string, unknown>) =>
     columns.map(([name, column]) => row[name] ?? column.default)
   );
-  const cells = sql.raw(columns.map((_, index) => `value ->> ${index}`).join());
+  const cells = sql.raw(columns.map((_, index) => `tuple ->> ${index}`).join());
+  // The offset keeps SQLite from folding this into the outer query, where it would parse a tuple again for each cell.
+  const parsed = sql`select jsonb(value) as tuple from json_each(${JSON.stringify(tuples)}) limit -1 offset 0`;
   const overwritten = columns.filter(([, column]) => !key.includes(column));
   await db
     .insert<SQLiteTable>(table)
-    .select(sql`select ${cells} from json_each(${JSON.stringify(tuples)}) where true`)
+    .select(sql`select ${cells} from (${parsed}) where true`)
     .onConflictDoUpdate({
       target: key,
       set: whenTaken ?? overwriting(Object.fromEntries(overwritten)),

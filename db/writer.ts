@@ -43,6 +43,7 @@ export class Writer {
   readonly topics = new Set<string>();
   readonly now: Date;
   readonly newId: () => string;
+  private bulk?: Record<'before' | 'after', NewRow[]>[];
 
   constructor(
     readonly db: Db,
@@ -115,12 +116,9 @@ export class Writer {
       rejection: null,
     }));
     await putAll(this.db, records, [records.table, records.id], rows);
-    await derive(
-      this.db,
-      changes.flatMap(({ stored }) => stored ?? []),
-      rows,
-      dayOf(this.now)
-    );
+    const before = changes.flatMap(({ stored }) => stored ?? []);
+    if (this.bulk) this.bulk.push({ before, after: rows });
+    else await derive(this.db, before, rows, dayOf(this.now));
     for (const { table, pending, data } of rows) {
       this.topics.add(table);
       if (pending) this.topics.add('queue');
@@ -128,6 +126,19 @@ export class Writer {
     }
     await this.undelete(await followUndeletes(this.db, changes));
     await this.keepVersions(changes.flatMap(({ row, stored }) => (stored && isLostTo(stored, row) ? stored : [])));
+  }
+
+  /** For many pages of changes: what derives from them is worked out once, after the last. */
+  async inBulk(work: () => Promise<void>): Promise<void> {
+    const pages: typeof this.bulk = (this.bulk = []);
+    await work();
+    this.bulk = undefined;
+    await derive(
+      this.db,
+      pages.flatMap(({ before }) => before),
+      pages.flatMap(({ after }) => after),
+      dayOf(this.now)
+    );
   }
 
   /** A version that is kept already, or was restored or discarded, is left as it is. */

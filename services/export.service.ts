@@ -1,13 +1,11 @@
-import { and, count, eq, gt, isNull, or } from 'drizzle-orm';
+import { count } from 'drizzle-orm';
 import { BOOK_TABLES } from '@/constants/book';
 import type { Book } from '@/db/book';
-import type { Db } from '@/db/connection';
-import { isRecovered, storedColumns } from '@/db/rows';
 import { records } from '@/db/tables';
 import { splitProgress } from '@/helpers/splitProgress';
 import { openCsvExport } from './export/csvExport';
-import type { ExportedRow } from './export/exportWriter';
 import { openJsonExport } from './export/jsonExport';
+import { pageAfter } from './export/pages';
 import { BACKUP_ENTRIES, BackupTooLargeError, fitsInBackup, openBackupZip, photosToBackUp } from './export/photoBackup';
 import type { Membership } from './membership';
 import { photoPath, type PhotoStore } from './photos/photoStore';
@@ -26,21 +24,8 @@ export interface ExportService {
   shareEverything(): Promise<void>;
 }
 
-const PAGE_SIZE = 1000;
-
 /** The profile is in the file's header, and the key of its photo means nothing outside its account. */
 const LEFT_OUT = ['profile', 'profilePhoto'];
-
-/** Live records, and recovered clients, without whom some of those would have no name. */
-function pageAfter(db: Db, table: string, lastId = ''): Promise<ExportedRow[]> {
-  const isExported = or(isNull(records.deletedAt), isRecovered(db));
-  return db
-    .select({ ...storedColumns, deletedAt: records.deletedAt, replaces: records.replaces })
-    .from(records)
-    .where(and(eq(records.table, table), gt(records.id, lastId), isExported))
-    .orderBy(records.id)
-    .limit(PAGE_SIZE);
-}
 
 export function createExportService(
   book: Book,
@@ -72,12 +57,10 @@ export function createExportService(
       let done = 0;
       for (const table of new Set([...BOOK_TABLES, ...others])) {
         writer.startTable?.(table);
-        let page = await pageAfter(db, table);
-        while (page.length > 0) {
-          writer.addPage(table, page);
-          done += page.length;
+        for (let page = await pageAfter(db, table, null); page; page = await pageAfter(db, table, page.lastId)) {
+          writer.addPage(table, page.text);
+          done += page.size;
           ofRecords(done / total);
-          page = await pageAfter(db, table, page.at(-1)?.id);
         }
       }
       return found;

@@ -136,7 +136,7 @@ export function createRestoreService(book: Book, store: PhotoStore, photos: Phot
             page.filter((row) => !row.deletedAt || !held.has(keyOf(row)))
           );
         }
-        await inPages(backup.rows, restorePage, ofRecords);
+        await writer.inBulk(() => inPages(backup.rows, restorePage, (share) => ofRecords(share * 0.9)));
         if (!profilePath || (await readDeviceValue(writer.db, 'photoPath'))) return profilePath;
         await writeDeviceValue(writer.db, 'photoPath', profilePath);
         writer.topics.add('profile');

@@ -1,6 +1,5 @@
 import { Zip, ZipDeflate } from 'fflate';
 import { BOOK_TABLES } from '@/constants/book';
-import { toStored } from '@/db/rows';
 import { decimalMarkOf } from '@/helpers/decimalMark';
 import type { Stored } from '@/schemas/records';
 import { ROWS_OF, SHEETS, type Sheet } from './csvSheets';
@@ -61,7 +60,7 @@ export const openCsvExport: OpenExportWriter = ({ profile, entitlements }, write
   return {
     addPage(table, page) {
       const known = BOOK_TABLES.find((name) => name === table);
-      if (known) for (const row of page) addRecord(known, toStored(row));
+      if (known) for (const record of JSON.parse(`[${page}]`)) addRecord(known, record);
       flush(false);
     },
     async finish() {

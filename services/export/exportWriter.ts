@@ -1,12 +1,9 @@
 import { BOOK_TABLES } from '@/constants/book';
-import type { RecordRow } from '@/db/rows';
 import type { Entitlement } from '@/schemas/api/entitlements';
 import type { Profile } from '../profile.service';
 
 /** Every export has these. JSON also has earlier versions, and the tables of newer releases. */
 export type ExportedTable = (typeof BOOK_TABLES)[number];
-
-export type ExportedRow = Pick<RecordRow, 'id' | 'updatedAt' | 'deletedAt' | 'rev' | 'replaces' | 'data'>;
 
 export interface ExportHeader {
   exportedAt: string;
@@ -17,7 +14,8 @@ export interface ExportHeader {
 /** Takes the book a table at a time and a page at a time, so that no export holds all of it in memory. */
 export interface ExportWriter {
   startTable?(table: string): void;
-  addPage(table: string, page: ExportedRow[]): void;
+  /** A page is records as JSON, with commas between them. */
+  addPage(table: string, page: string): void;
   finish(): Promise<void>;
 }
 

@@ -1,13 +1,6 @@
-import type { ExportedRow, OpenExportWriter } from './exportWriter';
+import type { OpenExportWriter } from './exportWriter';
 
 export const FORMAT = { format: 'tintkeep', version: 1 };
-
-/** The fields are stored as JSON already, so the stamps are joined to that text. */
-function recordText({ id, updatedAt, deletedAt, rev, replaces, data }: ExportedRow): string {
-  const stamps = { id, updatedAt, rev, ...(replaces.length > 0 && { replaces }), ...(deletedAt && { deletedAt }) };
-  const fields = data?.slice(1, -1) ?? '';
-  return `{${fields && `${fields},`}${JSON.stringify(stamps).slice(1)}`;
-}
 
 /** One JSON object: the header, then a list of records under each table's name, a record to a line. */
 export const openJsonExport: OpenExportWriter = (header, write) => {
@@ -24,7 +17,7 @@ export const openJsonExport: OpenExportWriter = (header, write) => {
       separator = '';
     },
     addPage(_, page) {
-      append(separator + page.map(recordText).join(',\n'));
+      append(separator + page);
       separator = ',\n';
     },
     finish: async () => append(`${closeTable}}\n`),
