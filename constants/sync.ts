@@ -19,4 +19,4 @@ export const EARLIER_VERSIONS = 'earlierVersions';
  * A compressed push is marked by its type, because React Native on Android drops `Content-Encoding` from a binary
  * body. Text shorter than `fromLength` fits one packet as it is.
  */
-export const GZIP = { type: 'application/gzip', fromLength: 1024, level: 1 } as const;
+export const GZIP = { type: 'application/gzip', fromLength: 1024, level: 2 } as const;

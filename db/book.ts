@@ -2,6 +2,7 @@ import { dayOf } from '@/helpers/calendarDay';
 import { moveIndexToDay, sortIndexIn } from './clientIndex';
 import { connect, type Work } from './connection';
 import { deriveAfresh } from './derived';
+import { readDeviceValue } from './deviceValues';
 import type { SqlDriver } from './driver';
 import { migrate } from './migrate';
 import { purge } from './purge';
@@ -66,7 +67,8 @@ export async function openBook(driver: SqlDriver, { now, newId }: Stamper): Prom
     },
     async sortIn(alphabet) {
       if (indexed.alphabet === alphabet) return;
-      await connection.transaction((db) => sortIndexIn(db, alphabet));
+      const current = await connection.alone((db) => readDeviceValue(db, 'alphabet'));
+      if (current !== alphabet) await connection.transaction((db) => sortIndexIn(db, alphabet));
       indexed.alphabet = alphabet;
     },
     isWaitedFor: connection.isWaitedFor,

@@ -122,7 +122,6 @@ export async function moveIndexToDay(db: Db, today: string): Promise<void> {
 }
 
 export async function sortIndexIn(db: Db, alphabet: string): Promise<void> {
-  if ((await readDeviceValue(db, 'alphabet')) === alphabet) return;
   await writeDeviceValue(db, 'alphabet', alphabet);
   const clients = await db.select(storedColumns).from(records).where(liveIn('clients'));
   await indexNames(db, clients.map(toStored<'clients'>));

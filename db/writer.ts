@@ -110,11 +110,9 @@ export class Writer {
   /** Writes rows as they are stamped, with all that derives from them. What one overwrites unseen is kept. */
   async put(changes: readonly Change[]): Promise<void> {
     const now = this.now.toISOString();
-    const rows = changes.map(({ row }) => ({
-      ...row,
-      keptSince: row.deletedAt || row.table === EARLIER_VERSIONS ? now : null,
-      rejection: null,
-    }));
+    const rows = changes.map(({ row }) =>
+      Object.assign(row, { keptSince: row.deletedAt || row.table === EARLIER_VERSIONS ? now : null, rejection: null })
+    );
     await putAll(this.db, records, [records.table, records.id], rows);
     const before = changes.flatMap(({ stored }) => stored ?? []);
     if (this.bulk) this.bulk.push({ before, after: rows });

@@ -4,6 +4,7 @@ import {
   useQuery,
   type InfiniteData,
   type QueryClient,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
   type UseQueryOptions,
   type UseQueryResult,
@@ -30,12 +31,19 @@ export function refreshBookQueries(queries: QueryClient, tables: ReadonlySet<str
 }
 
 /** The data is null when there is no such record. */
+export function bookQuery<Data>(
+  queryKey: BookKey,
+  read: () => Promise<Data | undefined>
+): UseQueryOptions<Data | null> {
+  return { ...LOCAL, queryKey, queryFn: async () => (await read()) ?? null };
+}
+
 export function useBookQuery<Data>(
   queryKey: BookKey,
   read: () => Promise<Data | undefined>,
-  options?: Pick<UseQueryOptions<Data | null>, 'enabled' | 'placeholderData'>
+  options?: Pick<UseQueryOptions<Data | null>, 'enabled' | 'placeholderData' | 'gcTime'>
 ): UseQueryResult<Data | null> {
-  return useQuery<Data | null>({ ...LOCAL, ...options, queryKey, queryFn: async () => (await read()) ?? null });
+  return useQuery({ ...bookQuery(queryKey, read), ...options });
 }
 
 /** Reads once for the life of a screen. An editor starts from it, and later commits do not disturb what is typed. */
@@ -43,15 +51,17 @@ export function useSnapshot<Data>(key: unknown[], read: () => Promise<Data | und
   return useBookQuery([[], useId(), ...key], read);
 }
 
+export type BookPages<Item> = UseInfiniteQueryOptions<Item[], Error, Item[], BookKey, Page>;
+
 const flatten = <Item>({ pages }: InfiniteData<Item[]>): Item[] => pages.flat();
 
 /** The first page is as short as a screenful, and later ones are longer to keep ahead of a fast scroll. */
-export function useBookPages<Item>(
+export function bookPages<Item>(
   queryKey: BookKey,
   screenful: number,
   read: (page: Page) => Promise<Item[]>
-): UseInfiniteQueryResult<Item[]> {
-  return useInfiniteQuery({
+): BookPages<Item> {
+  return {
     ...LOCAL,
     queryKey,
     queryFn: ({ pageParam }) => read(pageParam),
@@ -60,5 +70,9 @@ export function useBookPages<Item>(
       items.length < limit ? undefined : { offset: offset + limit, limit: screenful * 4 },
     placeholderData: keepPreviousData,
     select: flatten,
-  });
+  };
+}
+
+export function useBookPages<Item>(...request: Parameters<typeof bookPages<Item>>): UseInfiniteQueryResult<Item[]> {
+  return useInfiniteQuery(bookPages(...request));
 }

@@ -1,15 +1,16 @@
-import { and, eq, max, or } from 'drizzle-orm';
+import { and, eq, max, or, sql } from 'drizzle-orm';
 import { PROFILE_ID } from '@/constants/book';
 import type { Book } from '@/db/book';
 import { summaryColumns, type VisitSummary } from '@/db/clientIndex';
 import type { Db } from '@/db/connection';
 import { hasPhotos, listPhotos, type ShownPhoto } from '@/db/photoRows';
-import { findLive, listOnCard, liveIn, liveOnCard, rowsAt, storedColumns, toStored } from '@/db/rows';
+import { findLive, keyedBy, liveIn, liveOnCard, newestFirst, rowsAt, storedColumns, toStored } from '@/db/rows';
+import { among } from '@/db/sqlLists';
 import { clientIndex, contactLinks, records } from '@/db/tables';
 import type { Edit, Seen } from '@/db/writer';
-import type { AllergyTest, CareAdvice, Caution, Client, PlanStep, Visit } from '@/schemas/records';
+import type { AllergyTest, CardTable, CareAdvice, Caution, Client, PlanStep, Stored, Visit } from '@/schemas/records';
 import { linkContact } from './contacts.service';
-import { readPlan } from './plan.service';
+import { inPlanOrder } from './plan.service';
 
 /** All that the top of a client's card and its Overview show. */
 export interface ClientOverview extends VisitSummary {
@@ -38,6 +39,8 @@ export interface ClientService {
   remove(id: string, seen?: Seen[]): Promise<void>;
 }
 
+const SHOWN_WHOLE = ['planSteps', 'allergyTests', 'cautions'];
+
 function contentsOf(db: Db, clientId: string): Promise<Seen[]> {
   const { table, id, rev } = records;
   return db
@@ -60,6 +63,12 @@ export function createClientService(book: Book): ClientService {
             last,
             formula,
             diagnostic,
+            care: sql<string | null>`${db
+              .select({ id: records.id })
+              .from(records)
+              .where(liveOnCard(id, 'careAdvice'))
+              .orderBy(...newestFirst)
+              .limit(1)}`,
             hasPhotos: hasPhotos(clientIndex.id),
           })
           .from(clientIndex)
@@ -68,22 +77,35 @@ export function createClientService(book: Book): ClientService {
           .get();
         if (!row) return undefined;
 
-        const visitIds = [row.last, row.formula, row.diagnostic].filter((visitId) => visitId !== null);
-        const visits = await findLive(db, 'visits', visitIds);
+        const named = [
+          ...[row.last, row.formula, row.diagnostic].map((visitId) => ({ table: 'visits', id: visitId ?? '' })),
+          { table: 'careAdvice', id: row.care ?? '' },
+        ];
+        const columns = { ...storedColumns, table: records.table };
+        const rows = await db
+          .select(columns)
+          .from(records)
+          .where(keyedBy(named))
+          .unionAll(
+            db
+              .select(columns)
+              .from(records)
+              .where(and(liveOnCard(id), among(records.table, SHOWN_WHOLE)))
+          );
+        const all = <T extends CardTable>(table: T): Stored<T>[] =>
+          rows.filter((found) => found.table === table).map(toStored<T>);
+        const visits = all('visits');
         const visit = (visitId: string | null): Visit | undefined => visits.find((found) => found.id === visitId);
-        const steps = await readPlan(db, id);
-        const tests = await listOnCard(db, 'allergyTests', id);
-        const [latestCare] = await listOnCard(db, 'careAdvice', id, { offset: 0, limit: 1 });
         return {
           ...row.summary,
           client: toStored<'clients'>(row.client),
           formulaVisit: visit(row.formula),
           diagnosticVisit: visit(row.diagnostic),
           nextTimeNotes: [...new Set([row.last, row.formula].flatMap((visitId) => visit(visitId)?.nextTime ?? []))],
-          openSteps: steps.filter((step) => !step.done),
-          latestCare,
-          allergyTests: tests.sort((a, b) => (b.date + b.time).localeCompare(a.date + a.time)),
-          cautions: await listOnCard(db, 'cautions', id),
+          openSteps: inPlanOrder(all('planSteps')).filter((step) => !step.done),
+          latestCare: all('careAdvice')[0],
+          allergyTests: all('allergyTests').sort((a, b) => (b.date + b.time).localeCompare(a.date + a.time)),
+          cautions: all('cautions'),
           photos: row.hasPhotos ? await listPhotos(db, id) : [],
         };
       }),

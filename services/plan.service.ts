@@ -14,9 +14,12 @@ export interface PlanService {
 }
 
 /** Two devices can give the same order to different steps. Every device then shows the older one first. */
-export async function readPlan(db: Db, clientId: string): Promise<PlanStep[]> {
-  const steps = await listOnCard(db, 'planSteps', clientId);
+export function inPlanOrder(steps: PlanStep[]): PlanStep[] {
   return steps.sort((a, b) => a.order - b.order || (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1));
+}
+
+export async function readPlan(db: Db, clientId: string): Promise<PlanStep[]> {
+  return inPlanOrder(await listOnCard(db, 'planSteps', clientId));
 }
 
 export function createPlanService(book: Book): PlanService {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/Card';
+import { BelowTheFold } from '@/components/layout/BelowTheFold';
 import { CardColumn } from '@/components/layout/Screen';
 import { LinkRow } from '@/components/LinkRow';
 import { AllergyLink } from '@/feature/allergy/components/AllergyLink';
@@ -31,25 +32,27 @@ export function OverviewScreen(): ReactNode {
       {!alert && <AllergyLink clientId={client.id} />}
       <PhotosLink />
       <ClientDetails />
-      {diagnosticVisit?.diagnostic && (
-        <Section title={t('diagnostic.title')} aside={format.day(diagnosticVisit.date)}>
-          <DiagnosticTiles diagnostic={diagnosticVisit.diagnostic} />
-        </Section>
-      )}
-      {openSteps.length > 0 && (
-        <Section title={t('card.plan')}>
-          {openSteps.map((step) => (
-            <StepRow key={step.id} step={step} />
-          ))}
-        </Section>
-      )}
-      {latestCare && (
-        <Section title={t('card.homeCare')} aside={format.day(latestCare.date)}>
-          <AdviceText advice={latestCare} />
-        </Section>
-      )}
-      <VersionsLink clientId={client.id} />
-      <DeletedLink clientId={client.id} />
+      <BelowTheFold>
+        {diagnosticVisit?.diagnostic && (
+          <Section title={t('diagnostic.title')} aside={format.day(diagnosticVisit.date)}>
+            <DiagnosticTiles diagnostic={diagnosticVisit.diagnostic} />
+          </Section>
+        )}
+        {openSteps.length > 0 && (
+          <Section title={t('card.plan')}>
+            {openSteps.map((step) => (
+              <StepRow key={step.id} step={step} />
+            ))}
+          </Section>
+        )}
+        {latestCare && (
+          <Section title={t('card.homeCare')} aside={format.day(latestCare.date)}>
+            <AdviceText advice={latestCare} />
+          </Section>
+        )}
+        <VersionsLink clientId={client.id} />
+        <DeletedLink clientId={client.id} />
+      </BelowTheFold>
     </CardColumn>
   );
 }

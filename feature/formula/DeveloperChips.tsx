@@ -17,8 +17,9 @@ export function DeveloperChips({ path }: { path: MixturePath }): ReactNode {
   const { oxidantScale, print } = useEditorContext();
   const { control } = useFormContext<MixtureHost>();
   const brand = useWatch({ control, name: `${path}.lines`, compute: (lines) => lines[0]?.brand ?? '' });
-  const { data } = useBookQuery([['visits', 'strandTests'], 'developers', brand], () => suggestions.developers(brand), {
+  const { data } = useBookQuery([[], 'developers', brand], () => suggestions.developers(brand), {
     placeholderData: keepPreviousData,
+    gcTime: 0,
   });
   return (
     <>

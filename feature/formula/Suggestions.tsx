@@ -21,9 +21,9 @@ export function Suggestions({ line, field }: { line: `${MixturePath}.lines.${num
   const { control, setValue, setFocus } = useFormContext<MixtureHost>();
   const [brand = '', shade = ''] = useWatch({ control, name: [`${line}.brand`, `${line}.shade`] });
   const { data } = useBookQuery(
-    [['visits', 'strandTests'], 'suggestions', field, brand, shade],
+    [[], 'suggestions', field, brand, shade],
     () => (field === 'brand' ? suggestions.brands(brand) : suggestions.shades(shade, brand)),
-    { placeholderData: keepPreviousData }
+    { placeholderData: keepPreviousData, gcTime: 0 }
   );
   const offered = data?.filter((text) => text !== { brand, shade }[field]);
   if (!offered?.length) return null;

@@ -9,10 +9,12 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { OverlayHost } from '@/components/overlay/OverlayHost';
 import { useOverlays } from '@/components/overlay/overlays';
 import { Theme } from '@/components/Theme';
+import { clientPages } from '@/feature/clients/useClientPages';
 import { LockGate } from '@/feature/lock/LockGate';
 import { FormatProvider } from '@/hooks/useFormat';
 import { ServicesContext } from '@/hooks/useServices';
 import type { Services } from '@/services';
+import { usePreferences } from '@/store/preferences';
 import { AppCrashScreen, BookFaultScreen } from './FaultScreens';
 import { useFollowBook } from './useFollowBook';
 
@@ -43,10 +45,15 @@ export function AppShell({ launch, children }: PropsWithChildren<{ launch(): Pro
 
   const open = useCallback(() => {
     launch().then(
-      (services) => setOutcome({ services }),
+      async (services) => {
+        // The first screen is then drawn once, with its rows.
+        const { locale, clientSort } = usePreferences.getState();
+        await queries.prefetchInfiniteQuery(clientPages(services, locale, clientSort));
+        setOutcome({ services });
+      },
       (error: Error) => setOutcome({ error })
     );
-  }, [launch]);
+  }, [launch, queries]);
   useEffect(open, [open]);
   useEffect(() => () => queries.clear(), [queries]);
   useEffect(() => {

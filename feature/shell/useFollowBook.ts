@@ -10,7 +10,7 @@ import { useToday } from '@/store/today';
 const ignore = (): void => undefined;
 
 /** Long enough for the first screen to be drawn and used. */
-const TIDY_AFTER_MS = 10_000;
+const TIDY_AFTER_MS = 5000;
 
 /** Keeps the screens in step with the book's commits and with the calendar, and purges at start and each new day. */
 export function useFollowBook({ book, profile, clientPhotos }: Services): void {
@@ -26,18 +26,16 @@ export function useFollowBook({ book, profile, clientPhotos }: Services): void {
   );
 
   useEffect(() => {
-    book.purge().catch(ignore);
     return asTimePasses(() => {
       if (useToday.getState() === book.today()) return;
       useToday.setState(book.today(), true);
       refreshBookQueries(queries, new Set(['visits']));
-      book.purge().catch(ignore);
     });
   }, [book, queries]);
 
   const today = useToday();
   useEffect(() => {
-    const timer = setTimeout(() => clientPhotos.tidy().catch(ignore), TIDY_AFTER_MS);
+    const timer = setTimeout(() => book.purge().then(clientPhotos.tidy).catch(ignore), TIDY_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [clientPhotos, today]);
+  }, [book, clientPhotos, today]);
 }

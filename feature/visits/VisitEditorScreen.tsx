@@ -6,6 +6,7 @@ import { DayField } from '@/components/form/DayField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
+import { BelowTheFold } from '@/components/layout/BelowTheFold';
 import { AllergyLink } from '@/feature/allergy/components/AllergyLink';
 import { RecordEditor, type EditorProps } from '@/feature/card/RecordEditor';
 import { useEditorContext } from '@/feature/formula/useEditorContext';
@@ -60,12 +61,14 @@ function VisitEditor({ record, editOf, clientId, source, ...frame }: EditorProps
       </Card>
       <TypingSection onUse={typing.adopt} />
       <BowlSections />
-      <DiagnosticSection />
-      <PhotosSection hasStages clientId={clientId} parentId={record?.id} />
-      <Section title={t('visit.result')}>
-        <TextField multiline control={control} name="resultNotes" label={t('visit.resultNotes')} />
-        <TextField multiline control={control} name="nextTime" label={t('visit.nextTime')} />
-      </Section>
+      <BelowTheFold>
+        <DiagnosticSection />
+        <PhotosSection hasStages clientId={clientId} parentId={record?.id} />
+        <Section title={t('visit.result')}>
+          <TextField multiline control={control} name="resultNotes" label={t('visit.resultNotes')} />
+          <TextField multiline control={control} name="nextTime" label={t('visit.nextTime')} />
+        </Section>
+      </BelowTheFold>
     </FormScreen>
   );
 }

@@ -27,7 +27,7 @@ interface RoundOptions {
   onProgress(progress: Progress): void;
 }
 
-const MOST_IN_A_COMMIT = 20_000;
+const MOST_IN_A_COMMIT = 10_000;
 const NEXT_PAGE_MS = 100;
 
 /** The account or the book has changed under the round, or sync was turned off. Nothing is wrong. */
@@ -96,14 +96,16 @@ export class Round {
     // A commit costs more as the book grows. So later pages share one, while they keep coming and no screen is waiting.
     while (next) {
       const first: PullReply = await next;
-      const commitAt = done + Math.min(done / 2, MOST_IN_A_COMMIT);
-      await this.write(async (writer) => {
-        for (let page: PullReply | void = first; page;) {
-          await take(writer, page);
-          if (done >= commitAt || book.isWaitedFor()) return;
-          page = await Promise.race([next?.catch(() => undefined), pause(NEXT_PAGE_MS)]);
-        }
-      });
+      const commitAt = done + Math.min(done * 2, MOST_IN_A_COMMIT);
+      await this.write((writer) =>
+        writer.inBulk(async () => {
+          for (let page: PullReply | void = first; page;) {
+            await take(writer, page);
+            if (done >= commitAt || book.isWaitedFor()) return;
+            page = await Promise.race([next?.catch(() => undefined), pause(NEXT_PAGE_MS)]);
+          }
+        })
+      );
     }
   }
 

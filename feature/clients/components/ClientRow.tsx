@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,20 +5,20 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Swatch } from '@/components/Swatch';
 import { Text } from '@/components/Text';
+import { useOpenCard } from '@/feature/card/useOverview';
 import { useFormat } from '@/hooks/useFormat';
 import type { ListedClient } from '@/db/clientSearch';
 
 export function ClientRow({ item, onPress }: { item: ListedClient; onPress?(): unknown }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const openCard = useOpenCard();
   const { id, name, phone, level, lastVisit, nextVisit, alert, found } = item;
   const notInYet = (): string =>
     nextVisit ? t('clients.due', { day: format.shortDay(nextVisit) }) : t('clients.noVisits');
 
   return (
-    <Card
-      onPress={onPress ?? (() => router.navigate(`/clients/${id}`))}
-      className="flex-row items-center gap-3 py-2.5 pl-3 pr-2">
+    <Card onPress={onPress ?? (() => openCard(id))} className="flex-row items-center gap-3 py-2.5 pl-3 pr-2">
       <Swatch text={format.initials(name)} level={level} />
       <View className="flex-1">
         <Text variant="strong" numberOfLines={1}>
