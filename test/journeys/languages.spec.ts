@@ -5,6 +5,7 @@ import english from '@/locales/en.json';
 import { readTexts } from '@/locales/tools/catalogueFiles';
 import book from '../fixtures/backups/format-1.json';
 import { expect, test } from '../support/app';
+import { portrait } from '../support/portrait';
 import { textFaults } from '../support/textFaults';
 
 const click = (role) => (key) => (app) => app.find(role, app.says(key)).first().click();
@@ -14,6 +15,13 @@ const see = (key) => (app) => app.see(app.says(key));
 const type = (key, text) => (app) => app.field(app.says(key)).first().fill(text);
 const openRange = (app) => app.press(app.says('analytics.range', ':.*'));
 const upload = (key, file) => (app) => app.upload(app.says(key), file);
+const thumbnail = (app, stage) => app.find('button', app.says(`photos.stages.${stage}`, ', .*')).first();
+const openPhoto = (stage) => (app) => thumbnail(app, stage).click();
+const addPhoto = (stage) => async (app) => {
+  await app.upload(app.says(`photos.choose.${stage}`), await portrait(app.page));
+  await expect(thumbnail(app, stage)).toBeVisible({ timeout: 30_000 });
+};
+const openGallery = (app) => app.press(app.says('photos.title', '.*'));
 const loadSampleBook = (app) => app.loadSampleBook();
 const openElena = (app) => app.press(/Elena/);
 const openChloe = (app) => app.press(/Chloé/);
@@ -62,7 +70,12 @@ const WALK = [
   ['typing.hint', press('typing.title')],
   ['typing.question', type('typing.field', '7/0 + 7/3 1:2, 20%')],
   ['typing.keptInNote', press('typing.answers.proportion')],
-  ['merge.hint', cancel, press('form.discard.yes'), press('card.actions'), item('merge.title')],
+  ['photos.emptyHint', cancel, press('form.discard.yes'), openGallery],
+  ['photos.stages.after', back, press('visit.repeat'), addPhoto('before'), addPhoto('after')],
+  ['photos.library', press('common.save'), see('card.lastFormula'), openGallery],
+  ['photos.compare', openPhoto('after')],
+  ['photos.showOne', press('photos.compare')],
+  ['merge.hint', back, back, press('card.actions'), item('merge.title')],
   ['merge.questionHint', openChloe],
   ['allergy.allergyIs', cancel, back, back, openChloe],
   ['allergy.cautions', tap('allergy.allergyIs')],
