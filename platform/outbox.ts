@@ -2,23 +2,25 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Outbox } from '@/services/ports/device';
+import { append, remove } from './files';
+import { INBOX } from './pickFile';
 
-const folder = (): Directory => new Directory(Paths.cache, 'outbox');
+const OUTBOX = 'outbox';
+/** A pick that fails or is cut short leaves its copy of a photo or a backup in one of these. */
+const PICKED = [INBOX, 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
 
-function clear(): void {
-  if (folder().exists) folder().delete();
-}
+const empty = (folder: string): void => remove(new Directory(Paths.cache, folder));
 
 export const outbox: Outbox = {
-  clear,
+  clear: () => [OUTBOX, ...PICKED].forEach(empty),
   shareText: (message) => Share.share({ message }),
   create(name, mimeType) {
     // The receiving app may read a file after the share sheet has closed, so each is cleared only by the next.
-    clear();
-    const file = new File(folder(), name);
+    empty(OUTBOX);
+    const file = new File(Paths.cache, OUTBOX, name);
     file.create({ intermediates: true });
     return {
-      write: (bytes) => file.write(bytes, { append: true }),
+      write: (bytes) => append(file, bytes),
       share: () => shareAsync(file.uri, { mimeType }),
     };
   },

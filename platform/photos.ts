@@ -1,14 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import type { Photos } from '@/services/ports/device';
+import { append, remove } from './files';
 import { pictureTools } from './pickPhoto';
 
 const fileAt = (path: string): File => new File(Paths.document, path);
 const uriOf = async (path: string): Promise<string> => fileAt(path).uri;
-
-function remove(file: File): void {
-  if (file.exists) file.delete();
-}
 
 export const photos: Photos = {
   ...pictureTools({
@@ -20,7 +17,12 @@ export const photos: Photos = {
   async keep(bytes, path = `photos/${randomUUID()}.jpg`) {
     const file = fileAt(path);
     file.create({ intermediates: true, overwrite: true });
-    file.write(bytes);
+    try {
+      append(file, bytes);
+    } catch (error) {
+      remove(file);
+      throw error;
+    }
     return path;
   },
   read: (path) => fileAt(path).bytes(),

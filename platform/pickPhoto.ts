@@ -12,6 +12,7 @@ interface Files {
 type Shape = (context: ImageManipulatorContext, upright: ImageRef) => unknown;
 
 const AS_IT_IS = { mediaTypes: 'images', quality: 1 } as const;
+const END_OF_IMAGE = 0xd9;
 
 const within =
   (size: number): Shape =>
@@ -26,6 +27,13 @@ const square =
     return context.crop(middle).resize({ width: Math.min(side, size) });
   };
 
+/** Android calls a picture saved even if the disk filled up halfway. Only a whole JPEG has the end marker. */
+function whole(jpeg: Uint8Array): Uint8Array {
+  const lastMarker = jpeg.lastIndexOf(0xff);
+  if (jpeg[lastMarker + 1] !== END_OF_IMAGE) throw new Error('The picture was cut off');
+  return jpeg;
+}
+
 export function pictureTools({ bytesAt, discard, uriOf }: Files): Pick<Photos, 'pick' | 'pickSquare' | 'shrink'> {
   /** Loading turns a picture upright, and saving it anew drops its location and other metadata. */
   async function redraw(uri: string, shape: Shape): Promise<Uint8Array> {
@@ -38,7 +46,7 @@ export function pictureTools({ bytesAt, discard, uriOf }: Files): Pick<Photos, '
       shape(context, upright);
       shaped = await context.renderAsync();
       const saved = await shaped.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
-      return await bytesAt(saved.uri).finally(() => discard(saved.uri));
+      return whole(await bytesAt(saved.uri).finally(() => discard(saved.uri)));
     } finally {
       for (const held of [context, upright, shaped]) held?.release();
     }

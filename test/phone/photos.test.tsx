@@ -8,12 +8,12 @@ import { Linking } from 'react-native';
 import { jpegOf } from '../support/photos';
 import { launch, press, see, type } from './phone';
 
-let temporary, unreleased, crop, resize;
+let temporary, unreleased, crop, resize, saveAsync;
 
 const kept = (name) => new Directory(Paths.document, name);
 const leftOver = () => [...temporary.filter((file) => file.exists), ...unreleased];
 
-function inCache(bytes = jpegOf()) {
+function inCache(bytes = Uint8Array.of(...jpegOf(), 0xff, 0xd9)) {
   const file = new File(Paths.cache, `${temporary.length}.tmp`);
   file.create();
   file.write(bytes);
@@ -29,7 +29,8 @@ function native(members) {
 
 beforeEach(async () => {
   [temporary, unreleased, crop, resize] = [[], new Set(), jest.fn().mockReturnThis(), jest.fn().mockReturnThis()];
-  const renderAsync = async () => native({ width: 4000, height: 3000, saveAsync: async () => inCache() });
+  saveAsync = jest.fn(async () => inCache());
+  const renderAsync = async () => native({ width: 4000, height: 3000, saveAsync });
   ImageManipulator.manipulate.mockImplementation(() => native({ crop, resize, renderAsync }));
   for (const picker of [launchCameraAsync, launchImageLibraryAsync])
     picker.mockReset().mockImplementation(async () => ({ assets: [inCache()] }));
@@ -67,6 +68,14 @@ test('a denied camera leads to the system settings', async () => {
   expect(launchCameraAsync).not.toHaveBeenCalled();
 });
 
+test('a picture that a full disk cut off is told of and not kept', async () => {
+  saveAsync.mockImplementation(async () => inCache(Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0, 16)));
+  await startVisit();
+  await press('Choose after photos');
+  await see(/free up some space/);
+  expect([kept('client-photos').exists, leftOver()]).toEqual([false, []]);
+});
+
 test('photos are taken, shrunk, compared, backed up and restored, and leave no copy or bitmap behind', async () => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   await startVisit();
@@ -93,7 +102,11 @@ test('photos are taken, shrunk, compared, backed up and restored, and leave no c
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
 
   const zip = await new File(shareAsync.mock.lastCall[0]).bytes();
-  getDocumentAsync.mockResolvedValue({ assets: [inCache(zip)] });
+  const original = new File(Paths.document, 'backup.zip');
+  original.write(zip);
+  getDocumentAsync.mockImplementation(async ({ copyToCacheDirectory }) => ({
+    assets: [copyToCacheDirectory ? inCache(zip) : original],
+  }));
   kept('client-photos').delete();
   screen.unmount();
   await launch();
