@@ -112,6 +112,12 @@ test('a file that a crash left is removed, and a photo that lost its file is wai
   expect(await photosOf(salon, mira)).toMatchObject([{ id, isHere: false }]);
 });
 
+test('a photo that lost only its thumbnail gets a new one', async () => {
+  salon.photos.files.delete(`client-photos/${id}.thumbnail.jpg`);
+  await salon.clientPhotos.tidy();
+  expect([await picturesOf(salon, mira), await fileCount()]).toEqual([[picture], 2]);
+});
+
 test('an unreadable picture spares the others, and a full disk leaves half of none', async () => {
   salon.photos.pick = async () => [undefined, jpegOf()];
   expect(await salon.clientPhotos.pick('library')).toEqual({ ids: [expect.any(String)], problem: 'unreadable' });

@@ -62,14 +62,19 @@ export function createPhotoStore(book: Book, photos: Photos): PhotoStore {
     return (await book.read((db) => db.select({ id: photoFiles.id }).from(photoFiles))).map(({ id }) => id);
   }
 
+  async function makeThumbnail(id: string): Promise<void> {
+    const path = photoPath(id);
+    // A picture from elsewhere that this phone cannot draw is still kept, for backups and other devices.
+    const thumbnail = await photos.shrink(path, PHOTO_SIZES.thumbnail).catch(() => photos.read(path));
+    await photos.keep(thumbnail, photoPath(id, 'thumbnail'));
+  }
+
   async function keep(id: string, bytes: Uint8Array): Promise<void> {
     owesSweep = true;
     if (await book.read((db) => db.select().from(photoFiles).where(eq(photoFiles.id, id)).get())) return;
     try {
-      const path = await photos.keep(bytes, photoPath(id));
-      // A picture from elsewhere that this phone cannot draw is still kept, for backups and other devices.
-      const thumbnail = await photos.shrink(path, PHOTO_SIZES.thumbnail).catch(() => bytes);
-      await photos.keep(thumbnail, photoPath(id, 'thumbnail'));
+      await photos.keep(bytes, photoPath(id));
+      await makeThumbnail(id);
       await book.write(async ({ db, topics }) => {
         await db.insert(photoFiles).values({ id, bytes: bytes.length });
         topics.add('photoFiles');
@@ -92,9 +97,8 @@ export function createPhotoStore(book: Book, photos: Photos): PhotoStore {
     const paths = new Set(await photos.list(FOLDER));
     const lost: string[] = [];
     for (const id of await readIds()) {
-      const own = pathsOf(id);
-      if (own.every((path) => paths.has(path))) own.forEach((path) => paths.delete(path));
-      else lost.push(id);
+      if (!paths.delete(photoPath(id))) lost.push(id);
+      else if (!paths.delete(photoPath(id, 'thumbnail'))) await makeThumbnail(id).catch(() => undefined);
     }
     await removeAll([...paths]);
     if (lost.length === 0) return;

@@ -43,7 +43,11 @@ export function createPhotoSync(book: Book, membership: Membership, store: Photo
     return !holdOf(state) && state.account?.userId === userId && (await readDeviceValue(db, 'binding'))?.id === id;
   }
 
-  async function mark(binding: Binding, photos: DuePhoto[], upload: 'sent' | 'overQuota'): Promise<void> {
+  async function mark(
+    binding: Binding,
+    photos: DuePhoto[],
+    upload: NonNullable<DuePhoto['file']>['upload']
+  ): Promise<void> {
     const ids = photos.filter(({ file }) => file?.upload !== upload).map(({ id }) => id);
     if (ids.length === 0) return;
     await book.write(async ({ db, topics }) => {
@@ -56,25 +60,35 @@ export function createPhotoSync(book: Book, membership: Membership, store: Photo
   async function move(binding: Binding, due: DuePhoto[]): Promise<boolean> {
     const standing = await membership.call((api) => api.getPhotoStanding(due.map(({ id }) => id)));
     const held = new Set(standing.held);
+    const movable: DuePhoto[] = [];
     const overQuota: DuePhoto[] = [];
     let { freeBytes } = standing;
+    for (const photo of due.filter(({ id, file }) => held.has(id) === !file)) {
+      const bytes = photo.file?.bytes ?? 0;
+      if (bytes > freeBytes) {
+        overQuota.push(photo);
+      } else {
+        movable.push(photo);
+        freeBytes -= bytes;
+      }
+    }
     await mark(
       binding,
       due.filter(({ id, file }) => file && held.has(id)),
       'sent'
     );
+    await mark(
+      binding,
+      movable.filter(({ file }) => file),
+      'waiting'
+    );
 
-    for (const photo of due.filter(({ id, file }) => held.has(id) === !file)) {
+    for (const photo of movable) {
       const { id, file } = photo;
-      if (file && file.bytes > freeBytes) {
-        overQuota.push(photo);
-        continue;
-      }
       if (failures >= FAILURES_IN_A_PASS || !(await book.read((db) => isCurrent(db, binding)))) break;
       try {
         if (file) {
           await courier.send(photoPath(id), id);
-          freeBytes -= file.bytes;
         } else {
           const remote = await courier.fetch(id);
           if (remote) await store.keep(id, remote.bytes);

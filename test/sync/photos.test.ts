@@ -63,10 +63,13 @@ describe('photos on two devices', () => {
     await settle(phone);
     assert.deepEqual([await state(phone), await phone.backupReminder.isDue()], ['photosOverQuota', true]);
 
-    phone.network = online;
     await tablet.clientPhotos.remove(id);
     await tablet.deleted.erase({ table: 'photos', id });
-    await settle(tablet, phone, tablet);
+    await settle(tablet, phone);
+    assert.equal(await state(phone), 'photosFailed');
+
+    phone.network = online;
+    await settle(phone, tablet);
     assert.deepEqual([await state(phone), await picturesOf(tablet, mira)], ['synced', [large]]);
     assert.deepEqual([phone.photos.files.size, tablet.photos.files.size], [2, 2]);
   });
