@@ -16,11 +16,11 @@ interface Props {
   onDismiss?(): unknown;
 }
 
-/** A note in a screen's header that leads to where the matter is dealt with. */
+/** A note above a list that leads to where the matter is dealt with. */
 export function Banner({ icon, tint, title, hint, onPress, onDismiss }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className={`mx-4 mb-3 flex-row items-center rounded-2xl ${TINTS[tint]}`}>
+    <View className={`mb-2 flex-row items-center rounded-3xl border border-card dark:border-divider ${TINTS[tint]}`}>
       <Touchable onPress={onPress} className="flex-1 flex-row items-center gap-3 px-3 py-2.5">
         <Icon name={icon} tone={tint} size={22} />
         <View className="flex-1">

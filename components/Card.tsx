@@ -18,17 +18,19 @@ export function Card({ className = 'gap-3 p-4', onPress, children }: CardProps):
 
 interface SectionProps extends PropsWithChildren {
   title: string;
+  /** Follows the title on screen. */
+  detail?: string;
   /** A remark or a control opposite the title. */
   aside?: ReactNode;
 }
 
 /** A card with a title, which also names it for screen readers. */
-export function Section({ title, aside, children }: SectionProps): ReactNode {
+export function Section({ title, detail, aside, children }: SectionProps): ReactNode {
   return (
     <View role="group" aria-label={title} className={`${SURFACE} gap-3 p-4`} style={LIFT}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text role="heading" aria-level={2} variant="heading" className="shrink">
-          {title}
+          {detail ? `${title} · ${detail}` : title}
         </Text>
         {typeof aside === 'string' ? (
           <Text variant="small" tone="muted">

@@ -13,7 +13,7 @@ export function IconLine({ icon, text, tone = 'ink' }: Props): ReactNode {
   return (
     <View className="flex-row gap-2">
       <Icon name={icon} size={18} tone={tone === 'ink' ? 'muted' : tone} />
-      <Text variant="small" tone={tone} className="flex-1">
+      <Text variant="small" tone={tone} className="min-w-0 flex-1">
         {text}
       </Text>
     </View>

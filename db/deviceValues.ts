@@ -43,6 +43,8 @@ export interface BackupMarks {
 }
 
 interface DeviceValues {
+  /** The client for whom the camera is open. */
+  cameraFor: string;
   lastImport: LastImport;
   backup: BackupMarks;
   membership: KeptMembership;

@@ -27,7 +27,8 @@ export interface Format {
   /** With its time, and without its day when that is today. */
   moment(moment: string): string;
   time(time: string): string;
-  shortMonth(day: string): string;
+  /** The two parts, in the language's order. */
+  monthAndYear(day: string): string[];
   range(range: DayRange): string;
   /** As short as the foot of a bar in a chart. */
   barLabel(range: DayRange, span: Span): string;
@@ -58,7 +59,7 @@ interface FormatSettings {
 const BAR_PATTERNS: Record<Span, string> = { day: 'EEEEEE', week: 'd', month: 'LLLLL', year: 'yyyy' };
 
 export function createFormat(t: TFunction, { locale, oxidantScale, today }: FormatSettings): Format {
-  const { wholeDay, dayAndMonth, rangeMark, listMark } = LANGUAGES[locale];
+  const { wholeDay, dayAndMonth, yearAlone, rangeMark, listMark } = LANGUAGES[locale];
   const dates = LANGUAGES[locale].dates();
   const inDigits = dates.formatLong.date({ width: 'short' }).toLowerCase();
   const dayParts = [...DAY_PARTS].sort((a, b) => inDigits.indexOf(a.charAt(0)) - inDigits.indexOf(b.charAt(0)));
@@ -80,7 +81,8 @@ export function createFormat(t: TFunction, { locale, oxidantScale, today }: Form
     dayOfMoment: (moment) => print(dayOf(new Date(moment)), wholeDay),
     moment: (moment) => format(moment, dayOf(new Date(moment)) === today ? 'p' : `${wholeDay} p`, { locale: dates }),
     time: (time) => format(momentOf('2000-01-01', time), 'p', { locale: dates }),
-    shortMonth: (day) => print(day, 'LLL'),
+    monthAndYear: (day) =>
+      (dayParts[0] === 'year' ? [yearAlone, 'LLL'] : ['LLL', yearAlone]).map((part) => print(day, part)),
     range({ from, to }) {
       if (from === to) return print(to, wholeDay);
       // A year that both ends share is written once, on the side where the language puts it.

@@ -12,6 +12,7 @@ interface Language {
   /** date-fns patterns for a day with its year, and without. */
   wholeDay: string;
   dayAndMonth: string;
+  yearAlone: string;
   /** What stands between the ends of a range, and between the items of a list. */
   rangeMark: string;
   listMark: string;
@@ -24,6 +25,7 @@ const USUAL = {
   alphabet: 'abcdefghijklmnopqrstuvwxyz',
   wholeDay: 'PP',
   dayAndMonth: 'd MMM',
+  yearAlone: 'y',
   rangeMark: ' – ',
   listMark: ', ',
 } satisfies Partial<Language>;
@@ -122,6 +124,7 @@ const SPOKEN = {
     name: '日本語',
     wholeDay: 'PPP',
     dayAndMonth: 'M月d日',
+    yearAlone: 'y年',
     rangeMark: '〜',
     listMark: '、',
     catalogue: () => require('./ja.json'),
@@ -135,6 +138,7 @@ const SPOKEN = {
     alphabet: 'ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ'.normalize('NFKD'),
     wholeDay: 'PPP',
     dayAndMonth: 'M월 d일',
+    yearAlone: 'y년',
     rangeMark: ' ~ ',
     catalogue: () => require('./ko.json'),
     dates: () => require('date-fns/locale/ko').ko,

@@ -1,5 +1,10 @@
 import { ImageManipulator, SaveFormat, type ImageManipulatorContext, type ImageRef } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 import type { Photos } from '@/services/ports/device';
 
 /** How a host reaches the files that the image libraries make. */
@@ -34,7 +39,11 @@ function whole(jpeg: Uint8Array): Uint8Array {
   return jpeg;
 }
 
-export function pictureTools({ bytesAt, discard, uriOf }: Files): Pick<Photos, 'pick' | 'pickSquare' | 'shrink'> {
+export function pictureTools({
+  bytesAt,
+  discard,
+  uriOf,
+}: Files): Pick<Photos, 'pick' | 'pickSquare' | 'takeInterrupted' | 'shrink'> {
   /** Loading turns a picture upright, and saving it anew drops its location and other metadata. */
   async function redraw(uri: string, shape: Shape): Promise<Uint8Array> {
     // Each of these holds a whole bitmap, which is too much to leave to the garbage collector.
@@ -70,6 +79,12 @@ export function pictureTools({ bytesAt, discard, uriOf }: Files): Pick<Photos, '
       const pictures: (Uint8Array | undefined)[] = [];
       for (const { uri } of assets ?? []) pictures.push(await consume(uri, within(size)).catch(() => undefined));
       return pictures;
+    },
+
+    async takeInterrupted(size) {
+      const result = await getPendingResultAsync();
+      const uri = result && 'assets' in result ? result.assets?.[0]?.uri : undefined;
+      return uri ? consume(uri, within(size)) : undefined;
     },
 
     shrink: async (path, size) => redraw(await uriOf(path), within(size)),

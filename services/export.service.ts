@@ -70,7 +70,8 @@ export function createExportService(
       name: BACKUP_ENTRIES.photo(id),
       read: () => photos.read(photoPath(id)),
     }));
-    if (profilePath) pictures.push({ name: BACKUP_ENTRIES.profile, read: () => photos.read(profilePath) });
+    if (profilePath && (await photos.list('photos')).includes(profilePath))
+      pictures.push({ name: BACKUP_ENTRIES.profile, read: () => photos.read(profilePath) });
     await zip?.finish(pictures, ofPictures);
     await file.share();
     // An export is often made because the disk is full, and has worked even if it cannot be noted.

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addToVisit, jpegOf, photosOf, pick, picturesOf } from '@/test/support/photos';
-import { openSalon } from '@/test/support/salon';
+import { memoryPhotos, openSalon } from '@/test/support/salon';
 
 let salon, mira, visit, id;
 const picture = jpegOf();
@@ -126,4 +126,19 @@ test('an unreadable picture spares the others, and a full disk leaves half of no
     path.includes('thumbnail') ? Promise.reject(new Error('ENOSPC')) : keep(bytes, path);
   expect(await salon.clientPhotos.pick('library')).toEqual({ ids: [], problem: 'noRoom' });
   expect(await fileCount()).toBe(4);
+});
+
+test('a picture that was being taken when the app was ended lands on its card at the next start', async () => {
+  const camera = {
+    ...memoryPhotos(),
+    pick: () => new Promise(() => {}),
+    takeInterrupted: async () => Uint8Array.of(0xff, 0xd8, 0xff, 1),
+  };
+  const before = await openSalon({ photos: camera });
+  const { id } = await before.addClient('Noor');
+  void before.clientPhotos.pick('camera', id);
+  await before.book.idle();
+  const after = await openSalon({ driver: before.driver, photos: camera });
+  await after.clientPhotos.recoverShot();
+  expect((await after.clients.overview(id)).photos).toHaveLength(1);
 });

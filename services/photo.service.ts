@@ -1,5 +1,6 @@
 import { PHOTO_SIZES, PHOTOS_IN_A_PICK } from '@/constants/photos';
 import type { Book } from '@/db/book';
+import { readDeviceValue, writeDeviceValue } from '@/db/deviceValues';
 import { savePhotos } from './photos/photoRecords';
 import type { PhotoStore } from './photos/photoStore';
 import type { Photos, PhotoSource } from './ports/device';
@@ -12,18 +13,24 @@ export interface Picked {
 
 export interface PhotoService extends Pick<PhotoStore, 'hold' | 'sweep' | 'tidy' | 'idsHere'> {
   /** Stores the pictures that the colorist takes or chooses. The caller keeps a `hold` until the book names them. */
-  pick(source: PhotoSource): Promise<Picked>;
+  pick(source: PhotoSource, clientId?: string): Promise<Picked>;
+  /** Puts a picture on its client's card if the app was ended while it was being taken. */
+  recoverShot(): Promise<void>;
   addToCard(clientId: string, ids: string[]): Promise<void>;
   remove(id: string): Promise<void>;
 }
 
 export function createPhotoService(book: Book, store: PhotoStore, photos: Photos): PhotoService {
   const { keep, ...upkeep } = store;
+  const addToCard: PhotoService['addToCard'] = (clientId, ids) =>
+    book.write((writer) => savePhotos(writer, { added: ids.map((id) => ({ id })), removed: [] }, { clientId }));
   return {
     ...upkeep,
 
-    async pick(source) {
+    async pick(source, clientId) {
+      if (source === 'camera') await book.write(({ db }) => writeDeviceValue(db, 'cameraFor', clientId));
       const pictures = await photos.pick(source, PHOTO_SIZES.full, PHOTOS_IN_A_PICK).catch(() => undefined);
+      if (source === 'camera') await book.write(({ db }) => writeDeviceValue(db, 'cameraFor', undefined));
       if (!pictures) return { ids: [], problem: source === 'camera' ? 'noCamera' : 'unreadable' };
       if (pictures === 'denied') return { ids: [], problem: 'denied' };
       const picked: Picked = { ids: [] };
@@ -39,8 +46,18 @@ export function createPhotoService(book: Book, store: PhotoStore, photos: Photos
       return picked;
     },
 
-    addToCard: (clientId, ids) =>
-      book.write((writer) => savePhotos(writer, { added: ids.map((id) => ({ id })), removed: [] }, { clientId })),
+    addToCard,
+
+    async recoverShot() {
+      const clientId = await book.read((db) => readDeviceValue(db, 'cameraFor'));
+      const bytes = clientId && (await photos.takeInterrupted(PHOTO_SIZES.full));
+      if (!clientId || !bytes) return;
+      const [id, release] = [book.newId(), store.hold()];
+      await keep(id, bytes)
+        .then(() => addToCard(clientId, [id]))
+        .finally(release);
+    },
+
     remove: (id) => book.write((writer) => writer.remove('photos', id)),
   };
 }

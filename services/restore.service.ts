@@ -69,12 +69,13 @@ async function bringBack(writer: Writer, page: NewRow[]): Promise<void> {
 
 export function createRestoreService(book: Book, store: PhotoStore, photos: Photos): RestoreService {
   const inTurn = inTurns();
-  let openFile: IncomingFile | undefined;
+  /** No picture is swept while a file is open, or one that the preview counted on could be gone at the restore. */
+  let opened: { file: IncomingFile; release(): Promise<unknown> } | undefined;
 
   function close(): void {
-    const file = openFile;
-    openFile = undefined;
-    inTurn(async () => file?.discard()).catch(() => undefined);
+    const last = opened;
+    opened = undefined;
+    inTurn(async () => last?.release().finally(last.file.discard)).catch(() => undefined);
   }
 
   const open: RestoreService['open'] = async (file, onProgress) => {
@@ -152,7 +153,7 @@ export function createRestoreService(book: Book, store: PhotoStore, photos: Phot
   return {
     open(file, onProgress) {
       close();
-      openFile = file;
+      opened = { file, release: store.hold() };
       return inTurn(() => open(file, onProgress));
     },
     restore: (backup, options) => inTurn(() => restore(backup, options)),

@@ -113,7 +113,7 @@ export function FormScreen<Typed extends FieldValues, Read, Saved>(props: Props<
       <View className="min-h-14 flex-row items-center px-1">
         <Button kind="plain" compact label={t('common.cancel')} onPress={goBack} />
         <View className="flex-1 py-1">
-          <Text role="heading" variant="title" className="text-center leading-6">
+          <Text role="heading" variant="title" maxFontSizeMultiplier={1.2} className="text-center leading-6">
             {title}
           </Text>
           {subtitle && (

@@ -24,7 +24,7 @@ export function BackBar({ title, children }: PropsWithChildren<{ title?: string 
     <View className="min-h-16 flex-row items-center px-1 py-2">
       <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />
       {title !== undefined && (
-        <Text role="heading" variant="title" className="flex-1">
+        <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.2} className="flex-1">
           {title}
         </Text>
       )}

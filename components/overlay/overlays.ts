@@ -55,13 +55,13 @@ export async function ask(question: Question): Promise<boolean> {
   return (await askWhich(question)) === 'yes';
 }
 
-export function askToDelete(title: string, hint?: string): Promise<boolean> {
+export function askToDelete(title: string, hint?: string, yes = i18n.t('common.delete')): Promise<boolean> {
   return ask({
     icon: 'trash-outline',
     tint: 'danger',
     title,
     hint,
-    yes: i18n.t('common.delete'),
+    yes,
     no: i18n.t('common.cancel'),
   });
 }

@@ -43,6 +43,13 @@ export function duePhotos(db: Db): Promise<DuePhoto[]> {
     .select({ id: records.id, file: photoFiles })
     .from(records)
     .leftJoin(photoFiles, eq(photoFiles.id, records.id))
-    .where(and(liveIn('photos'), eq(records.pending, false), sql`${photoFiles.upload} is not 'sent'`))
+    .where(
+      and(
+        liveIn('photos'),
+        eq(records.pending, false),
+        isNull(records.rejection),
+        sql`${photoFiles.upload} is not 'sent'`
+      )
+    )
     .orderBy(sql`${records.createdAt} desc`);
 }

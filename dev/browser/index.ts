@@ -9,6 +9,9 @@ import { DayPicker } from './DayPicker';
 import { outbox, photos, pickFile } from './files';
 import { guardExits } from './guardExits';
 
+// A phone's note fields grow with their text by themselves.
+document.head.append(Object.assign(document.createElement('style'), { textContent: 'textarea{field-sizing:content}' }));
+
 export const browserAdapters: DeviceAdapters = {
   ...basics,
   openDatabase: openInOneTab,

@@ -7,8 +7,6 @@ import { countBy } from '@/helpers/countBy';
 import { useServices } from '@/hooks/useServices';
 import type { Client } from '@/schemas/records';
 
-const ALWAYS_COUNTED = { visits: 0, strandTests: 0, planSteps: 0, careAdvice: 0 };
-
 /** Deletes a client, after a question that counts what goes with them. */
 export function useDeleteClient(onDeleted?: () => void): (client: Pick<Client, 'id' | 'name'>) => Promise<void> {
   const { t } = useTranslation();
@@ -18,8 +16,14 @@ export function useDeleteClient(onDeleted?: () => void): (client: Pick<Client, '
   return ({ id, name }) =>
     attempt(async () => {
       const seen = await clients.contents(id);
-      const records = describe({ ...ALWAYS_COUNTED, ...countBy(seen, 'table'), clients: undefined });
-      if (!(await askToDelete(t('card.deleteQuestion', { name }), t('card.deleteHint', { records })))) return;
+      const records = describe({ ...countBy(seen, 'table'), clients: undefined });
+      if (
+        !(await askToDelete(
+          t('card.deleteQuestion', { name }),
+          records ? t('card.deleteHint', { records }) : t('deleted.emptyHint')
+        ))
+      )
+        return;
       await clients.remove(id, seen);
       onDeleted?.();
       offerUndo(seen, t('card.deleted', { name }));

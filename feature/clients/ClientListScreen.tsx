@@ -5,16 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { FloatingBar } from '@/components/layout/FloatingBar';
-import { Screen } from '@/components/layout/Screen';
+import { CardColumn, Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { offerChoices } from '@/components/overlay/choices';
 import { PagedList } from '@/components/PagedList';
 import { SearchField } from '@/components/SearchField';
-import { Message } from '@/components/states/Message';
+import { Message, MessageCard } from '@/components/states/Message';
 import { CLIENT_SORTS } from '@/constants/book';
-import { BackupReminder } from '@/feature/export/BackupReminder';
-import { ExportReminder } from '@/feature/pro/ExportReminder';
-import { SyncBanners } from '@/feature/sync/components/SyncBanners';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useServices } from '@/hooks/useServices';
@@ -22,7 +19,7 @@ import type { ListedClient } from '@/db/clientSearch';
 import { useMembership } from '@/store/membership';
 import { usePreferences } from '@/store/preferences';
 import { ClientRow } from './components/ClientRow';
-import { DraftBanner } from './components/DraftBanner';
+import { ListBanners } from './components/ListBanners';
 import { useClientPages } from './useClientPages';
 import { useContacts } from './useContacts';
 
@@ -52,10 +49,6 @@ const Header = memo(function Header({ onSearch }: { onSearch(text: string): void
       <View className="px-4 pb-3">
         <SearchField placeholder={t('clients.searchFor')} onChange={(text) => onSearch(text.trim())} />
       </View>
-      <DraftBanner />
-      <ExportReminder />
-      <BackupReminder />
-      <SyncBanners />
     </>
   );
 });
@@ -95,19 +88,24 @@ function Results({ search }: { search: string }): ReactNode {
 
   if (isEmpty) {
     return (
-      <Message icon="people-outline" title={t('clients.empty')} hint={t('clients.emptyHint')}>
-        <AddButtons />
-        <Button
-          kind="plain"
-          compact
-          icon="download-outline"
-          label={t('import.link')}
-          onPress={() => router.navigate('/import')}
-        />
-        {!isSignedIn && (
-          <Button kind="plain" compact label={t('auth.haveAccount')} onPress={() => router.navigate('/sign-in')} />
-        )}
-      </Message>
+      <CardColumn>
+        <View>
+          <ListBanners />
+          <MessageCard icon="people-outline" title={t('clients.empty')} hint={t('clients.emptyHint')}>
+            <AddButtons />
+            <Button
+              kind="plain"
+              compact
+              icon="download-outline"
+              label={t('import.link')}
+              onPress={() => router.navigate('/import')}
+            />
+            {!isSignedIn && (
+              <Button kind="plain" compact label={t('auth.haveAccount')} onPress={() => router.navigate('/sign-in')} />
+            )}
+          </MessageCard>
+        </View>
+      </CardColumn>
     );
   }
   const noMatch = search !== '' && (
@@ -115,7 +113,7 @@ function Results({ search }: { search: string }): ReactNode {
   );
   return (
     <>
-      <PagedList ref={list} query={query} Row={ClientRow} empty={noMatch} />
+      <PagedList ref={list} query={query} Row={ClientRow} header={<ListBanners />} empty={noMatch} />
       {!query.isPending && <AddButtons afloat />}
     </>
   );

@@ -33,7 +33,8 @@ function DeletedCard({ item }: { item: DeletedRecord }): ReactNode {
   }
 
   async function erase(): Promise<void> {
-    if (await askToDelete(t('deleted.eraseQuestion'), t('deletion.forGood'))) await deleted.erase(item);
+    if (await askToDelete(t('deleted.eraseQuestion'), t('deletion.forGood'), t('deleted.erase')))
+      await deleted.erase(item);
   }
 
   return (

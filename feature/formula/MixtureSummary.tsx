@@ -11,14 +11,14 @@ import type { Bowl, FormulaLine } from '@/schemas/records';
 
 function Part({ code, name, amount }: { code: string; name: string; amount?: string }): ReactNode {
   return (
-    <View className="flex-row gap-2">
-      <Text variant="label" className="min-w-14 max-w-[45%]">
+    <View className="flex-row flex-wrap gap-x-2">
+      <Text variant="label" className="min-w-14 max-w-[45%] shrink-0">
         {code}
       </Text>
-      <Text variant="small" tone="muted" className="flex-1">
+      <Text variant="small" tone="muted" className="shrink grow basis-16">
         {name}
       </Text>
-      <Text variant="label" className="shrink-0">
+      <Text variant="label" className="ml-auto shrink-0">
         {amount}
       </Text>
     </View>

@@ -5,11 +5,15 @@ import { CardColumn, Screen } from '@/components/layout/Screen';
 import { BackBar } from '@/components/layout/TitleBar';
 import { useServices } from '@/hooks/useServices';
 import type { OpenedList } from '@/services/import.service';
+import type { IncomingFile } from '@/services/ports/device';
 import type { OpenedBackup } from '@/services/restore.service';
 import { BackupPreview } from './components/BackupPreview';
 import { FileCard } from './components/FileCard';
 import { LastImportCard } from './components/LastImportCard';
 import { ListPreview } from './components/ListPreview';
+
+/** A backup opens whichever button it was picked with. */
+const BACKUP_NAME = /\.json$|^tintkeep-backup/i;
 
 export function ImportScreen(): ReactNode {
   const { t } = useTranslation();
@@ -17,6 +21,10 @@ export function ImportScreen(): ReactNode {
   const [opened, setOpened] = useState<{ list?: OpenedList; backup?: OpenedBackup }>();
   const close = (): void => setOpened(undefined);
   useEffect(() => restore.close, [restore]);
+  const openList = async (file: IncomingFile): Promise<void> =>
+    setOpened({ list: await imports.open(file).finally(file.discard) });
+  const openBackup = async (file: IncomingFile, onProgress: (share: number) => void): Promise<void> =>
+    setOpened({ backup: await restore.open(file, onProgress) });
 
   return (
     <Screen
@@ -37,14 +45,14 @@ export function ImportScreen(): ReactNode {
               title={t('import.clients')}
               hint={t('import.clientsHint')}
               button={t('import.chooseFile')}
-              open={async (file) => setOpened({ list: await imports.open(file).finally(file.discard) })}
+              open={(file, onProgress) => (BACKUP_NAME.test(file.name) ? openBackup(file, onProgress) : openList(file))}
             />
             <FileCard
               icon="archive-outline"
               title={t('restore.title')}
               hint={t('restore.hint')}
               button={t('restore.chooseFile')}
-              open={async (file, onProgress) => setOpened({ backup: await restore.open(file, onProgress) })}
+              open={openBackup}
             />
           </>
         )}

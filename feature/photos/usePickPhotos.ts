@@ -1,4 +1,5 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { attempt } from '@/components/overlay/attempt';
 import { ask, toast } from '@/components/overlay/overlays';
@@ -19,6 +20,7 @@ interface Picking {
 /** Has the colorist take or choose photos, hands on those that were stored, and says what went wrong with the rest. */
 export function usePickPhotos(onPicked: (ids: string[]) => unknown): Picking {
   const { t } = useTranslation();
+  const { id: clientId } = useLocalSearchParams<{ id: string }>();
   const { links } = useAdapters();
   const { clientPhotos } = useServices();
 
@@ -35,7 +37,7 @@ export function usePickPhotos(onPicked: (ids: string[]) => unknown): Picking {
   }
 
   async function pick(source: PhotoSource): Promise<void> {
-    const { ids, problem } = await clientPhotos.pick(source);
+    const { ids, problem } = await clientPhotos.pick(source, clientId);
     if (ids.length > 0) await onPicked(ids);
     if (problem === 'denied') void attempt(offerSettings, t('errors.unknown'));
     else if (problem) toast(t(`photos.problems.${problem}`));

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CardColumn } from '@/components/layout/Screen';
@@ -20,17 +21,19 @@ function Steps({ steps }: { steps: PlanStep[] }): ReactNode {
       {steps.map((step, index) => (
         <Card key={step.id} className="py-3 pl-4 pr-2">
           <StepRow step={step}>
-            {steps.length > 1 &&
-              ([-1, 1] as const).map((by) => (
-                <IconButton
-                  key={by}
-                  icon={by < 0 ? 'arrow-up' : 'arrow-down'}
-                  tone="muted"
-                  label={t(by < 0 ? 'plan.moveUp' : 'plan.moveDown', { text: step.text })}
-                  disabled={!steps[index + by]}
-                  onPress={() => attempt(() => plan.move(step, by))}
-                />
-              ))}
+            <View className="min-[360px]:flex-row">
+              {steps.length > 1 &&
+                ([-1, 1] as const).map((by) => (
+                  <IconButton
+                    key={by}
+                    icon={by < 0 ? 'arrow-up' : 'arrow-down'}
+                    tone="muted"
+                    label={t(by < 0 ? 'plan.moveUp' : 'plan.moveDown', { text: step.text })}
+                    disabled={!steps[index + by]}
+                    onPress={() => attempt(() => plan.move(step, by))}
+                  />
+                ))}
+            </View>
           </StepRow>
         </Card>
       ))}

@@ -28,12 +28,12 @@ export function Paywall(): ReactNode {
   return (
     <FormBody>
       <MessageCard icon="sparkles-outline" tint="violet" title={t('pro.title')} hint={t('pro.alwaysFree')}>
-        <View className="mb-2 gap-3">
+        <Standing />
+        <View className="my-2 gap-3">
           {BENEFITS.map(([benefit, icon]) => (
             <IconLine key={benefit} icon={icon} text={t(`pro.benefits.${benefit}`)} />
           ))}
         </View>
-        <Standing />
         {backend && billing ? (
           <StoreButtons billing={billing} />
         ) : (

@@ -33,6 +33,8 @@ export function useFollowBook({ book, profile, clientPhotos }: Services): void {
     });
   }, [book, queries]);
 
+  useEffect(() => void clientPhotos.recoverShot().catch(ignore), [clientPhotos]);
+
   const today = useToday();
   useEffect(() => {
     const timer = setTimeout(() => book.purge().then(clientPhotos.tidy).catch(ignore), TIDY_AFTER_MS);

@@ -7,6 +7,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { ZONES } from '@/constants/trade';
+import { AllergyLink } from '@/feature/allergy/components/AllergyLink';
 import { RecordEditor, type EditorProps } from '@/feature/card/RecordEditor';
 import { MixtureEditor } from '@/feature/formula/MixtureEditor';
 import { useEditorContext } from '@/feature/formula/useEditorContext';
@@ -36,6 +37,7 @@ function StrandTestEditor({ record, editOf, clientId, ...frame }: EditorProps<'s
       beforeSave={typing.adoptIfClear}
       save={(fields) => card.save('strandTests', editOf(fields), getValues('photos'))}
       onSaved={({ clientId }) => router.dismissTo(`/clients/${clientId}/strand-tests`)}>
+      <AllergyLink clientId={clientId} />
       <Card className="flex-row flex-wrap items-end gap-2 p-4">
         <DayField control={control} name="date" label={t('form.date')} className="grow-[9] basis-48" />
         <TypeItButton className="mb-0.5 grow" />

@@ -40,7 +40,7 @@ export function HistoryScreen(): ReactNode {
       table="visits"
       Row={VisitCard}
       read={history.page}
-      header={levels?.length ? <LevelHistory levels={levels} /> : undefined}
+      header={levels && levels.length > 1 ? <LevelHistory levels={levels} /> : undefined}
     />
   );
 }

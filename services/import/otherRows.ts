@@ -6,7 +6,7 @@ import { keyOf, wordFinder, wordsOf } from './vocabulary/words';
 /** How many rows at the top and at the foot may be captions. */
 const EDGE_ROWS = 3;
 /** A comment, a rule, a label with its value, a date, a count or a page number. */
-const CAPTION_MARKS = /^(#|\/\/|[`=*_~]{3})|: |\d[./-]\d\d?[./-]\d\d|^\(?\d+ \S+$|\d (\/|of) \d+$/;
+const CAPTION_MARKS = /^(#|\/\/|[`=*_~]{3})|: |\d[./-]\d\d?[./-]\d\d|^\(?\d+ [^\d\s]\S*$|\d (\/|of) \d+$/;
 /** What follows a name in brackets says nothing about the row. */
 const REMARK = / \([^()]*\)$/;
 const YEAR = /\b20\d\d\b/;

@@ -25,6 +25,8 @@ export interface Photos {
   pickSquare(size: number): Promise<Uint8Array | undefined>;
   /** Gives an upright JPEG without metadata of each picture, at most `size` long, or nothing for one that is unreadable. */
   pick(source: PhotoSource, size: number, most: number): Promise<(Uint8Array | undefined)[] | 'denied'>;
+  /** Android can end the app while its camera is open. This gives what was taken then. */
+  takeInterrupted(size: number): Promise<Uint8Array | undefined>;
   /** Gives a JPEG of a kept picture, at most `size` long. */
   shrink(path: string, size: number): Promise<Uint8Array>;
   /** Gives the path of the file, which is a new one unless it is named. */
@@ -45,7 +47,7 @@ export interface OutgoingFile {
 export interface Outbox {
   create(name: string, mimeType: string): OutgoingFile;
   shareText(text: string): Promise<unknown>;
-  /** Removes the copy that the last share left behind. */
+  /** Removes the copies that shares and interrupted picks left behind. */
   clear(): void;
 }
 

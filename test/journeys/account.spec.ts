@@ -1,5 +1,6 @@
 import { TEST_LOGINS, TEST_PROMO_CODES } from '@/dev/backend/seeds';
 import { expect } from '../support/app';
+import { expectAccessible } from '../support/axe';
 import { test } from '../support/realServer';
 
 const SAM = { email: 'sam@example.com', password: 'a long password' };
@@ -27,7 +28,7 @@ test('acceptance 12: after deletion, signing in fails and the remote rows are go
   await app.press('Create account');
   await app.fill({ Email: ' Sam@Example.com', Password: SAM.password });
   await app.press('Create account');
-  await app.see('Check your mail');
+  await expectAccessible(app, 'Check your mail');
   await app.typeMailedCode(SAM.email);
   await app.press('Confirm');
   await app.openFromMore('Subscription');
@@ -59,7 +60,7 @@ test('acceptance 12: after deletion, signing in fails and the remote rows are go
 test('after deletion the device can be wiped, even if the app was closed on the question', async ({ app, page }) => {
   await app.signIn(free);
   await deleteAccount(app);
-  await app.see('Your account is deleted');
+  await expectAccessible(app, 'Your account is deleted');
   await page.goto('/');
   await app.press('Erase from this device');
   await app.press('Delete');

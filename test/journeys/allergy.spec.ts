@@ -41,5 +41,5 @@ test('a reaction shows on the row, the card and the editor, and blocks nothing',
   await app.press('Back');
   await app.see('Henna');
   await app.press('Save');
-  await app.see('4 visits · last today');
+  await app.see('4 visits · latest today');
 });

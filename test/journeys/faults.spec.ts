@@ -1,11 +1,12 @@
 import { appOn, expect, test } from '../support/app';
+import { expectAccessible } from '../support/axe';
 
 test.beforeEach(({ app }) => app.addClient('Mira Test'));
 
 test('a book that will not open says so, and opens whole on the next try', async ({ app, page }) => {
   await app.flip('Fail the next start');
   await page.reload();
-  await app.see('Couldn’t open your records');
+  await expectAccessible(app, 'Couldn’t open your records');
   await app.press('Try again');
   await expect(app.find('heading', 'Mira Test')).toBeVisible();
 });
@@ -29,7 +30,7 @@ test('a wrong link gets a screen with a way back', async ({ app, page }) => {
   };
   for (const [link, title] of Object.entries(links)) {
     await page.goto(link);
-    await app.see(title);
+    await expectAccessible(app, title);
     await app.press('Go to clients');
     await expect(app.find('button', /Mira Test/)).toBeVisible();
   }
@@ -41,7 +42,7 @@ test.describe('a crash while rendering', () => {
   test('takes down only its own screen', async ({ app }) => {
     await app.flip('Crash date fields');
     await app.press('New visit');
-    await app.see('Something went wrong');
+    await expectAccessible(app, 'Something went wrong');
     await app.press('Go to clients');
     await app.press(/Mira Test/);
     await app.press('New visit');

@@ -6,6 +6,7 @@ import { readTexts } from '@/locales/tools/catalogueFiles';
 import book from '../fixtures/backups/format-1.json';
 import { expect, test } from '../support/app';
 import { portrait } from '../support/portrait';
+import { expectAccessible } from '../support/axe';
 import { textFaults } from '../support/textFaults';
 
 const click = (role) => (key) => (app) => app.find(role, app.says(key)).first().click();
@@ -153,6 +154,7 @@ for (const [index, tag] of LOCALE_TAGS.entries()) {
             key
           )
           .toEqual([]);
+        if (tag === 'en-US') await expectAccessible(app, says(key));
         if (process.env.SCREENSHOTS) await page.screenshot({ path: `${process.env.SCREENSHOTS}/${tag}/${key}.png` });
       }
     });

@@ -90,7 +90,7 @@ test('a delete is undone at once or later, or erased', async ({ app }) => {
     await app.press(/Zoë Carter \(/);
     await app.see(/^1 visit/);
   }
-  await app.press('Delete');
+  await app.press('Erase now');
   await app.see('Nothing was deleted lately');
 });
 
@@ -126,7 +126,7 @@ test('the lock keeps the book out of sight until the owner is there', async ({ a
   await app.see('On');
   isOwner = false;
   await page.goto('/');
-  await app.see('Tintkeep is locked');
+  await expectAccessible(app, 'Tintkeep is locked');
   await expect(app.find('button', /Elena/)).toHaveCount(0);
   isOwner = true;
   await app.press('Unlock');

@@ -153,7 +153,7 @@ test('a deleted photo comes back by Undo, or is erased from Recently deleted', a
   await expect(whole(app, 'Before')).toBeVisible();
   await expectAccessible(app, 'Erase now');
   await app.press('Erase now');
-  await app.press('Delete');
+  await app.press('Erase now');
   await expectFiles(app, 2);
 });
 

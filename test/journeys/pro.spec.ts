@@ -1,5 +1,6 @@
 import { TEST_PROMO_CODES } from '@/dev/backend/seeds';
 import { expect, test } from '../support/app';
+import { expectAccessible } from '../support/axe';
 
 const BANNER = /^Export your data before Pro ends/;
 
@@ -84,7 +85,7 @@ test('subscribing, cancelling, grace, expiry, an offer code and restoring each s
   await setSubscription(app, 'In grace');
   await app.see(/couldn’t take your payment/);
   await setSubscription(app, 'Expired');
-  await app.see(/^Your Pro has ended/);
+  await expectAccessible(app, /^Your Pro has ended/);
   await app.press('Redeem a store offer code');
   await app.choose(/^Redeem/);
   await app.press('Not now');

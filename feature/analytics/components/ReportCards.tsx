@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card, Section } from '@/components/Card';
 import { BarChart } from '@/components/charts/BarChart';
 import { MessageCard } from '@/components/states/Message';
@@ -13,12 +13,14 @@ import { TopDyes } from './TopDyes';
 
 /** Units and currencies are never added together, so a figure can have several lines. */
 function Figure({ label, values, tint }: { label: string; values: string[]; tint: Tint }): ReactNode {
+  const { fontScale } = useWindowDimensions();
   if (values.length === 0) return null;
   return (
     <View
       accessible
       role="group"
       aria-label={`${label}: ${values.join(', ')}`}
+      style={{ minWidth: 112 * fontScale }}
       className={`grow basis-[45%] rounded-2xl p-3 ${TINTS[tint]}`}>
       <Text variant="tinyLabel" tone={tint}>
         {label}

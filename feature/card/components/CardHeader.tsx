@@ -27,7 +27,7 @@ export function CardHeader(): ReactNode {
     <BackBar>
       <Swatch text={format.initials(name)} level={level} />
       <View className="flex-1 pl-3">
-        <Text role="heading" variant="title" numberOfLines={2} className="leading-6">
+        <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.2} className="leading-6">
           {name}
         </Text>
         <Text variant="tiny" tone="muted">

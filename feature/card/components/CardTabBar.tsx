@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Column } from '@/components/layout/Column';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -11,25 +11,23 @@ export function CardTabBar({ state, descriptors, navigation }: BottomTabBarProps
   return (
     <View className="bg-card">
       <Column>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow">
-          <View role="tablist" className="grow flex-row px-1">
-            {state.routes.map(({ key, name }, index) => {
-              const selected = index === state.index;
-              return (
-                <Touchable
-                  key={key}
-                  role="tab"
-                  aria-selected={selected}
-                  onPress={() => navigation.navigate(name, { id })}
-                  className={`min-h-11 min-w-11 grow items-center justify-center border-b-[3px] px-1 ${selected ? 'border-accent' : 'border-transparent'}`}>
-                  <Text variant="label" tone={selected ? 'accent' : 'muted'}>
-                    {descriptors[key]?.options.title}
-                  </Text>
-                </Touchable>
-              );
-            })}
-          </View>
-        </ScrollView>
+        <View role="tablist" className="flex-row flex-wrap px-1">
+          {state.routes.map(({ key, name }, index) => {
+            const selected = index === state.index;
+            return (
+              <Touchable
+                key={key}
+                role="tab"
+                aria-selected={selected}
+                onPress={() => navigation.navigate(name, { id })}
+                className={`min-h-11 min-w-11 grow items-center justify-center border-b-[3px] px-1 ${selected ? 'border-accent' : 'border-transparent'}`}>
+                <Text variant="label" tone={selected ? 'accent' : 'muted'}>
+                  {descriptors[key]?.options.title}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
       </Column>
     </View>
   );

@@ -38,7 +38,7 @@ export function ClientRow({ item, onPress }: { item: ListedClient; onPress?(): u
               {phone}
             </Text>
           )}
-          <Text variant="tiny" tone="muted" className="leading-5">
+          <Text variant="tiny" tone="muted" className="ml-auto leading-5">
             {lastVisit ? format.shortDay(lastVisit) : notInYet()}
           </Text>
         </View>

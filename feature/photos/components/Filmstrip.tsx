@@ -36,7 +36,7 @@ export function Filmstrip({ photos, chosen, onChoose }: Props): ReactNode {
         <View className="items-center gap-1" style={{ width: STEP }}>
           <Thumbnail photo={item} isChosen={item === chosen} onPress={() => onChoose(item)} />
           <Text aria-hidden variant="tiny" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.1}>
-            {`${format.shortMonth(item.date)} ${item.date.slice(0, 4)}`}
+            {format.monthAndYear(item.date).join(' ')}
           </Text>
         </View>
       )}

@@ -2,6 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
+import { holdOf } from '@/services/sync/status';
+import { useMembership } from '@/store/membership';
+import { usePreferences } from '@/store/preferences';
 import { useRecovered } from '../useRecovered';
 import { useSyncProgress } from '../useSyncStatus';
 
@@ -9,6 +12,9 @@ import { useSyncProgress } from '../useSyncStatus';
 export function SyncBanners(): ReactNode {
   const { t } = useTranslation();
   const progress = useSyncProgress();
+  const hold = useMembership(holdOf);
+  const entitlements = useMembership((state) => state.entitlements);
+  const dismissed = usePreferences((state) => state.dismissedReminder);
   const count = useRecovered().data?.length;
   if (progress) {
     return (
@@ -21,7 +27,20 @@ export function SyncBanners(): ReactNode {
       />
     );
   }
-  if (!count) return null;
+  if (!count) {
+    const endedAt = entitlements.map(({ expiresAt }) => expiresAt).join();
+    if (hold !== 'proEnded' || dismissed === endedAt) return null;
+    return (
+      <Banner
+        icon="pause-circle-outline"
+        tint="amber"
+        title={t('sync.states.proEnded')}
+        hint={t('sync.hints.proEnded')}
+        onPress={() => router.navigate('/sync')}
+        onDismiss={() => usePreferences.setState({ dismissedReminder: endedAt })}
+      />
+    );
+  }
   return (
     <Banner
       icon="person-add-outline"

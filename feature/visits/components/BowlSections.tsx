@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useFieldArray, useFormContext } from 'react-hook-form';
+import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
@@ -19,6 +19,8 @@ export function BowlSections(): ReactNode {
   const { control, getValues } = useFormContext<VisitFormValues>();
   const { fields, append, remove } = useFieldArray({ control, name: 'bowls' });
 
+  const labels = useWatch({ control, name: 'bowls', compute: (bowls) => bowls.map(({ label }) => label) });
+
   function addBowl(): void {
     if (fields.length >= LIMITS.bowls) return toast(t('formula.tooManyBowls', { max: LIMITS.bowls }));
     append(bowlToForm(undefined, context), { focusName: `bowls.${fields.length}.lines.0.brand` });
@@ -36,6 +38,7 @@ export function BowlSections(): ReactNode {
         <Section
           key={`${id}:${index}`}
           title={t('formula.bowl', { number: index + 1 })}
+          detail={labels[index]}
           aside={
             <View className="-my-2 flex-row items-center">
               {index === 0 && <TypeItButton />}

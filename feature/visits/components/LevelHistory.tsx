@@ -30,7 +30,7 @@ export function LevelHistory({ levels }: { levels: { id: string; date: string; l
                 tone="muted"
                 maxFontSizeMultiplier={1.1}
                 className="-mx-1 mt-1 text-center">
-                {`${format.shortMonth(date)}\n${date.slice(0, 4)}`}
+                {format.monthAndYear(date).join('\n')}
               </Text>
             </View>
           ))}

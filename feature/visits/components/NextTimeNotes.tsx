@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { IconLine } from '@/components/IconLine';
@@ -10,7 +10,9 @@ import type { StrandTest, Visit } from '@/schemas/records';
 export function NextTimeNotes({ clientId, source }: { clientId: string; source?: Visit | StrandTest }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const latest = useOverviewQuery(clientId).data?.nextTimeNotes ?? [];
+  const current = useOverviewQuery(clientId).data?.nextTimeNotes;
+  // Saving this visit changes them, a moment before its editor closes.
+  const latest = useState(current)[0] ?? current ?? [];
   const notes = new Set([...(source && 'nextTime' in source ? [source.nextTime] : []), ...latest]);
   if (!source && notes.size === 0) return null;
   return (
