@@ -9,7 +9,6 @@ import { LOCAL_DIGITS } from '@/helpers/searchTerms';
 import type { Client } from '@/schemas/records';
 
 export interface ClientListService {
-  isEmpty(): Promise<boolean>;
   page(request: SearchRequest & { alphabet: string }): Promise<ListedClient[]>;
   /** Another client with the same name or the same phone, if there is one. */
   likelyDuplicate(client: { id: string; name: string; phone: string }, alphabet: string): Promise<Client | undefined>;
@@ -17,8 +16,6 @@ export interface ClientListService {
 
 export function createClientListService(book: Book): ClientListService {
   return {
-    isEmpty: () => book.read(async (db) => !(await db.select({ id: clientIndex.id }).from(clientIndex).limit(1).get())),
-
     async page(request) {
       await book.sortIn(request.alphabet);
       return book.read((db) => searchClients(db, request));

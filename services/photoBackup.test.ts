@@ -56,7 +56,7 @@ test('neither a sweep nor leaving the screen disturbs a restore', async () => {
   const backup = await fresh.restore.open(file);
   const restoring = fresh.restore.restore(backup, { onProgress: () => void fresh.clientPhotos.tidy() });
   fresh.restore.close();
-  await restoring;
+  await Promise.all([restoring, fresh.restore.close()]);
   expect(await picturesOf(fresh, mira)).toEqual(pictures);
   expect(file.discard).toHaveBeenCalled();
 });

@@ -35,7 +35,7 @@ export interface RestoreService {
   /** Merges all of a backup into the book, or none of it. */
   restore(backup: OpenedBackup, options?: { bringsBack?: boolean; onProgress?(share: number): void }): Promise<void>;
   /** Discards the file that was opened, once a restore that is reading it has ended. So does opening the next. */
-  close(): void;
+  close(): Promise<void>;
 }
 
 const isWork = ({ table }: NewRow): boolean => WORK_TABLES.some((name) => name === table);
@@ -70,12 +70,12 @@ async function bringBack(writer: Writer, page: NewRow[]): Promise<void> {
 export function createRestoreService(book: Book, store: PhotoStore, photos: Photos): RestoreService {
   const inTurn = inTurns();
   /** No picture is swept while a file is open, or one that the preview counted on could be gone at the restore. */
-  let opened: { file: IncomingFile; release(): Promise<unknown> } | undefined;
+  let opened: { file: IncomingFile; release(): Promise<void> } | undefined;
 
-  function close(): void {
+  function close(): Promise<void> {
     const last = opened;
     opened = undefined;
-    inTurn(async () => last?.release().finally(last.file.discard)).catch(() => undefined);
+    return inTurn(async () => last?.release().finally(last.file.discard)).catch(() => undefined);
   }
 
   const open: RestoreService['open'] = async (file, onProgress) => {
@@ -152,7 +152,7 @@ export function createRestoreService(book: Book, store: PhotoStore, photos: Phot
 
   return {
     open(file, onProgress) {
-      close();
+      void close();
       opened = { file, release: store.hold() };
       return inTurn(() => open(file, onProgress));
     },

@@ -12,9 +12,7 @@ import { PagedList } from '@/components/PagedList';
 import { SearchField } from '@/components/SearchField';
 import { Message, MessageCard } from '@/components/states/Message';
 import { CLIENT_SORTS } from '@/constants/book';
-import { useBookQuery } from '@/hooks/useBookQuery';
 import { useDebounced } from '@/hooks/useDebounced';
-import { useServices } from '@/hooks/useServices';
 import type { ListedClient } from '@/db/clientSearch';
 import { useMembership } from '@/store/membership';
 import { usePreferences } from '@/store/preferences';
@@ -78,15 +76,13 @@ const AddButtons = memo(function AddButtons({ afloat }: { afloat?: boolean }): R
 
 function Results({ search }: { search: string }): ReactNode {
   const { t } = useTranslation();
-  const { clientList } = useServices();
   const sort = usePreferences((state) => state.clientSort);
   const isSignedIn = useMembership((state) => !!state.account);
   const list = useRef<FlashListRef<ListedClient>>(null);
-  const isEmpty = useBookQuery([['clients'], 'isEmpty'], clientList.isEmpty).data;
   const query = useClientPages(search, sort);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search, sort]);
 
-  if (isEmpty) {
+  if (search === '' && !query.isPlaceholderData && query.data?.length === 0) {
     return (
       <CardColumn>
         <View>

@@ -20,7 +20,7 @@ export function ImportScreen(): ReactNode {
   const { imports, restore } = useServices();
   const [opened, setOpened] = useState<{ list?: OpenedList; backup?: OpenedBackup }>();
   const close = (): void => setOpened(undefined);
-  useEffect(() => restore.close, [restore]);
+  useEffect(() => () => void restore.close(), [restore]);
   const openList = async (file: IncomingFile): Promise<void> =>
     setOpened({ list: await imports.open(file).finally(file.discard) });
   const openBackup = async (file: IncomingFile, onProgress: (share: number) => void): Promise<void> =>

@@ -26,7 +26,7 @@ export function memoryPhotos() {
   const files = new Map();
   return {
     files,
-    keep: async (bytes, path = randomUUID()) => files.set(path, bytes) && path,
+    keep: async (bytes, path = `photos/${randomUUID()}.jpg`) => files.set(path, bytes) && path,
     read: async (path) => files.get(path),
     shrink: async (path) => files.get(path).slice(0, 4),
     list: async (folder) => [...files.keys()].filter((path) => path.startsWith(`${folder}/`)),
@@ -95,7 +95,7 @@ export async function openSalon({
     },
     async restoreFrom(bytes, options?) {
       const backup = await services.restore.open(fileOf(bytes));
-      await services.restore.restore(backup, options);
+      await services.restore.restore(backup, options).finally(services.restore.close);
       return backup;
     },
     async names(request = {}) {
