@@ -100,7 +100,7 @@ test('the export reminder comes a week and a day before the end, and is withdraw
   const banner = app.find('button', BANNER);
   await setSubscription(app, 'Ends in 5 days');
   await banner.click();
-  await app.see('A full copy');
+  await app.see('Records only');
   await app.press('Back');
   await app.press('Dismiss reminder');
   for (let day = 0; day < 4; day++) {
