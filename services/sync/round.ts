@@ -29,6 +29,8 @@ interface RoundOptions {
 
 const MOST_IN_A_COMMIT = 10_000;
 const NEXT_PAGE_MS = 100;
+/** Lets a batch leave before the thread is busy packing the next. */
+const SEND_OFF_MS = 4;
 
 /** The account or the book has changed under the round, or sync was turned off. Nothing is wrong. */
 export class RoundOutdated extends Error {}
@@ -124,8 +126,8 @@ export class Round {
         sent.length > 0
           ? { sent, reply: early(this.call((api) => api.push(sent, this.binding.cursor, signal))) }
           : undefined;
+      if (total > batch.length) await pause(SEND_OFF_MS);
       if (previous) {
-        await pause(0);
         await this.settle(previous.sent, await previous.reply);
         done += previous.sent.length;
       }
