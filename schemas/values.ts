@@ -39,7 +39,7 @@ export const amount = z
   .positive(amountProblem)
   .max(LIMITS.amount.max, amountProblem)
   .refine(
-    (value) => Number(value.toFixed(LIMITS.amount.decimals)) === value,
+    (value) => Number.isInteger(value) || Number(value.toFixed(LIMITS.amount.decimals)) === value,
     problem('decimals', { max: LIMITS.amount.decimals })
   );
 

@@ -59,11 +59,5 @@ export async function readBackup(bytes: Uint8Array, onProgress?: (share: number)
     else if (!twin || beats(row, twin)) rows.set(keyOf(row), row);
   }
   await inPages(entries, (page) => page.forEach(take), onProgress);
-  // Card by card, the book's largest index is written in order.
-  const cardOf = ({ id, clientId }: NewRow): string => clientId ?? id;
-  return {
-    exportedAt,
-    rows: [...rows.values()].sort((a, b) => Number(cardOf(a) > cardOf(b)) - Number(cardOf(a) < cardOf(b))),
-    unreadable,
-  };
+  return { exportedAt, rows: [...rows.values()], unreadable };
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
@@ -15,7 +15,10 @@ export function PhotoStrip({ parentId }: { parentId: string }): ReactNode {
   const { t } = useTranslation();
   const { client, photos } = useOverview();
   const own = photos.filter((photo) => photo.parentId === parentId);
+  // The formula is what the colorist came for. The row holds its place, and is filled a moment later.
+  const isDrawn = useDeferredValue(true, own.length === 0);
   if (own.length === 0) return null;
+  if (!isDrawn) return <View className={THUMBNAIL_FRAME} />;
 
   const shown = own.length > IN_A_ROW ? fewOf(own, IN_A_ROW - 1) : own;
   const rest = own.filter((photo) => !shown.includes(photo));
