@@ -55,7 +55,6 @@ const pushResult = z.discriminatedUnion('status', [
   z.object({ status: z.literal('deferred') }),
   z.object({ status: z.literal('rejected'), reason: rejection }),
 ]);
-export type PushResult = z.infer<typeof pushResult>;
 
 export const pushReply = z.object({
   /** In the order of the records. */

@@ -23,7 +23,8 @@ function byKeys(columns: SQL, accountId: string, keys: Key[]): SQL {
 }
 
 export async function heldVersions(db: Queries, accountId: string, keys: Key[]): Promise<HeldVersion[]> {
-  return (await db.execute<HeldVersion>(byKeys(sql`${STAMP}, position::float8, ${BYTES} as bytes`, accountId, keys))).rows;
+  return (await db.execute<HeldVersion>(byKeys(sql`${STAMP}, position::float8, ${BYTES} as bytes`, accountId, keys)))
+    .rows;
 }
 
 export async function heldRecords(db: Queries, accountId: string, keys: Key[]): Promise<PackedRecord[]> {

@@ -9,7 +9,9 @@ export type HeldVersion = Version & { position: number };
 export type Arrival = PackedRecord & Version & { clientId: string | null };
 
 type Verdict =
-  { status: 'applied' | 'deferred' } | { status: 'superseded'; winner?: Key } | { status: 'rejected'; reason: Rejection };
+  | { status: 'applied' | 'deferred' }
+  | { status: 'superseded'; winner?: Key }
+  | { status: 'rejected'; reason: Rejection };
 
 export interface Ruling {
   /** One for each record of the push. */

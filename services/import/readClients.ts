@@ -20,7 +20,6 @@ export type SkippedRow<Existing = ClientDetails> = {
   | { reason: 'duplicate'; client: ClientDetails; sameAsRow: number }
   | { reason: 'alreadyInBook'; client: ClientDetails; existing: Existing }
 );
-export type SkipReason = SkippedRow['reason'];
 
 export interface ClientList<Existing = ClientDetails> {
   clients: ClientDetails[];

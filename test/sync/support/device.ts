@@ -12,6 +12,17 @@ export const online = (send) => send();
 export const offline = () => Promise.reject(new BackendError('unreachable'));
 export const losingReplies = (lost) => (send, name) => (name === lost ? send().then(offline) : send());
 
+/** A network on which something else happens once, just before or after a call reaches the server. */
+export function around(call, { before = async () => {}, after = async () => {} }) {
+  let isDue = true;
+  return async (send, name) => {
+    if (name !== call || !isDue) return send();
+    isDue = false;
+    await before();
+    return send().finally(after);
+  };
+}
+
 /** The shipped services on real SQLite and real HTTP, with a network, a clock and a life that the test controls. */
 export async function openDevice(world, { url = world.url, newId = randomUUID } = {}) {
   const disk = { driver: sqliteDriver(), secrets: memorySecrets(), photos: memoryPhotos() };
