@@ -140,7 +140,12 @@ for (const [index, tag] of LOCALE_TAGS.entries()) {
       test.setTimeout(WALK.length * MS_PER_SCREEN);
       const texts = readTexts('locales', tag.split('-')[0]);
       const says = (key, rest = '') =>
-        new RegExp(`^${texts[key].replace(/[.?()]/g, '\\$&').replace(/{{\w+}}/g, '.+')}${rest}$`);
+        new RegExp(
+          `^${texts[key]
+            .replace(/[.?()]/g, '\\$&')
+            .replace(/\s/g, '\\s')
+            .replace(/{{\w+}}/g, '.+')}${rest}$`
+        );
       // The example is the placeholder of a field with several lines, so it wraps.
       const allowed = [LONG_NAME, `cut off: ${texts['typing.example']}`];
       for (const [key, ...moves] of WALK) {
