@@ -2,6 +2,9 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
+// Only the router's native tabs, which the app does not use, need its 1 MB Material Symbols font.
+process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = '1';
+
 /** The Metro setup of both Expo projects: the phone app in the root and the preview in dev/. */
 module.exports = function metroConfigFor(projectRoot) {
   const config = getDefaultConfig(projectRoot);

@@ -1,4 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+// The resolver for zod would bring a second copy of it into the phone bundles.
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
@@ -9,7 +10,7 @@ export function useSchemaForm<Typed extends FieldValues, Read extends FieldValue
 ): UseFormReturn<Typed, unknown, Read> {
   const [options] = useState(() => {
     const [schema, initial] = setUp();
-    return { resolver: zodResolver(schema), defaultValues: initial as DefaultValues<Typed> };
+    return { resolver: standardSchemaResolver(schema), defaultValues: initial as DefaultValues<Typed> };
   });
   return useForm<Typed, unknown, Read>(options);
 }
