@@ -4,7 +4,7 @@ import type { Level } from '@/constants/trade';
 import type { Content } from '@/schemas/api/sync';
 import type { CardTable, Stored, Table } from '@/schemas/records';
 import type { Db } from './connection';
-import { among, amongPairs } from './sqlLists';
+import { among } from './sqlLists';
 import { records } from './tables';
 
 export type RecordRow = typeof records.$inferSelect;
@@ -45,16 +45,20 @@ export function columnsOf(
 export const keyOf = ({ table, id }: RecordKey): string => `${table}:${id}`;
 
 export function keyedBy(keys: readonly RecordKey[], of: Record<keyof RecordKey, SQLWrapper> = records): SQL {
-  return amongPairs(
-    [of.table, of.id],
-    keys.map(({ table, id }) => [table, id])
-  );
+  const ids = new Map<string, string[]>(keys.map(({ table }) => [table, []]));
+  for (const { table, id } of keys) ids.get(table)?.push(id);
+  return sql`(${of.table}, ${of.id}) in (select lists.key, ids.value
+    from json_each(${JSON.stringify(Object.fromEntries(ids))}) lists, json_each(lists.value) ids)`;
 }
 
 /** The rows that the book has of some records, deleted ones too, by `keyOf`. */
 export async function rowsAt(db: Db, keys: readonly RecordKey[]): Promise<Map<string, RecordRow>> {
   const rows = keys.length > 0 ? await db.select().from(records).where(keyedBy(keys)) : [];
   return new Map(rows.map((row) => [keyOf(row), row]));
+}
+
+export async function rowAt(db: Db, key: RecordKey): Promise<RecordRow | undefined> {
+  return (await rowsAt(db, [key])).get(keyOf(key));
 }
 
 export function toStored<T extends Table>(row: Pick<RecordRow, keyof typeof storedColumns>): Stored<T> {

@@ -133,9 +133,12 @@ export type Fields<T extends Table> = z.infer<(typeof recordSchemas)[T]>;
 
 const isKnown = (table: string): table is Table => Object.hasOwn(recordSchemas, table);
 
+/** Restores and pulls check records by the thousand, so each table's rules are compiled when first needed. */
+const compiled: Partial<Record<Table, z.ZodType>> = {};
+
 /** Whether the book can hold this content. A table of a newer release is held unread, so anything in it will do. */
 export function isReadable(table: string, content: unknown): boolean {
-  return !isKnown(table) || recordSchemas[table].safeParse(content).success;
+  return !isKnown(table) || z.validate((compiled[table] ??= z.compile(recordSchemas[table])), content);
 }
 
 export interface Stamps {

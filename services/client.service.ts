@@ -4,7 +4,7 @@ import type { Book } from '@/db/book';
 import { summaryColumns, type VisitSummary } from '@/db/clientIndex';
 import type { Db } from '@/db/connection';
 import { hasPhotos, listPhotos, type ShownPhoto } from '@/db/photoRows';
-import { findLive, keyedBy, liveIn, liveOnCard, newestFirst, rowsAt, storedColumns, toStored } from '@/db/rows';
+import { findLive, keyedBy, liveIn, liveOnCard, newestFirst, rowAt, storedColumns, toStored } from '@/db/rows';
 import { among } from '@/db/sqlLists';
 import { clientIndex, contactLinks, records } from '@/db/tables';
 import type { Edit, Seen } from '@/db/writer';
@@ -130,7 +130,7 @@ export function createClientService(book: Book): ClientService {
           .get();
         const moment = Math.max(writer.now.getTime(), last?.at ? Date.parse(last.at) + 1 : 0);
         // A recovered client is deleted already. They get 30 days anew, and the new records join those that went before.
-        const [stored] = (await rowsAt(writer.db, [{ table: 'clients', id }])).values();
+        const stored = await rowAt(writer.db, { table: 'clients', id });
         if (stored?.deletedAt) await writer.put([{ stored, row: { ...stored, ...writer.stamp(stored) } }]);
         await writer.removeAll(
           seen ?? (await contentsOf(writer.db, id)),

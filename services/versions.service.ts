@@ -1,7 +1,7 @@
 import { and, count, desc, sql, type SQL } from 'drizzle-orm';
 import { EARLIER_VERSIONS } from '@/constants/sync';
 import type { Book } from '@/db/book';
-import { columnsOf, contentOf, findLive, keyOf, liveIn, rowsAt, storedColumns, toStored, type Page } from '@/db/rows';
+import { columnsOf, contentOf, findLive, keyOf, liveIn, rowAt, storedColumns, toStored, type Page } from '@/db/rows';
 import { records } from '@/db/tables';
 import type { Content } from '@/schemas/api/sync';
 import { isReadable } from '@/schemas/records';
@@ -64,7 +64,7 @@ export function createVersionsService(book: Book): VersionsService {
         if (!version) return;
         const { table, recordId: id, fields, rev } = version;
         if (!isReadable(table, fields)) throw new Error('This release cannot read the version.');
-        const [stored] = (await rowsAt(writer.db, [{ table, id }])).values();
+        const stored = await rowAt(writer.db, { table, id });
         const row = { table, id, deletedAt: null, ...columnsOf(fields), ...writer.stamp(stored, rev) };
         await writer.put([{ row, stored }]);
         await writer.remove(EARLIER_VERSIONS, versionId);

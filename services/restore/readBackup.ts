@@ -17,6 +17,8 @@ export interface Backup {
 
 const header = z.looseObject({ format: z.literal(FORMAT.format), version: z.number() });
 
+const envelope = z.compile(syncRecord);
+
 /** Lists in the file that are no records. Pro comes only from the server. */
 const NOT_RESTORED = ['entitlements', 'profilePhoto'];
 
@@ -32,7 +34,7 @@ function parse(bytes: Uint8Array): unknown {
 function toRow(table: string, entry: unknown): NewRow | undefined {
   const { id, updatedAt, deletedAt, rev, replaces, ...fields } = (entry ?? {}) as Content;
   const data = isReadable(table, fields) ? fields : null;
-  const record = syncRecord.safeParse({ table, id, updatedAt, deletedAt, rev, replaces, data }).data;
+  const record = envelope.safeParse({ table, id, updatedAt, deletedAt, rev, replaces, data }).data;
   return record && Object.assign(rowOf(record), { pending: true });
 }
 
