@@ -26,6 +26,14 @@ const googlePods = ['AppCheckCore', 'GoogleUtilities', 'RecaptchaInterop'].map((
   modular_headers: true,
 }));
 
+// DETECT_SCREEN_CAPTURE must stay: from Android 14, expo-screen-capture uses it as the app starts.
+const UNUSED_PERMISSIONS = [
+  'READ_EXTERNAL_STORAGE',
+  'READ_MEDIA_IMAGES',
+  'SCHEDULE_EXACT_ALARM',
+  'SYSTEM_ALERT_WINDOW',
+];
+
 module.exports = {
   name: 'Tintkeep',
   slug: 'tintkeep',
@@ -48,9 +56,7 @@ module.exports = {
       monochromeImage: asset('adaptive-icon.png'),
       backgroundColor: PALETTES.light['accent-tint'],
     },
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW', 'SCHEDULE_EXACT_ALARM'].map(
-      (name) => `android.permission.${name}`
-    ),
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   experiments: { reactCompiler: true },
   web: { favicon: asset('favicon.png'), output: 'single' },

@@ -19,7 +19,12 @@ export const browserAdapters: DeviceAdapters = {
   photos,
   outbox,
   pickFile,
-  lock: { isSetUp: async () => true, ask: async (prompt) => window.confirm(`${prompt} (a stand-in for Face ID)`) },
+  lock: {
+    isSetUp: async () => true,
+    ask: async (prompt) => window.confirm(`${prompt} (a stand-in for Face ID)`),
+    hidePreview: async () => {},
+    showPreview: async () => {},
+  },
   DayPicker,
   guardExits,
   secrets: {

@@ -6,6 +6,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Message } from '@/components/states/Message';
 import { useAdapters } from '@/hooks/useAdapters';
 import { usePreferences } from '@/store/preferences';
+import { useHiddenPreview } from './useHiddenPreview';
 
 /** Long enough to pick a photo or answer a message without being asked again. */
 const GRACE_MS = 60_000;
@@ -17,9 +18,11 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
   const usesLock = usePreferences((state) => state.usesLock);
   const [isLocked, setIsLocked] = useState(usesLock);
   const [isAway, setIsAway] = useState(false);
+  useHiddenPreview(usesLock);
 
   // Only the owner can take the passcode off a phone, and without one the records must still open.
-  const isOwnerHere = async (): Promise<boolean> => !(await lock.isSetUp()) || lock.ask(t('lock.unlock'));
+  const isOwnerHere = async (): Promise<boolean> =>
+    !(await lock.isSetUp()) || lock.ask(t('lock.unlock'), t('common.cancel'));
   const unlock = (): Promise<unknown> =>
     isOwnerHere().then(
       (isHere) => isHere && setIsLocked(false),

@@ -15,7 +15,8 @@ export function LockTile(): ReactNode {
   async function toggle(): Promise<void> {
     const isSetUp = await lock.isSetUp();
     if (!isSetUp && !usesLock) return toast(t('lock.needsPasscode'));
-    if (!isSetUp || (await lock.ask(t('lock.title')))) usePreferences.setState({ usesLock: !usesLock });
+    if (!isSetUp || (await lock.ask(t('lock.title'), t('common.cancel'))))
+      usePreferences.setState({ usesLock: !usesLock });
   }
 
   return (

@@ -65,7 +65,10 @@ export interface IncomingFile {
 export interface Lock {
   isSetUp(): Promise<boolean>;
   /** Says whether the owner proved to be there. */
-  ask(prompt: string): Promise<boolean>;
+  ask(prompt: string, cancelLabel: string): Promise<boolean>;
+  /** Keeps the screen out of the picture that the system shows among recent apps. */
+  hidePreview(): Promise<void>;
+  showPreview(): Promise<void>;
 }
 
 export interface Links {

@@ -44,6 +44,8 @@ function checkNativeProjects() {
   );
   assert.match(manifest, /WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"/);
   assert.doesNotMatch(manifest, /permission\.CAMERA/, 'the image picker declares it, and nothing may block it');
+  assert.doesNotMatch(manifest, /DETECT_SCREEN_CAPTURE/, 'expo-screen-capture needs it to start');
+  assert.match(manifest, /READ_MEDIA_IMAGES" tools:node="remove"/);
   assert.ok(read('android/app/src/main/res/mipmap-xhdpi/ic_launcher_monochrome.webp'), 'the icon of notifications');
   assert.match(manifest, /@xml\/dataextractionrules/);
   assert.match(read('android/app/src/main/res/xml/dataextractionrules.xml'), /disableIfNoEncryptionCapabilities/);

@@ -56,6 +56,12 @@ jest.mock('expo-local-authentication', () => ({
   getEnrolledLevelAsync: jest.fn(),
   authenticateAsync: jest.fn(),
 }));
+jest.mock('../../node_modules/expo-screen-capture/build/ExpoScreenCapture', () => ({
+  preventScreenCapture: jest.fn(),
+  allowScreenCapture: jest.fn(),
+  enableAppSwitcherProtection: jest.fn(),
+  disableAppSwitcherProtection: jest.fn(),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-contacts', () => ({ requestPermissionsAsync: jest.fn(), Contact: { create: jest.fn() } }));
 jest.mock('expo-contacts/legacy', () => ({ presentContactPickerAsync: jest.fn() }));

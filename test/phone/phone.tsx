@@ -7,12 +7,12 @@ const register = jest.spyOn(AppRegistry, 'registerComponent');
 let App;
 
 /** Mounts the app as the phone would on a fresh install, or again in the same process, as Android sometimes does. */
-export async function launch({ again = false } = {}) {
+export async function launch({ again = false, until = 'From contacts' } = {}) {
   if (!App) require('@/index');
   else if (!again) require('@/start').start(require('@/platform').phoneAdapters);
   App = register.mock.lastCall[1]();
   render(<App />);
-  await screen.findByText('From contacts', {}, { timeout: 60_000 });
+  await screen.findByText(until, {}, { timeout: 60_000 });
 }
 
 export const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));

@@ -1,0 +1,52 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
+import { Platform } from 'react-native';
+import { usePreferences } from '@/store/preferences';
+import { launch, press, see } from './phone';
+
+const capture = jest.requireMock('../../node_modules/expo-screen-capture/build/ExpoScreenCapture');
+const [hide, show] =
+  Platform.OS === 'ios'
+    ? [capture.enableAppSwitcherProtection, capture.disableAppSwitcherProtection]
+    : [capture.preventScreenCapture, capture.allowScreenCapture];
+
+beforeEach(async () => {
+  usePreferences.setState({ usesLock: false });
+  Object.values(capture).forEach((method) => method.mockReset());
+  getEnrolledLevelAsync.mockResolvedValue(1);
+  authenticateAsync.mockResolvedValue({ success: true });
+  await launch();
+  fireEvent.press(await see('More'));
+  expect(hide).not.toHaveBeenCalled();
+  await press(/App lock/);
+  await waitFor(() => expect(hide).toHaveBeenCalledTimes(1));
+});
+
+test('the recent apps show no screen until the lock is turned off, and an iPhone keeps its screenshots', async () => {
+  expect(capture.preventScreenCapture).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
+  expect(show).not.toHaveBeenCalled();
+  await press(/App lock/);
+  await waitFor(() => expect(show).toHaveBeenCalledTimes(1));
+});
+
+test('a new window is hidden too, and stays locked until the owner is there', async () => {
+  show.mockRejectedValueOnce(new Error('The current activity is no longer available'));
+  authenticateAsync.mockResolvedValueOnce({ success: false, error: 'user_cancel' });
+  screen.unmount();
+  await launch({ again: true, until: 'Unlock' });
+  await waitFor(() =>
+    expect(authenticateAsync).toHaveBeenLastCalledWith({ promptMessage: 'Unlock', cancelLabel: 'Cancel' })
+  );
+  expect(hide).toHaveBeenCalledTimes(2);
+  expect(screen.queryByText('More')).toBeNull();
+  await press('Unlock');
+  expect(await see('From contacts')).toBeOnTheScreen();
+});
+
+test('the book opens on a phone that no longer has a passcode', async () => {
+  getEnrolledLevelAsync.mockResolvedValue(0);
+  authenticateAsync.mockClear();
+  screen.unmount();
+  await launch({ again: true });
+  expect(authenticateAsync).not.toHaveBeenCalled();
+});
