@@ -28,6 +28,8 @@ const googlePods = ['AppCheckCore', 'GoogleUtilities', 'RecaptchaInterop'].map((
 
 // DETECT_SCREEN_CAPTURE must stay: from Android 14, expo-screen-capture uses it as the app starts.
 const UNUSED_PERMISSIONS = [
+  'ACCESS_NOTIFICATION_POLICY',
+  'FOREGROUND_SERVICE',
   'READ_EXTERNAL_STORAGE',
   'READ_MEDIA_IMAGES',
   'SCHEDULE_EXACT_ALARM',

@@ -7,6 +7,8 @@ import type { Online } from './ports/online';
 export interface MembershipState extends KeptMembership {
   /** The server ended the sign-in, and the user has not been told yet. */
   wasSignedOut?: boolean;
+  /** The system may hold export reminders that have yet to show. */
+  hasReminders?: boolean;
 }
 
 /** Who is signed in and what Pro they hold, as last heard, and the one way to the server. */

@@ -36,6 +36,7 @@ export const browserAdapters: DeviceAdapters = {
     async replace(times, { title }) {
       useSwitches.setState({ scheduled: times.map((time) => `${time.toDateString()}: ${title}`) });
     },
+    onTap: () => () => {},
   },
   links: {
     open: async (url) => void window.open(url, '_blank', 'noopener'),

@@ -33,20 +33,32 @@ function useBackgroundChecks(): void {
   }, [services, onReconnect]);
 }
 
+/** At launch the router takes no moves until its own effects, which follow these, have run. Gives the way to cancel. */
+function onceRouted(move: () => void): () => void {
+  const timer = setTimeout(move);
+  return () => clearTimeout(timer);
+}
+
 const inTurn = inTurns();
 
 function useExportReminders(): void {
   const { t } = useTranslation();
-  const { book } = useServices();
+  const { book, membership } = useServices();
   const { reminders } = useAdapters();
   const endsAt = useMembership((state) => state.endsAt);
   useEffect(() => {
     const times = reminderTimes(endsAt).filter((time) => time > book.now());
+    async function replace(): Promise<void> {
+      const { hasReminders } = membership.state();
+      if (!hasReminders && times.length === 0) return;
+      if (!hasReminders) await membership.update({ hasReminders: true });
+      await reminders.replace(times, { title: t('pro.reminder'), body: t('pro.reminderBody') });
+      if (times.length === 0) await membership.update({ hasReminders: undefined });
+    }
     // Where notifications are refused, the banner still tells.
-    inTurn(() => reminders.replace(times, { title: t('pro.reminder'), body: t('pro.reminderBody') })).catch(
-      () => undefined
-    );
-  }, [t, book, reminders, endsAt]);
+    inTurn(replace).catch(() => undefined);
+  }, [t, book, membership, reminders, endsAt]);
+  useEffect(() => reminders.onTap(() => onceRouted(() => router.navigate('/export'))), [reminders]);
 }
 
 /** Leads to sign-in when a token is refused, and back to the question that a deleted account left open. */
@@ -54,14 +66,12 @@ function useAccountDetours(): void {
   const { membership } = useServices();
   const wasSignedOut = useMembership((state) => state.wasSignedOut);
   useEffect(() => {
-    // At launch the router takes no moves until its own effects, which follow this one, have run.
-    const timer = setTimeout(() => {
+    return onceRouted(() => {
       if (membership.state().owesWipeChoice) router.navigate('/account/delete');
       if (!wasSignedOut) return;
       router.navigate('/sign-in?reason=signedOut');
       membership.update({ wasSignedOut: undefined }).catch(() => undefined);
     });
-    return () => clearTimeout(timer);
   }, [membership, wasSignedOut]);
 }
 

@@ -13,6 +13,8 @@ export interface Secrets {
 export interface Reminders {
   /** Withdraws the notifications that are waiting, and schedules these. All of the times are in the future. */
   replace(times: Date[], text: { title: string; body: string }): Promise<void>;
+  /** Tells of each tap on a notification, also one that launched the app. Gives the function that stops listening. */
+  onTap(listener: () => void): () => void;
 }
 
 /** Shows a provider's own sign-in sheet, and gives nothing when it is cancelled. */

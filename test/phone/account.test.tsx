@@ -1,17 +1,17 @@
 import { hash } from 'node:crypto';
-import notifee from '@notifee/react-native';
 import { configure } from '@react-native-community/netinfo';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { signInAsync } from 'expo-apple-authentication';
 import { getItemAsync } from 'expo-secure-store';
-import { Linking, Platform } from 'react-native';
+import { Linking, NativeModules, Platform } from 'react-native';
 import { GoogleOneTapSignIn } from 'react-native-nitro-google-signin';
 import { launch, press, see, type } from './phone';
 
 process.env.EXPO_PUBLIC_API_URL = 'https://api.tintkeep.test';
 process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID = 'web-client';
 
+const notifee = NativeModules.NotifeeApiModule;
 const DAY = 86_400_000;
 const end = Date.now() + 30 * DAY;
 const promo = {
@@ -37,7 +37,7 @@ axios.defaults.adapter = network;
 const sentTo = (url) => network.mock.calls.find(([request]) => request.url === url)[0];
 
 beforeEach(async () => {
-  network.mockClear();
+  for (const mock of [network, notifee.cancelTriggerNotifications, notifee.createTriggerNotification]) mock.mockClear();
   await launch();
 });
 
@@ -46,6 +46,7 @@ test('a free user causes no request, and the connection is never probed', async 
   await see('Store purchases are unavailable in this build.');
   expect(screen.queryByText('Redeem a store offer code')).toBeNull();
   expect(network).not.toHaveBeenCalled();
+  expect(notifee.cancelTriggerNotifications).not.toHaveBeenCalled();
   expect(configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
 
   await press('Manage subscription');
@@ -54,7 +55,7 @@ test('a free user causes no request, and the connection is never probed', async 
   );
 });
 
-test('a promo code schedules notifications 7 days and 1 day before its end', async () => {
+test('a promo code schedules notifications 7 days and 1 day before its end, which go when Pro does', async () => {
   fireEvent.press(await see('Analytics'));
   await type('Promo code', 'abcd1234');
   await press('Redeem');
@@ -64,6 +65,14 @@ test('a promo code schedules notifications 7 days and 1 day before its end', asy
   expect(notifee.createTriggerNotification.mock.calls).toMatchObject(
     [7, 1].map((days) => [{ title: 'Export your data before Pro ends' }, { timestamp: end - days * DAY }])
   );
+  expect(notifee.requestPermission).not.toHaveBeenCalled();
+
+  fireEvent.press(await see('More'));
+  await press(/^Subscription/);
+  network.mockResolvedValueOnce({ status: 200, data: Buffer.from('{"entitlements":[]}') });
+  await press('Restore purchases');
+  await waitFor(() => expect(notifee.cancelTriggerNotifications).toHaveBeenCalledTimes(2));
+  expect(notifee.createTriggerNotification).toHaveBeenCalledTimes(2);
 });
 
 test('the provider gets the hash of the nonce that the server gets, and the token goes to the secure store', async () => {

@@ -5,6 +5,18 @@ import { NativeModules } from 'react-native';
 for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker'])
   NativeModules[name] = { open: jest.fn() };
 
+NativeModules.NotifeeApiModule = {
+  ANDROID_API_LEVEL: 36,
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+  cancelTriggerNotifications: jest.fn(async () => {}),
+  createChannel: async () => {},
+  createTriggerNotification: jest.fn(async () => {}),
+  getInitialNotification: jest.fn(async () => null),
+  getNotificationSettings: jest.fn(async () => ({ authorizationStatus: 1 })),
+  requestPermission: jest.fn(),
+};
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
@@ -28,7 +40,6 @@ jest.mock('expo-crypto', () => ({
   digestStringAsync: async (name, text) => require('node:crypto').hash(name, text),
 }));
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
-jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('expo-secure-store', () => {
   const kept = new Map();
   return {
