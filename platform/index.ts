@@ -4,6 +4,7 @@ import { addressBook } from './addressBook';
 import { AppleButton } from './AppleButton';
 import { basics } from './basics';
 import { DayPicker } from './DayPicker';
+import { GoogleButton } from './GoogleButton';
 import { lock } from './lock';
 import { online } from './online';
 import { outbox } from './outbox';
@@ -19,7 +20,7 @@ export const phoneAdapters: Adapters = {
   pickFile,
   lock,
   DayPicker,
-  providerButtons: { apple: AppleButton },
+  providerButtons: { apple: AppleButton, google: GoogleButton },
   // Given the preference, the system also themes its own dialogs and keyboard, and reports each change of its mode.
   applyTheme: (preference) => colorScheme.set(preference),
 };

@@ -31,7 +31,7 @@ export function askGoogle(webClientId: string, iosClientId: string | undefined):
     const { type, data } = await GoogleOneTapSignIn.presentExplicitSignIn();
     if (type === 'cancelled') return undefined;
     if (!data) throw new Error(`Google sign-in ended as ${type}`);
-    // The token is all that is needed. Left alone, the library keeps it and the Google profile on the device.
+    // The token is all that is needed. Left alone, the library keeps it on the device.
     await GoogleOneTapSignIn.signOut().catch(() => undefined);
     return { idToken: data.idToken, nonce };
   };

@@ -81,14 +81,27 @@ test('the provider gets the hash of the nonce that the server gets, and the toke
   const [name, asked] = Platform.OS === 'ios' ? ['Apple', signInAsync] : ['Google', GoogleOneTapSignIn.configure];
 
   await press('Have an account? Sign in');
-  await see('Continue with Google');
+  await see('Continue without an account');
   const appleButton = screen.UNSAFE_queryByType('AppleButton');
   expect(appleButton !== null).toBe(Platform.OS === 'ios');
-  await (appleButton ? fireEvent.press(appleButton) : press('Continue with Google'));
+  fireEvent.press(appleButton ?? screen.UNSAFE_getByType('GoogleButton'));
   await see('You’re signed in');
 
   const { idToken, nonce } = JSON.parse(sentTo(`/auth/${name.toLowerCase()}`).data);
   expect([idToken, hash('sha256', nonce)]).toEqual(['id-token', asked.mock.lastCall[0].nonce]);
   expect(await getItemAsync('token')).toBe('the-token');
   expect(sentTo('/account').headers.Authorization).toBe('Bearer the-token');
+});
+
+test('Google’s button starts no sign-in of its own, and is the short one where the wide one would be cut off', async () => {
+  await press('Have an account? Sign in');
+  await see('Continue without an account');
+  const button = screen.UNSAFE_getByType('GoogleButton');
+  for (const [width, size] of [
+    [296, 'standard'],
+    [312, 'wide'],
+  ]) {
+    fireEvent(button, 'layout', { nativeEvent: { layout: { width } } });
+    expect(button.props).toMatchObject({ signInBehavior: 'none', size });
+  }
 });

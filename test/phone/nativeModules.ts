@@ -54,6 +54,8 @@ jest.mock('expo-apple-authentication', () => ({
   AppleAuthenticationButton: 'AppleButton',
 }));
 jest.mock('react-native-nitro-google-signin', () => ({
+  GOOGLE_SIGN_IN_BUTTON_WIDTH: { wide: 312 },
+  GoogleSignInButton: 'GoogleButton',
   GoogleOneTapSignIn: {
     configure: jest.fn(),
     checkPlayServices: jest.fn(),
