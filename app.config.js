@@ -50,6 +50,8 @@ module.exports = {
     supportsTablet: true,
     usesAppleSignIn: Boolean(apiUrl),
     config: { usesNonExemptEncryption: false },
+    // A restored book would otherwise come back without its settings, and so with its lock off.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
   },
   android: {
     package: 'app.tintkeep',
@@ -92,6 +94,7 @@ module.exports = {
     ['expo-local-authentication', { faceIDPermission: prompts.faceId }],
     require.resolve('./platform/withAndroidBackup'),
     require.resolve('./platform/withOldAndroidCamera'),
+    ...(apiUrl ? [] : [require.resolve('./platform/withoutAppleSignIn')]),
     [
       'expo-build-properties',
       { android: { extraMavenRepos: [notifeeLibraries] }, ios: { extraPods: googleIosId ? [] : googlePods } },

@@ -56,6 +56,15 @@ function checkNativeProjects() {
       .sort(),
     ['NSCamera', 'NSContacts', 'NSFaceID', 'NSPhotoLibrary']
   );
+  assert.match(read('ios/Tintkeep/Info.plist'), /RCTAsyncStorageExcludeFromBackup<\/key>\s*<false/);
+}
+
+function checkAppleSignInFollowsServer() {
+  assert.match(read('ios/Tintkeep/Tintkeep.entitlements'), /applesignin/);
+  execFileSync('npx', ['expo', 'prebuild', scratch, '--no-install', '--platform', 'ios'], {
+    env: { ...env, EXPO_PUBLIC_API_URL: '' },
+  });
+  assert.doesNotMatch(read('ios/Tintkeep/Tintkeep.entitlements'), /applesignin/);
 }
 
 function checkLanguages() {
@@ -98,6 +107,7 @@ function checkBundles() {
 try {
   checkNativeProjects();
   checkLanguages();
+  checkAppleSignInFollowsServer();
   checkBundles();
   console.log('The native projects ask only for what the app uses, and the bundles hold nothing from dev/.');
 } finally {
