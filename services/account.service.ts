@@ -91,15 +91,18 @@ export function createAccountService(
     },
 
     async deleteAccount() {
-      let isDeleted = false;
-      // Sync can be refused, and end the sign-in, before this answer is back.
-      await membership
-        .call((api) => api.deleteAccount().then(() => (isDeleted = true)))
-        .catch((error: unknown) => {
-          if (!isDeleted) throw error;
-        });
-      await membership.end({ owesWipeChoice: true, wasSignedOut: undefined, entitlements: [], ownEntitlements: [] });
-      await book.write(unbind);
+      try {
+        // The token is known to be good first, so that a refusal of it after this tells of the deletion.
+        await change((api) => api.getAccount());
+        await membership.update({ mayBeDeleted: true });
+        await membership.call((api) => api.deleteAccount());
+        await membership.endAsDeleted();
+      } catch (error) {
+        const { mayBeDeleted, owesWipeChoice } = membership.state();
+        if (mayBeDeleted) await membership.update({ owesCheck: true });
+        // A refusal may have told of it already: to sync before this answer was back, or to a second try.
+        if (!owesWipeChoice) throw error;
+      }
       void catchUp();
     },
   };

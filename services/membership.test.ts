@@ -4,18 +4,24 @@ import { standInReceipt } from '@/dev/backend/standInStore';
 import { proStanding } from '@/helpers/proStanding';
 import { memoryPhotos, memorySecrets, newClock, openSalon } from '@/test/support/salon';
 import { sqliteDriver } from '@/test/support/sqlite';
+import { BackendError } from './ports/backendApi';
 
 const jpeg = (mark) => Uint8Array.of(0xff, 0xd8, 0xff, mark);
-let clock, backend, isOnline, requests;
+let clock, backend, isOnline, requests, billing, inBetween;
 
 beforeEach(() => {
-  [clock, isOnline, requests] = [newClock(), true, 0];
+  [clock, isOnline, requests, billing, inBetween] = [newClock(), true, 0, undefined, () => ({})];
   backend = memoryBackend({ now: () => clock.now, isOnline: () => isOnline, onChange: () => requests++ });
 });
 
+function connect(credentials) {
+  const api = backend.connect(credentials);
+  return { ...api, ...inBetween(api) };
+}
+
 /** A phone. `restart` keeps all that it has stored, but for the parts given. */
 async function phone({ driver = sqliteDriver(), secrets = memorySecrets(), photos = memoryPhotos() } = {}) {
-  const salon = await openSalon({ driver, secrets, photos, clock, backend: backend.connect });
+  const salon = await openSalon({ driver, secrets, photos, clock, billing, backend: connect });
   return {
     ...salon,
     secrets,
@@ -145,6 +151,56 @@ describe('the session', () => {
       {},
       false,
     ]);
+  });
+});
+
+describe('a deletion that gets no answer', () => {
+  const revoke = (device) => device.secrets.set('token', 'revoked');
+  const ending = ({ membership }) => ['owesWipeChoice', 'wasSignedOut'].filter((name) => membership.state()[name]);
+  const fails = (device, code = 'unreachable') =>
+    expect(device.account.deleteAccount()).rejects.toMatchObject({ code });
+  let device, arrives;
+
+  beforeEach(async () => {
+    arrives = true;
+    inBetween = (api) => ({
+      async deleteAccount() {
+        if (arrives) await api.deleteAccount();
+        throw new BackendError('unreachable');
+      },
+    });
+    device = await phone();
+    await device.addClient('Mira');
+    await device.signIn(TEST_LOGINS.pro);
+  });
+
+  test.each([
+    ['a second try', () => device.account.deleteAccount()],
+    ['the next check', () => device.pro.checkIfDue()],
+    ['a restart', async () => (device = await device.restart()).pro.checkIfDue()],
+  ])('asks to keep or erase after %s, and frees the book', async (_, goOn) => {
+    await fails(device);
+    await goOn();
+    expect([ending(device), device.standing()]).toEqual([['owesWipeChoice'], 'free']);
+    expect(await device.account.enter((api) => api.signIn(TEST_LOGINS.free))).toBe(true);
+  });
+
+  test('is forgotten once the account is seen to be there', async () => {
+    arrives = false;
+    await fails(device);
+    await device.pro.checkIfDue();
+    await revoke(device);
+    await fails(device, 'unauthorized');
+    expect(ending(device)).toEqual(['wasSignedOut']);
+  });
+
+  test('is not taken for done if it was tried offline and the token was then revoked', async () => {
+    isOnline = false;
+    await fails(device);
+    isOnline = true;
+    await revoke(device);
+    await fails(device, 'unauthorized');
+    expect(ending(device)).toEqual(['wasSignedOut']);
   });
 });
 

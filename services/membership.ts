@@ -1,5 +1,6 @@
 import type { Book } from '@/db/book';
 import { readDeviceValue, writeDeviceValue, type KeptMembership } from '@/db/deviceValues';
+import { unbind } from '@/db/sync/binding';
 import type { Account } from '@/schemas/api/accounts';
 import { BackendError, type BackendApi, type Credentials } from './ports/backendApi';
 import type { Online } from './ports/online';
@@ -7,6 +8,8 @@ import type { Online } from './ports/online';
 export interface MembershipState extends KeptMembership {
   /** The server ended the sign-in, and the user has not been told yet. */
   wasSignedOut?: boolean;
+  /** The server was asked to delete the account, and has not been heard from since. */
+  mayBeDeleted?: boolean;
   /** The system may hold export reminders that have yet to show. */
   hasReminders?: boolean;
 }
@@ -19,7 +22,9 @@ export interface Membership {
   /** A refused token signs the user out. Nothing else does, and the book is never touched. */
   call<Result>(request: (api: BackendApi) => Promise<Result>): Promise<Result>;
   begin(token: string, account: Account): Promise<void>;
-  end(why?: Partial<MembershipState>): Promise<void>;
+  end(): Promise<void>;
+  /** Also frees the book from the account, and leaves the user to keep or erase it. */
+  endAsDeleted(): Promise<void>;
   /** Ends a sign-in that was never begun here. */
   giveBack(token: string): void;
 }
@@ -72,9 +77,20 @@ export async function loadMembership(
     const { entitlements, ownEntitlements } = state;
     // Either of these is enough to be signed out after a restart.
     await Promise.allSettled([
-      update({ account: undefined, entitlements: ownEntitlements, owesCheck: entitlements.length > 0, ...why }),
+      update({
+        account: undefined,
+        mayBeDeleted: undefined,
+        entitlements: ownEntitlements,
+        owesCheck: entitlements.length > 0,
+        ...why,
+      }),
       secrets.remove('token'),
     ]);
+  }
+
+  async function endAsDeleted(): Promise<void> {
+    await end({ owesWipeChoice: true, entitlements: [], ownEntitlements: [] });
+    await book.write(unbind);
   }
 
   return {
@@ -85,6 +101,7 @@ export async function loadMembership(
     },
     update,
     end,
+    endAsDeleted,
 
     giveBack(token) {
       backend?.(() => credentialsWith(token))
@@ -109,7 +126,7 @@ export async function loadMembership(
         return result;
       } catch (error) {
         if (signIn === signIns && error instanceof BackendError && error.code === 'unauthorized')
-          await end({ wasSignedOut: true });
+          await (state.mayBeDeleted ? endAsDeleted() : end({ wasSignedOut: true }));
         throw error;
       }
     },

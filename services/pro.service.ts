@@ -58,7 +58,7 @@ export function createProService(membership: Membership, { billing }: Online, no
   }
 
   async function check(): Promise<void> {
-    if (state().account) await update({ account: await call((api) => api.getAccount()) });
+    if (state().account) await update({ account: await call((api) => api.getAccount()), mayBeDeleted: undefined });
     // A subscription can be taken out again on the store's own pages.
     const store = hasUsedStore() ? await billing?.getStatus().catch(() => undefined) : undefined;
     await verify([...state().unsentReceipts, ...(store?.receipts ?? [])]);

@@ -65,14 +65,15 @@ function useExportReminders(): void {
 function useAccountDetours(): void {
   const { membership } = useServices();
   const wasSignedOut = useMembership((state) => state.wasSignedOut);
+  const owesWipeChoice = useMembership((state) => state.owesWipeChoice);
   useEffect(() => {
     return onceRouted(() => {
-      if (membership.state().owesWipeChoice) router.navigate('/account/delete');
+      if (owesWipeChoice) router.navigate('/account/delete');
       if (!wasSignedOut) return;
       router.navigate('/sign-in?reason=signedOut');
       membership.update({ wasSignedOut: undefined }).catch(() => undefined);
     });
-  }, [membership, wasSignedOut]);
+  }, [membership, owesWipeChoice, wasSignedOut]);
 }
 
 /** Keeps Pro, the photo upload and the export reminders up to date while the app is open. */
