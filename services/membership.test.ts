@@ -73,6 +73,23 @@ describe('checking Pro', () => {
     expect(restarted.membership.state().unsentReceipts).toEqual([]);
   });
 
+  test('a purchase, a restore and a retry each verify the receipt once', async () => {
+    const receipt = standInReceipt({ id: 'a', expiresAt: '2027-02-07T00:00:00.000Z' });
+    const sent = [];
+    billing = { restore: async () => [receipt], getStatus: async () => ({ receipts: [receipt] }) };
+    inBetween = (api) => ({ verifyReceipt: (each) => sent.push(each) && api.verifyReceipt(each) });
+    const { pro, standing } = await phone();
+    for (const step of [() => pro.submitReceipt(receipt), pro.restore]) {
+      await step();
+      expect([sent.splice(0), standing()]).toEqual([[receipt], 'active']);
+    }
+    isOnline = false;
+    await expect(pro.restore()).rejects.toMatchObject({ code: 'unreachable' });
+    [isOnline, sent.length] = [true, 0];
+    await pro.checkIfDue();
+    expect(sent).toEqual([receipt]);
+  });
+
   test('what an install redeemed stays with it through an offline sign-out, and is restored after a reinstall', async () => {
     const device = await phone();
     await device.pro.redeemPromoCode(TEST_PROMO_CODES.valid);

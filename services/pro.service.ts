@@ -43,7 +43,7 @@ export function createProService(membership: Membership, { billing }: Online, no
   /** Gives the refusals. A receipt is written down first, so that no crash can lose a purchase. */
   async function verify(receipts: StoreReceipt[]): Promise<unknown[]> {
     const refusals: unknown[] = [];
-    for (const sent of receipts) {
+    for (const sent of new Map(receipts.map((each) => [each.receipt, each])).values()) {
       const others = state().unsentReceipts.filter(({ receipt }) => receipt !== sent.receipt);
       await update({ unsentReceipts: [...others, sent] });
       try {
@@ -57,11 +57,15 @@ export function createProService(membership: Membership, { billing }: Online, no
     return refusals;
   }
 
-  async function check(): Promise<void> {
-    if (state().account) await update({ account: await call((api) => api.getAccount()), mayBeDeleted: undefined });
+  async function dueReceipts(): Promise<StoreReceipt[]> {
     // A subscription can be taken out again on the store's own pages.
     const store = hasUsedStore() ? await billing?.getStatus().catch(() => undefined) : undefined;
-    await verify([...state().unsentReceipts, ...(store?.receipts ?? [])]);
+    return [...state().unsentReceipts, ...(store?.receipts ?? [])];
+  }
+
+  async function check({ hasJustVerified = false } = {}): Promise<void> {
+    if (state().account) await update({ account: await call((api) => api.getAccount()), mayBeDeleted: undefined });
+    if (!hasJustVerified) await verify(await dueReceipts());
     const entitlements = await call((api) => api.getEntitlements());
     await update({ entitlements, owesCheck: false, ...(!state().account && { ownEntitlements: entitlements }) });
     checkedAt = now();
@@ -81,13 +85,13 @@ export function createProService(membership: Membership, { billing }: Online, no
   const checkIfDue = (): Promise<void> => inTurn(async () => (isDue() ? check() : undefined)).catch(() => undefined);
 
   return {
-    check: () => inTurn(check),
+    check: () => inTurn(() => check()),
     checkIfDue,
 
     restore: () =>
       inTurn(async () => {
-        await verify((await billing?.restore()) ?? []);
-        await check();
+        await verify([...state().unsentReceipts, ...((await billing?.restore()) ?? [])]);
+        await check({ hasJustVerified: true });
       }),
 
     async redeemPromoCode(code) {
@@ -102,7 +106,7 @@ export function createProService(membership: Membership, { billing }: Online, no
     async submitReceipt(receipt) {
       const refusals = await inTurn(() => verify([receipt]));
       if (refusals.length > 0) throw refusals[0];
-      await checkIfDue();
+      await inTurn(() => check({ hasJustVerified: true })).catch(() => undefined);
     },
   };
 }
