@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, Keyboard, View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -18,14 +18,20 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
   const usesLock = usePreferences((state) => state.usesLock);
   const [isLocked, setIsLocked] = useState(usesLock);
   const [isAway, setIsAway] = useState(false);
+  const leftAt = useRef<number>(undefined);
   useHiddenPreview(usesLock);
 
   // Only the owner can take the passcode off a phone, and without one the records must still open.
   const isOwnerHere = async (): Promise<boolean> =>
     !(await lock.isSetUp()) || lock.ask(t('lock.unlock'), t('common.cancel'));
+  function open(): void {
+    // Up to Android 10 the passcode is typed outside the app, which must not count as time away.
+    if (leftAt.current !== undefined) leftAt.current = now().getTime();
+    setIsLocked(false);
+  }
   const unlock = (): Promise<unknown> =>
     isOwnerHere().then(
-      (isHere) => isHere && setIsLocked(false),
+      (isHere) => isHere && open(),
       () => undefined
     );
   const askAtOnce = useEffectEvent(unlock);
@@ -37,14 +43,13 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
   }, [isLocked]);
 
   useEffect(() => {
-    let leftAt: number | undefined;
     const subscription = AppState.addEventListener('change', (state) => {
       const { usesLock: isOn = false } = usePreferences.getState();
       setIsAway(isOn && state !== 'active');
-      if (state === 'background') leftAt ??= now().getTime();
-      if (state !== 'active' || leftAt === undefined) return;
-      if (isOn && Math.abs(now().getTime() - leftAt) > GRACE_MS) setIsLocked(true);
-      leftAt = undefined;
+      if (state === 'background') leftAt.current = leftAt.current ?? now().getTime();
+      if (state !== 'active' || leftAt.current === undefined) return;
+      if (isOn && Math.abs(now().getTime() - leftAt.current) > GRACE_MS) setIsLocked(true);
+      leftAt.current = undefined;
     });
     return () => subscription.remove();
   }, [now]);

@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { usePreferences } from '@/store/preferences';
 import { launch, press, see } from './phone';
 
@@ -15,6 +15,7 @@ beforeEach(async () => {
   Object.values(capture).forEach((method) => method.mockReset());
   getEnrolledLevelAsync.mockResolvedValue(1);
   authenticateAsync.mockResolvedValue({ success: true });
+  AppState.addEventListener.mockClear();
   await launch();
   fireEvent.press(await see('More'));
   expect(hide).not.toHaveBeenCalled();
@@ -49,4 +50,26 @@ test('the book opens on a phone that no longer has a passcode', async () => {
   screen.unmount();
   await launch({ again: true });
   expect(authenticateAsync).not.toHaveBeenCalled();
+});
+
+test('two minutes away lock the book, and two minutes on the passcode screen do not lock it again', async () => {
+  const become = (state) =>
+    act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+  async function leaveForTwoMinutes() {
+    await become('background');
+    jest.setSystemTime(Date.now() + 120_000);
+  }
+  let answer;
+  authenticateAsync.mockClear().mockImplementation(() => new Promise((resolve) => (answer = resolve)));
+  jest.useFakeTimers({ advanceTimers: true });
+
+  await leaveForTwoMinutes();
+  await become('active');
+  await see('Unlock');
+  await leaveForTwoMinutes();
+  await act(async () => answer({ success: true }));
+  await become('active');
+  jest.useRealTimers();
+  expect(authenticateAsync).toHaveBeenCalledTimes(1);
+  expect(await see('App lock')).toBeOnTheScreen();
 });
