@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { configure } from '@react-native-community/netinfo';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { signInAsync } from 'expo-apple-authentication';
 import { getItemAsync } from 'expo-secure-store';
@@ -32,12 +32,14 @@ const ANSWERS = {
 };
 
 // Takes the place of the phone's networking, under the real HTTP client.
-const network = jest.fn(async ({ url }) => ({ status: 200, data: Buffer.from(JSON.stringify(ANSWERS[url])) }));
+const answer = async ({ url }) => ({ status: 200, data: Buffer.from(JSON.stringify(ANSWERS[url])) });
+const network = jest.fn();
 axios.defaults.adapter = network;
 const sentTo = (url) => network.mock.calls.find(([request]) => request.url === url)[0];
 
 beforeEach(async () => {
   for (const mock of [network, notifee.cancelTriggerNotifications, notifee.createTriggerNotification]) mock.mockClear();
+  network.mockImplementation(answer);
   await launch();
 });
 
@@ -71,6 +73,7 @@ test('a promo code schedules notifications 7 days and 1 day before its end, whic
   await press(/^Subscription/);
   network.mockResolvedValueOnce({ status: 200, data: Buffer.from('{"entitlements":[]}') });
   await press('Restore purchases');
+  await see('There is no subscription to restore.');
   await waitFor(() => expect(notifee.cancelTriggerNotifications).toHaveBeenCalledTimes(2));
   expect(notifee.createTriggerNotification).toHaveBeenCalledTimes(2);
 });
@@ -104,4 +107,38 @@ test('Google’s button starts no sign-in of its own, and is the short one where
     fireEvent(button, 'layout', { nativeEvent: { layout: { width } } });
     expect(button.props).toMatchObject({ signInBehavior: 'none', size });
   }
+});
+
+test.each(['arrives', 'is lost'])('a deletion whose answer %s asks once whether to keep the book', async (fate) => {
+  GoogleOneTapSignIn.presentExplicitSignIn.mockResolvedValue({ type: 'success', data: { idToken: 'id-token' } });
+  let isDeleted = false;
+  network.mockImplementation(async (request) => {
+    if (isDeleted && request.headers.Authorization)
+      return { status: 401, data: Buffer.from('{"error":"unauthorized"}') };
+    if (request.url === '/entitlements') return { status: 200, data: Buffer.from('{"entitlements":[]}') };
+    if (request.method !== 'delete' || request.url !== '/account') return answer(request);
+    isDeleted = true;
+    return fate === 'arrives' ? { status: 204 } : Promise.reject(new Error('Network Error'));
+  });
+  async function deleteAccount() {
+    await press('Delete account');
+    await press('Delete');
+  }
+
+  await press('Have an account? Sign in');
+  await see('Continue without an account');
+  fireEvent.press(screen.UNSAFE_getByType('GoogleButton'));
+  fireEvent.press(await see('More'));
+  await press('Delete account');
+  await see('What will be deleted');
+  await deleteAccount();
+  if (fate === 'is lost') {
+    await see('Can’t reach the server. Check your connection.');
+    await deleteAccount();
+  }
+  await see('Your account is deleted');
+  await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+  expect(screen.getAllByText('Keep my records', { includeHiddenElements: true })).toHaveLength(1);
+  await press('Keep my records');
+  await waitFor(() => expect(screen.queryByText('Keep my records')).toBeNull());
 });
