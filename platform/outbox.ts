@@ -6,8 +6,8 @@ import { append, remove } from './files';
 import { INBOX } from './pickFile';
 
 const OUTBOX = 'outbox';
-/** A pick that fails or is cut short leaves its copy of a photo or a backup in one of these. */
-const PICKED = [INBOX, 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+/** A pick that is cut short leaves its copy in one of these, and on iOS each picked contact leaves their picture. */
+const PICKED = [INBOX, 'Contacts', 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
 
 const empty = (folder: string): void => remove(new Directory(Paths.cache, folder));
 

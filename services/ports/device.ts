@@ -47,7 +47,7 @@ export interface OutgoingFile {
 export interface Outbox {
   create(name: string, mimeType: string): OutgoingFile;
   shareText(text: string): Promise<unknown>;
-  /** Removes the copies that shares and interrupted picks left behind. */
+  /** Removes the copies that shares and picks left behind. */
   clear(): void;
 }
 

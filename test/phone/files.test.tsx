@@ -28,8 +28,8 @@ test('a full disk is an error, and leaves no open file and no part of a photo', 
   expect(await photos.list('photos')).toEqual([]);
 });
 
-test('a wipe takes the copies that an interrupted pick left', () => {
-  const copies = ['ImagePicker', 'ImageManipulator', 'DocumentPicker', 'inbox', 'outbox'].map((folder) =>
+test('a wipe takes the copies that the pickers left', () => {
+  const copies = ['Contacts', 'ImagePicker', 'ImageManipulator', 'DocumentPicker', 'inbox', 'outbox'].map((folder) =>
     fileAt(Paths.cache, folder, 'copy')
   );
   outbox.clear();
