@@ -1,7 +1,7 @@
 import { isNotNull } from 'drizzle-orm';
 import type { Book } from '@/db/book';
 import { readDeviceValue } from '@/db/deviceValues';
-import { bind, leaveProfileBehind, unbind } from '@/db/sync/binding';
+import { bind, leaveProfileBehind } from '@/db/sync/binding';
 import { records } from '@/db/tables';
 import type { Account, Provider, Session } from '@/schemas/api/accounts';
 import type { Membership } from './membership';

@@ -202,6 +202,14 @@ describe('a deletion that gets no answer', () => {
     expect(await device.account.enter((api) => api.signIn(TEST_LOGINS.free))).toBe(true);
   });
 
+  test('is done when another request is refused before the answer is back', async () => {
+    inBetween = (api) => ({ deleteAccount: () => api.deleteAccount().then(device.pro.checkIfDue) });
+    device = await device.restart();
+    await device.account.deleteAccount();
+    expect(ending(device)).toEqual(['owesWipeChoice']);
+    expect(await device.account.enter((api) => api.signIn(TEST_LOGINS.free))).toBe(true);
+  });
+
   test('is forgotten once the account is seen to be there', async () => {
     arrives = false;
     await fails(device);
