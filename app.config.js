@@ -26,6 +26,16 @@ const googlePods = ['AppCheckCore', 'GoogleUtilities', 'RecaptchaInterop'].map((
   modular_headers: true,
 }));
 
+// DETECT_SCREEN_CAPTURE must stay: from Android 14, expo-screen-capture uses it as the app starts.
+const UNUSED_PERMISSIONS = [
+  'ACCESS_NOTIFICATION_POLICY',
+  'FOREGROUND_SERVICE',
+  'READ_EXTERNAL_STORAGE',
+  'READ_MEDIA_IMAGES',
+  'SCHEDULE_EXACT_ALARM',
+  'SYSTEM_ALERT_WINDOW',
+];
+
 module.exports = {
   name: 'Tintkeep',
   slug: 'tintkeep',
@@ -40,6 +50,8 @@ module.exports = {
     supportsTablet: true,
     usesAppleSignIn: Boolean(apiUrl),
     config: { usesNonExemptEncryption: false },
+    // A restored book would otherwise come back without its settings, and so with its lock off.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
   },
   android: {
     package: 'app.tintkeep',
@@ -48,9 +60,7 @@ module.exports = {
       monochromeImage: asset('adaptive-icon.png'),
       backgroundColor: PALETTES.light['accent-tint'],
     },
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW', 'SCHEDULE_EXACT_ALARM'].map(
-      (name) => `android.permission.${name}`
-    ),
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   experiments: { reactCompiler: true },
   web: { favicon: asset('favicon.png'), output: 'single' },
@@ -84,6 +94,7 @@ module.exports = {
     ['expo-local-authentication', { faceIDPermission: prompts.faceId }],
     require.resolve('./platform/withAndroidBackup'),
     require.resolve('./platform/withOldAndroidCamera'),
+    ...(apiUrl ? [] : [require.resolve('./platform/withoutAppleSignIn')]),
     [
       'expo-build-properties',
       { android: { extraMavenRepos: [notifeeLibraries] }, ios: { extraPods: googleIosId ? [] : googlePods } },

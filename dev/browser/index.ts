@@ -19,7 +19,12 @@ export const browserAdapters: DeviceAdapters = {
   photos,
   outbox,
   pickFile,
-  lock: { isSetUp: async () => true, ask: async (prompt) => window.confirm(`${prompt} (a stand-in for Face ID)`) },
+  lock: {
+    isSetUp: async () => true,
+    ask: async (prompt) => window.confirm(`${prompt} (a stand-in for Face ID)`),
+    hidePreview: async () => {},
+    showPreview: async () => {},
+  },
   DayPicker,
   guardExits,
   secrets: {
@@ -31,6 +36,7 @@ export const browserAdapters: DeviceAdapters = {
     async replace(times, { title }) {
       useSwitches.setState({ scheduled: times.map((time) => `${time.toDateString()}: ${title}`) });
     },
+    onTap: () => () => {},
   },
   links: {
     open: async (url) => void window.open(url, '_blank', 'noopener'),

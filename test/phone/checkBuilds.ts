@@ -44,6 +44,8 @@ function checkNativeProjects() {
   );
   assert.match(manifest, /WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"/);
   assert.doesNotMatch(manifest, /permission\.CAMERA/, 'the image picker declares it, and nothing may block it');
+  assert.doesNotMatch(manifest, /DETECT_SCREEN_CAPTURE/, 'expo-screen-capture needs it to start');
+  assert.match(manifest, /READ_MEDIA_IMAGES" tools:node="remove"/);
   assert.ok(read('android/app/src/main/res/mipmap-xhdpi/ic_launcher_monochrome.webp'), 'the icon of notifications');
   assert.match(manifest, /@xml\/dataextractionrules/);
   assert.match(read('android/app/src/main/res/xml/dataextractionrules.xml'), /disableIfNoEncryptionCapabilities/);
@@ -54,6 +56,15 @@ function checkNativeProjects() {
       .sort(),
     ['NSCamera', 'NSContacts', 'NSFaceID', 'NSPhotoLibrary']
   );
+  assert.match(read('ios/Tintkeep/Info.plist'), /RCTAsyncStorageExcludeFromBackup<\/key>\s*<false/);
+}
+
+function checkAppleSignInFollowsServer() {
+  assert.match(read('ios/Tintkeep/Tintkeep.entitlements'), /applesignin/);
+  execFileSync('npx', ['expo', 'prebuild', scratch, '--no-install', '--platform', 'ios'], {
+    env: { ...env, EXPO_PUBLIC_API_URL: '' },
+  });
+  assert.doesNotMatch(read('ios/Tintkeep/Tintkeep.entitlements'), /applesignin/);
 }
 
 function checkLanguages() {
@@ -96,6 +107,7 @@ function checkBundles() {
 try {
   checkNativeProjects();
   checkLanguages();
+  checkAppleSignInFollowsServer();
   checkBundles();
   console.log('The native projects ask only for what the app uses, and the bundles hold nothing from dev/.');
 } finally {

@@ -5,6 +5,18 @@ import { NativeModules } from 'react-native';
 for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker'])
   NativeModules[name] = { open: jest.fn() };
 
+NativeModules.NotifeeApiModule = {
+  ANDROID_API_LEVEL: 36,
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+  cancelTriggerNotifications: jest.fn(async () => {}),
+  createChannel: async () => {},
+  createTriggerNotification: jest.fn(async () => {}),
+  getInitialNotification: jest.fn(async () => null),
+  getNotificationSettings: jest.fn(async () => ({ authorizationStatus: 1 })),
+  requestPermission: jest.fn(),
+};
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
@@ -28,7 +40,6 @@ jest.mock('expo-crypto', () => ({
   digestStringAsync: async (name, text) => require('node:crypto').hash(name, text),
 }));
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
-jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('expo-secure-store', () => {
   const kept = new Map();
   return {
@@ -43,6 +54,8 @@ jest.mock('expo-apple-authentication', () => ({
   AppleAuthenticationButton: 'AppleButton',
 }));
 jest.mock('react-native-nitro-google-signin', () => ({
+  GOOGLE_SIGN_IN_BUTTON_WIDTH: { wide: 312 },
+  GoogleSignInButton: 'GoogleButton',
   GoogleOneTapSignIn: {
     configure: jest.fn(),
     checkPlayServices: jest.fn(),
@@ -55,6 +68,12 @@ jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0 },
   getEnrolledLevelAsync: jest.fn(),
   authenticateAsync: jest.fn(),
+}));
+jest.mock('../../node_modules/expo-screen-capture/build/ExpoScreenCapture', () => ({
+  preventScreenCapture: jest.fn(),
+  allowScreenCapture: jest.fn(),
+  enableAppSwitcherProtection: jest.fn(),
+  disableAppSwitcherProtection: jest.fn(),
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-contacts', () => ({ requestPermissionsAsync: jest.fn(), Contact: { create: jest.fn() } }));
