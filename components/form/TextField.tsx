@@ -1,7 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { useController, type FieldValues, type RefCallBack } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
-import { TextInput, type TextInputProps } from 'react-native-paper';
+import { TextInput } from 'react-native-paper';
+import type { TextInputProps } from 'react-native-paper';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
 interface Options extends Omit<TextInputProps, 'label' | 'value' | 'error' | 'onChangeText' | 'onBlur'> {
