@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useWords } from '@/hooks/useWords';
 import { IconButton } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -18,7 +18,7 @@ interface Props {
 
 /** A note above a list that leads to where the matter is dealt with. */
 export function Banner({ icon, tint, title, hint, onPress, onDismiss }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <View className={`mb-2 flex-row items-center rounded-3xl border border-card dark:border-divider ${TINTS[tint]}`}>
       <Touchable onPress={onPress} className="flex-1 flex-row items-center gap-3 px-3 py-2.5">

@@ -1,8 +1,8 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
-import { useTranslation } from 'react-i18next';
 import { Menu } from 'react-native-paper';
 import { usePalette } from '@/hooks/usePalette';
+import { useWords } from '@/hooks/useWords';
 import { IconButton } from './Button';
 import { Icon, type IconName } from './Icon';
 
@@ -21,7 +21,7 @@ interface Props {
 
 /** The menu is mounted only while it is open, so a screen with many of them stays quick. */
 export function MenuButton({ label, items, className }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const palette = usePalette();
   const button = useRef<View>(null);
   const [anchor, setAnchor] = useState<{ x: number; y: number }>();

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
+import { useWords } from '@/hooks/useWords';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 
@@ -12,7 +12,7 @@ interface Props {
 
 /** It keeps its own text, so a keystroke redraws nothing else. */
 export function SearchField({ placeholder, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const palette = usePalette();
   const [text, setText] = useState('');
 

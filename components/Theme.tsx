@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { configureFonts, DefaultTheme, PaperProvider } from 'react-native-paper';
 import type { MD3Theme } from 'react-native-paper';
 import { FONTS, PALETTES, type Scheme } from '@/constants/palette';
 import { useAdapters } from '@/hooks/useAdapters';
@@ -16,15 +16,16 @@ const PAPER_SETTINGS = {
   ),
 };
 
+/** Sets every color that the Paper parts in use read. Importing Paper's own dark theme would bundle all of Paper. */
 function paperTheme(scheme: Scheme): MD3Theme {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const { card, ...palette } = PALETTES[scheme];
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     roundness: 12,
     fonts: configureFonts({ config: { fontFamily: FONTS.regular, fontWeight: 'normal', letterSpacing: 0 } }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: palette.accent,
       secondaryContainer: palette['accent-tint'],
       onSecondaryContainer: palette.accent,

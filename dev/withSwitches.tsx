@@ -15,12 +15,11 @@ export function withSwitches(adapters: DeviceAdapters): Adapters {
 
     async openDatabase() {
       await useSwitches.persist.rehydrate();
-      await chooseBackend();
       if (switches().failNextStart) {
         useSwitches.setState({ failNextStart: false });
         throw new Error('unable to open database file');
       }
-      const driver = await adapters.openDatabase();
+      const [driver] = await Promise.all([adapters.openDatabase(), chooseBackend()]);
       return {
         ...driver,
         async execute(script) {

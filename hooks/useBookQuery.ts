@@ -4,7 +4,7 @@ import {
   useQuery,
   type InfiniteData,
   type QueryClient,
-  type UseInfiniteQueryOptions,
+  type UnusedSkipTokenInfiniteOptions,
   type UseInfiniteQueryResult,
   type UseQueryOptions,
   type UseQueryResult,
@@ -51,7 +51,7 @@ export function useSnapshot<Data>(key: unknown[], read: () => Promise<Data | und
   return useBookQuery([[], useId(), ...key], read);
 }
 
-export type BookPages<Item> = UseInfiniteQueryOptions<Item[], Error, Item[], BookKey, Page>;
+export type BookPages<Item> = UnusedSkipTokenInfiniteOptions<Item[], Error, Item[], BookKey, Page>;
 
 const flatten = <Item>({ pages }: InfiniteData<Item[]>): Item[] => pages.flat();
 

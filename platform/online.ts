@@ -15,7 +15,8 @@ const isIos = Platform.OS === 'ios';
 configure({ reachabilityShouldRun: () => false });
 
 export const online: Online = {
-  backend: apiUrl ? httpBackend(apiUrl) : undefined,
+  // Called through, so that a start evaluates neither axios nor zod.
+  backend: apiUrl ? (credentials) => httpBackend(apiUrl)(credentials) : undefined,
   providers: {
     apple: isIos ? askApple : undefined,
     google: googleId ? askGoogle(googleId, process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID) : undefined,

@@ -39,6 +39,7 @@ export async function loadMembership(
   let state: MembershipState = kept ?? { entitlements: [], ownEntitlements: [], unsentReceipts: [] };
   let installSecret: Promise<string> | undefined;
   let signIns = 0;
+  let api: BackendApi | undefined;
 
   // On iOS the secure store outlives a reinstall. Its token must not.
   const cleared = kept ? undefined : secrets.remove('token').catch(() => undefined);
@@ -58,12 +59,12 @@ export async function loadMembership(
     return { token, installSecret: await (installSecret ??= readInstallSecret()), language: await language() };
   }
 
-  const api = backend?.(async () => {
+  async function credentials(): Promise<Credentials> {
     const token = state.account ? await secrets.get('token') : null;
     // A book restored to a new phone comes without the secure store.
     if (state.account && !token) throw new BackendError('unauthorized');
     return credentialsWith(token);
-  });
+  }
 
   async function update(change: Partial<MembershipState>): Promise<void> {
     state = { ...state, ...change };
@@ -117,6 +118,7 @@ export async function loadMembership(
     },
 
     async call(request) {
+      api ??= backend?.(credentials);
       if (!api) throw new BackendError('not_configured');
       const signIn = signIns;
       try {

@@ -1,7 +1,18 @@
 import { and, count, desc, sql, type SQL } from 'drizzle-orm';
 import { EARLIER_VERSIONS } from '@/constants/sync';
 import type { Book } from '@/db/book';
-import { columnsOf, contentOf, findLive, keyOf, liveIn, rowAt, storedColumns, toStored, type Page } from '@/db/rows';
+import {
+  columnsOf,
+  contentOf,
+  findLive,
+  keyOf,
+  liveIn,
+  rowAt,
+  rowsAt,
+  storedColumns,
+  toStored,
+  type Page,
+} from '@/db/rows';
 import { records } from '@/db/tables';
 import type { Content } from '@/schemas/api/sync';
 import { isReadable } from '@/schemas/records';

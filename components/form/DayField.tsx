@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import { IconButton } from '../Button';
 import { FieldFace, FieldFrame, type FieldProps } from './FieldFrame';
 
@@ -18,7 +18,7 @@ interface InputProps {
 }
 
 export function DayInput({ label, mode = 'date', day, onChange, error, optional, className }: InputProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { DayPicker } = useAdapters();
   const format = useFormat();
   return (

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { get, useFormState, type FieldError } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import { API_ERROR_CODES } from '@/schemas/api/errors';
 import { readProblem } from '@/schemas/problem';
 import { Text } from '../Text';
 
 export function ErrorText({ message }: { message?: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   if (!message) return null;
   // The rules that the app shares with the server speak in the server's codes.

@@ -1,10 +1,10 @@
 import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { goBack } from '@/hooks/goBack';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Screen } from '../layout/Screen';
@@ -59,7 +59,7 @@ export function FormScreen<Typed extends FieldValues, Read, Saved>(props: Props<
     beforeSave,
     children,
   } = props;
-  const { t } = useTranslation();
+  const t = useWords();
   const { isDirty, errors } = useFormState({ control: form.control });
   const { book } = useServices();
   const { stop: stopDraft, drop: dropDraft } = useDraft(form, draft);

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useWords } from '@/hooks/useWords';
 import { IconButton } from '../Button';
 import type { FieldProps } from './FieldFrame';
 import { TextField } from './TextField';
@@ -11,7 +11,7 @@ const CLEAR_OF_THE_EYE = { paddingLeft: 10, paddingRight: 48 };
 type Props<Values extends FieldValues> = FieldProps<Values> & { isNew?: boolean; onSubmitEditing?(): void };
 
 export function PasswordField<Values extends FieldValues>({ isNew, ...field }: Props<Values>): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const [isShown, setIsShown] = useState(false);
   return (
     <View>

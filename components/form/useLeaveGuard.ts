@@ -1,13 +1,13 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/hooks/useAdapters';
+import { useWords } from '@/hooks/useWords';
 import { ask } from '../overlay/overlays';
 
 /** Asks before a changed form is left, by any way out. The function that it gives lifts the guard after a save. */
 export function useLeaveGuard(isChanged: boolean, onDiscard: () => unknown): () => void {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useNavigation();
   const isLifted = useRef(false);
   const { guardExits } = useAdapters();

@@ -10,7 +10,10 @@ export function useSchemaForm<Typed extends FieldValues, Read extends FieldValue
 ): UseFormReturn<Typed, unknown, Read> {
   const [options] = useState(() => {
     const [schema, initial] = setUp();
-    return { resolver: standardSchemaResolver(schema), defaultValues: initial as DefaultValues<Typed> };
+    return {
+      resolver: standardSchemaResolver<Typed, unknown, Read>(schema),
+      defaultValues: initial as DefaultValues<Typed>,
+    };
   });
   return useForm<Typed, unknown, Read>(options);
 }

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { goBack } from '@/hooks/goBack';
+import { useWords } from '@/hooks/useWords';
 import { IconButton } from '../Button';
 import { Text } from '../Text';
 
@@ -19,7 +19,7 @@ export function TitleBar({ title, children }: PropsWithChildren<{ title: string 
 
 /** The header of a screen that was opened from another. */
 export function BackBar({ title, children }: PropsWithChildren<{ title?: string }>): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <View className="min-h-16 flex-row items-center px-1 py-2">
       <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />

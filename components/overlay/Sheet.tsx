@@ -1,8 +1,8 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWords } from '@/hooks/useWords';
 import { IconButton } from '../Button';
 import { Column } from '../layout/Column';
 import { Text } from '../Text';
@@ -21,7 +21,7 @@ function Grip(): ReactNode {
 }
 
 export function Sheet({ title, tall, holdsStill, render, close }: SheetRequest & { close(): void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const insets = useSafeAreaInsets();
   useBackButton(close);
 

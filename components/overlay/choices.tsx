@@ -1,8 +1,8 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { fold } from '@/helpers/fold';
+import { useWords } from '@/hooks/useWords';
 import { Icon } from '../Icon';
 import { SearchField } from '../SearchField';
 import { Text } from '../Text';
@@ -50,7 +50,7 @@ function SearchableList<Item extends Choice>(props: {
   items: readonly Item[];
   row(item: Item): ReactElement;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const [search, setSearch] = useState('');
   return (
     <>

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useWords } from '@/hooks/useWords';
 import { Button } from '../Button';
 import { showSheet } from './overlays';
 
@@ -17,7 +17,7 @@ function HeldControl<Value>({
   render,
   close,
 }: ControlRequest<Value> & { close(): void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const [value, setValue] = useState(initial);
 
   function change(next: Value): void {

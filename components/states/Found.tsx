@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '@/hooks/useWords';
 import { Button } from '../Button';
 import { Screen } from '../layout/Screen';
 import { BackBar } from '../layout/TitleBar';
@@ -8,7 +8,7 @@ import { Loaded, type Loadable } from './Loaded';
 import { Message } from './Message';
 
 export function MissingScreen({ title }: { title?: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Screen header={<BackBar />}>
       <Message icon="help-circle-outline" title={title ?? t('faults.missing.page')} hint={t('faults.missing.hint')}>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '@/hooks/useWords';
 import { Button } from '../Button';
 import { Message } from './Message';
 import { Skeleton } from './Skeleton';
@@ -17,7 +17,7 @@ interface Props<Data> {
 
 /** Shows a query's data, or a skeleton while it loads, or a retry card when it fails. */
 export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   if (query.isError) {
     return (
       <Message icon="alert-circle-outline" tint="danger" title={t('faults.read.title')} hint={t('faults.read.hint')}>

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { useWords } from '@/hooks/useWords';
 import { Card } from '../Card';
 import { Column } from '../layout/Column';
 
@@ -16,7 +16,7 @@ const PULSE = {
 } as const;
 
 export function Skeleton(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const [isLate, setIsLate] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setIsLate(true), SHOW_AFTER_MS);

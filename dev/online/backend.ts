@@ -34,9 +34,10 @@ function devServer(baseURL: string): DevBackend {
 /** A few would fill the browser's storage, so the in-memory backend has them only until a reload. */
 const withoutClientPhotos = (key: string, value: unknown): unknown => (key === 'photos' ? undefined : value);
 
-let chosen: DevBackend;
+let open: () => DevBackend;
+let chosen: DevBackend | undefined;
 
-export const devBackend = (): DevBackend => chosen;
+export const devBackend = (): DevBackend => (chosen ??= open());
 
 /** The dev server if one was started or a test names one, and otherwise the in-memory backend. */
 export async function chooseBackend(): Promise<void> {
@@ -44,7 +45,6 @@ export async function chooseBackend(): Promise<void> {
   const kept = await AsyncStorage.getItem(STATE_KEY);
   const onChange = (state: unknown): Promise<void> =>
     AsyncStorage.setItem(STATE_KEY, JSON.stringify(state, withoutClientPhotos));
-  chosen = url
-    ? devServer(url)
-    : memoryBackend({ now, isOnline, onChange, state: kept ? JSON.parse(kept) : undefined });
+  open = () =>
+    url ? devServer(url) : memoryBackend({ now, isOnline, onChange, state: kept ? JSON.parse(kept) : undefined });
 }

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { OWN_EMAIL_INPUT } from '@/components/form/inputKinds';
 import { PasswordField } from '@/components/form/PasswordField';
@@ -9,13 +8,14 @@ import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { MessageCard } from '@/components/states/Message';
 import { useServices } from '@/hooks/useServices';
 import { useWhileInFront } from '@/hooks/useWhileInFront';
+import { useWords } from '@/hooks/useWords';
 import type { EmailAndPassword } from '@/schemas/api/accounts';
 import { addressAndPasswordForm } from '@/schemas/forms/accountForms';
 import { SignedInFrame } from './components/AccountFrame';
 import { RequestForm } from './components/RequestForm';
 
 export function ChangeEmailScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { account } = useServices();
   const whileInFront = useWhileInFront();
   const form = useSchemaForm(() => [addressAndPasswordForm, { email: '', password: '' }]);

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PasswordField } from '@/components/form/PasswordField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { toast } from '@/components/overlay/overlays';
@@ -7,12 +6,13 @@ import { MessageCard } from '@/components/states/Message';
 import { goBack } from '@/hooks/goBack';
 import { useServices } from '@/hooks/useServices';
 import { useWhileInFront } from '@/hooks/useWhileInFront';
+import { useWords } from '@/hooks/useWords';
 import { passwordChangeForm } from '@/schemas/forms/accountForms';
 import { SignedInFrame } from './components/AccountFrame';
 import { RequestForm } from './components/RequestForm';
 
 function PasswordForm({ hasPassword }: { hasPassword: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { account } = useServices();
   const whileInFront = useWhileInFront();
   const form = useSchemaForm(() => [passwordChangeForm(hasPassword), { password: '', newPassword: '' }]);
@@ -46,7 +46,7 @@ function PasswordForm({ hasPassword }: { hasPassword: boolean }): ReactNode {
 }
 
 export function ChangePasswordScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <SignedInFrame title={t('auth.password')}>
       {({ hasPassword }) => <PasswordForm hasPassword={hasPassword} />}

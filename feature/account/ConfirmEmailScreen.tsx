@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { MAILED_CODE_INPUT } from '@/components/form/inputKinds';
 import { TextField } from '@/components/form/TextField';
@@ -10,13 +9,14 @@ import { MessageCard } from '@/components/states/Message';
 import { goBack } from '@/hooks/goBack';
 import { useServices } from '@/hooks/useServices';
 import { useWhileInFront } from '@/hooks/useWhileInFront';
+import { useWords } from '@/hooks/useWords';
 import { addressToConfirm, confirmRequest } from '@/schemas/api/accounts';
 import { SignedInFrame } from './components/AccountFrame';
 import { RequestForm } from './components/RequestForm';
 import { ResendButton } from './components/ResendButton';
 
 export function ConfirmEmailScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { account, membership } = useServices();
   const whileInFront = useWhileInFront();
   const form = useSchemaForm(() => [confirmRequest, { code: '' }]);

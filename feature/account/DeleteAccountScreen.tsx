@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { attempt } from '@/components/overlay/attempt';
@@ -8,12 +7,13 @@ import { askToDelete } from '@/components/overlay/overlays';
 import { MessageCard } from '@/components/states/Message';
 import { ManageButton } from '@/feature/pro/components/ManageButton';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { useMembership } from '@/store/membership';
 import { AccountFrame, SignedInFrame } from './components/AccountFrame';
 import { useRequest } from './useRequest';
 
 function KeepOrWipe(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { wipe, membership } = useServices();
 
   function leave(): Promise<void> {
@@ -36,7 +36,7 @@ function KeepOrWipe(): ReactNode {
 }
 
 export function DeleteAccountScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { account } = useServices();
   const request = useRequest();
   const isBilled = useMembership(({ entitlements }) => entitlements.some(({ autoRenew }) => autoRenew));

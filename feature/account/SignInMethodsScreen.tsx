@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Section } from '@/components/Card';
 import { IconLine } from '@/components/IconLine';
@@ -9,6 +8,7 @@ import { ask } from '@/components/overlay/overlays';
 import { PROVIDERS } from '@/constants/api';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { addressToConfirm, canUnlink, type Account, type Provider } from '@/schemas/api/accounts';
 import { SignedInFrame } from './components/AccountFrame';
 import { RequestButton } from './components/RequestButton';
@@ -16,7 +16,7 @@ import { RequestButton } from './components/RequestButton';
 const ACTION = { kind: 'tinted', compact: true } as const;
 
 function EmailSection({ current }: { current: Account }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { account } = useServices();
   const waiting = addressToConfirm(current);
   return (
@@ -42,7 +42,7 @@ function EmailSection({ current }: { current: Account }): ReactNode {
 }
 
 function ProviderSection({ current, provider }: { current: Account; provider: Provider }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { account } = useServices();
   const isLinked = current.providers.includes(provider);
   const named = { provider: t(`account.${provider}`) };
@@ -70,7 +70,7 @@ function ProviderSection({ current, provider }: { current: Account; provider: Pr
 }
 
 export function SignInMethodsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { providers } = useAdapters();
   const { account } = useServices();
   // Another device may have changed these. Offline, the last known ones are shown.

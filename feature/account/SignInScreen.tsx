@@ -1,7 +1,6 @@
 import { Image } from 'expo-image';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import mark from '@/assets/splash-icon.png';
 import { Button } from '@/components/Button';
@@ -14,6 +13,7 @@ import { goBack } from '@/hooks/goBack';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useServices } from '@/hooks/useServices';
 import { useWhileInFront } from '@/hooks/useWhileInFront';
+import { useWords } from '@/hooks/useWords';
 import { AccountFrame } from './components/AccountFrame';
 import { CodeSignIn } from './components/CodeSignIn';
 import { PasswordSignIn, type Way } from './components/PasswordSignIn';
@@ -21,7 +21,7 @@ import { useMayTakeBook } from './useMayTakeBook';
 import { useRequest } from './useRequest';
 
 export function SignInScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { providers, providerButtons } = useAdapters();
   const { account } = useServices();
   const { reason } = useLocalSearchParams<{ reason?: string }>();

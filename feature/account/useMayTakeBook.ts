@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { ask, askWhich } from '@/components/overlay/overlays';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 
 /** Asks what becomes of a book that belongs to another account, and says whether signing in may go on. */
 export function useMayTakeBook(): () => Promise<boolean> {
-  const { t } = useTranslation();
+  const t = useWords();
   const { exports, wipe } = useServices();
   return async () => {
     const answer = await askWhich({

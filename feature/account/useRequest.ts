@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '@/hooks/useWords';
 import { BackendError } from '@/services/ports/backendApi';
 
 export interface Request {
@@ -12,7 +12,7 @@ export interface Request {
 }
 
 export function useRequest(): Request {
-  const { t } = useTranslation();
+  const t = useWords();
   const isBusy = useRef(false);
   const { mutate, isPending, variables, error } = useMutation({
     mutationFn: ({ action }: { action(): Promise<unknown>; name?: string }) => action(),

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ButtonRow, IconButton } from '@/components/Button';
 import { Section } from '@/components/Card';
@@ -12,6 +11,7 @@ import { Text } from '@/components/Text';
 import { openEditor } from '@/feature/card/routes';
 import { useOverviewQuery } from '@/feature/card/useOverview';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import type { AllergyTest } from '@/schemas/records';
 import { AllergyTestFacts, CautionFacts } from './components/AllergyFacts';
 import { AllergyNotices } from './components/AllergyNotices';
@@ -22,7 +22,7 @@ interface Place {
 }
 
 function Entries({ table, clientId, title, children }: PropsWithChildren<Place & { title: string }>): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Section title={title}>
       <Text variant="small" tone="muted">
@@ -40,7 +40,7 @@ function Entries({ table, clientId, title, children }: PropsWithChildren<Place &
 }
 
 function Entry({ table, clientId, id, children }: PropsWithChildren<Place & { id: string }>): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <View className="flex-row gap-3 border-t border-divider pt-3">
       <View className="flex-1 gap-2">{children}</View>
@@ -56,7 +56,7 @@ function Entry({ table, clientId, id, children }: PropsWithChildren<Place & { id
 }
 
 function ResultButtons({ id }: Pick<AllergyTest, 'id'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { card } = useServices();
   return (
     <ButtonRow>
@@ -75,7 +75,7 @@ function ResultButtons({ id }: Pick<AllergyTest, 'id'>): ReactNode {
 }
 
 export function AllergiesScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { id: clientId } = useLocalSearchParams<{ id: string }>();
   return (
     <Found query={useOverviewQuery(clientId)} missingTitle={t('faults.missing.client')}>

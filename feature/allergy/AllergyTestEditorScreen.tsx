@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { ChipsField } from '@/components/form/ChipsField';
@@ -11,10 +10,11 @@ import { ALLERGY_RESULTS } from '@/constants/trade';
 import { RecordEditor, type EditorProps } from '@/feature/card/RecordEditor';
 import { timeOf } from '@/helpers/calendarDay';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { allergyTestForm, allergyTestToForm } from '@/schemas/forms/allergyForms';
 
 function AllergyTestEditor({ record, editOf, ...frame }: EditorProps<'allergyTests'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { book, card } = useServices();
   const form = useSchemaForm(() => [
     allergyTestForm(book.today()),

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { ChipsField } from '@/components/form/ChipsField';
 import { DayField } from '@/components/form/DayField';
@@ -10,10 +9,11 @@ import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { CAUTION_KINDS } from '@/constants/trade';
 import { RecordEditor, type EditorProps } from '@/feature/card/RecordEditor';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { cautionForm, cautionToForm } from '@/schemas/forms/allergyForms';
 
 function CautionEditor({ record, editOf, ...frame }: EditorProps<'cautions'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { card } = useServices();
   const form = useSchemaForm(() => [cautionForm, cautionToForm(record)]);
   const { control } = form;

@@ -1,7 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { CardColumn, Screen } from '@/components/layout/Screen';
@@ -13,6 +12,7 @@ import { periodAround, PERIODS, shiftDay, type DayRange, type Period } from '@/h
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { LANGUAGES } from '@/locales';
 import { useMembership } from '@/store/membership';
 import { usePreferences } from '@/store/preferences';
@@ -21,7 +21,7 @@ import { RangeFields } from './components/RangeFields';
 import { ReportCards } from './components/ReportCards';
 
 function Analytics(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const today = useToday();
   const isNarrow = useWindowDimensions().width < 360;
@@ -82,7 +82,7 @@ function Analytics(): ReactNode {
 }
 
 export function AnalyticsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const isPro = useMembership((state) => state.isPro);
   if (isPro) return <Analytics />;
   return (

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { onlyWhenFocused } from '@/components/layout/onlyWhenFocused';
 import { Screen } from '@/components/layout/Screen';
 import { Found } from '@/components/states/Found';
+import { useWords } from '@/hooks/useWords';
 import { CardHeader } from './components/CardHeader';
 import { CardTabBar } from './components/CardTabBar';
 import { OverviewContext, useOverviewQuery } from './useOverview';
@@ -16,7 +16,7 @@ const TAB_OPTIONS = {
 } as const;
 
 export function CardLayout(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useOverviewQuery(id);
 

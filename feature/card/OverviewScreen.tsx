@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/Card';
 import { BelowTheFold } from '@/components/layout/BelowTheFold';
 import { CardColumn } from '@/components/layout/Screen';
@@ -12,13 +11,14 @@ import { StepRow } from '@/feature/plan/StepRow';
 import { VersionsLink } from '@/feature/sync/components/VersionsLink';
 import { DiagnosticTiles } from '@/feature/visits/components/DiagnosticTiles';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import { ClientDetails } from './components/ClientDetails';
 import { LastFormula } from './components/LastFormula';
 import { useDraftOffers } from './useDraftOffers';
 import { useOverview } from './useOverview';
 
 export function OverviewScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const { client, alert, diagnosticVisit, openSteps, latestCare } = useOverview();
   const drafts = useDraftOffers().filter(({ clientId }) => clientId === client.id);

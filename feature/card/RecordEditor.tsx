@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Removal } from '@/components/form/FormScreen';
 import type { DraftStore } from '@/components/form/useDraft';
 import { Found } from '@/components/states/Found';
@@ -8,6 +7,7 @@ import type { Edit } from '@/db/writer';
 import { useOfferUndo } from '@/feature/deleted/useOfferUndo';
 import { useSnapshot } from '@/hooks/useBookQuery';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import type { CardTable, Fields, Stored, StrandTest, Visit } from '@/schemas/records';
 
 export interface EditorProps<T extends CardTable> {
@@ -32,7 +32,7 @@ interface Props<T extends CardTable> {
 
 /** Opens the editor of the record that the route names, or of a new one for `new`. */
 export function RecordEditor<T extends CardTable>({ table, Editor, keepsDraft }: Props<T>): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { book, clients, card, drafts } = useServices();
   const { id: clientId, recordId, from = '' } = useLocalSearchParams<{ id: string; recordId: string; from?: string }>();
   const offerUndo = useOfferUndo();

@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { attempt } from '@/components/overlay/attempt';
 import { askToDelete } from '@/components/overlay/overlays';
 import { useOfferUndo } from '@/feature/deleted/useOfferUndo';
 import { useRecordCounts } from '@/feature/records/useRecordCounts';
 import { countBy } from '@/helpers/countBy';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import type { Client } from '@/schemas/records';
 
 /** Deletes a client, after a question that counts what goes with them. */
 export function useDeleteClient(onDeleted?: () => void): (client: Pick<Client, 'id' | 'name'>) => Promise<void> {
-  const { t } = useTranslation();
+  const t = useWords();
   const { clients } = useServices();
   const describe = useRecordCounts();
   const offerUndo = useOfferUndo();

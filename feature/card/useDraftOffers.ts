@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { openEditor } from './routes';
 
 interface DraftOffer {
@@ -13,7 +13,7 @@ interface DraftOffer {
 
 /** What was left unfinished when the app last ended, the newest first. */
 export function useDraftOffers(): DraftOffer[] {
-  const { t } = useTranslation();
+  const t = useWords();
   const { data } = useBookQuery([['drafts', 'clients'], 'drafts'], useServices().drafts.list);
   return (data ?? []).map(({ id, table, clientId, recordId, from, clientName = '' }) => ({
     id,

@@ -27,7 +27,7 @@ export function useOverviewQuery(clientId: string): UseQueryResult<ClientOvervie
   return useQuery(overviewQuery(useServices(), clientId));
 }
 
-const LONGEST_WAIT_MS = 50;
+const LONGEST_WAIT_MS = 200;
 
 /** Reads a card just before opening it. That is quicker than drawing a placeholder first, unless the book is busy. */
 export function useOpenCard(): (clientId: string) => Promise<void> {

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { DayField } from '@/components/form/DayField';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -7,10 +6,11 @@ import { TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { RecordEditor, type EditorProps } from '@/feature/card/RecordEditor';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { careAdviceForm, careAdviceToForm } from '@/schemas/forms/careAdviceForm';
 
 function AdviceEditor({ record, editOf, ...frame }: EditorProps<'careAdvice'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { book, card } = useServices();
   const form = useSchemaForm(() => [careAdviceForm, careAdviceToForm(book.today(), record)]);
   return (

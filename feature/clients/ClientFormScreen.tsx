@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { FormScreen } from '@/components/form/FormScreen';
 import { EMAIL_INPUT, NAME_INPUT } from '@/components/form/inputKinds';
@@ -10,6 +9,7 @@ import { Found } from '@/components/states/Found';
 import { goBack } from '@/hooks/goBack';
 import { useSnapshot } from '@/hooks/useBookQuery';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { clientForm, clientToForm } from '@/schemas/forms/clientForm';
 import type { Client } from '@/schemas/records';
 import { BirthDateField } from './components/BirthDateField';
@@ -17,7 +17,7 @@ import { DuplicateNotice } from './components/DuplicateNotice';
 import { pickedContact, useContacts, type ContactPrefill } from './useContacts';
 
 function ClientForm({ client, contact }: { client?: Client; contact?: ContactPrefill }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { book, clients } = useServices();
   const { offerToSave } = useContacts();
   const [id] = useState(() => client?.id ?? book.newId());
@@ -59,7 +59,7 @@ export function NewClientScreen(): ReactNode {
 }
 
 export function EditClientScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { clients } = useServices();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (

@@ -1,7 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { FloatingBar } from '@/components/layout/FloatingBar';
@@ -12,17 +11,17 @@ import { PagedList } from '@/components/PagedList';
 import { SearchField } from '@/components/SearchField';
 import { Message, MessageCard } from '@/components/states/Message';
 import { CLIENT_SORTS } from '@/constants/book';
-import { useDebounced } from '@/hooks/useDebounced';
 import type { ListedClient } from '@/db/clientSearch';
+import { useWords } from '@/hooks/useWords';
 import { useMembership } from '@/store/membership';
 import { usePreferences } from '@/store/preferences';
 import { ClientRow } from './components/ClientRow';
 import { ListBanners } from './components/ListBanners';
-import { useClientPages } from './useClientPages';
+import { useClientSearch, type ClientSearch } from './useClientSearch';
 import { useContacts } from './useContacts';
 
 const Header = memo(function Header({ onSearch }: { onSearch(text: string): void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const sort = usePreferences((state) => state.clientSort);
   const label = t(`clients.sorts.${sort}`);
   const chooseSort = (): void =>
@@ -45,14 +44,14 @@ const Header = memo(function Header({ onSearch }: { onSearch(text: string): void
         />
       </TitleBar>
       <View className="px-4 pb-3">
-        <SearchField placeholder={t('clients.searchFor')} onChange={(text) => onSearch(text.trim())} />
+        <SearchField placeholder={t('clients.searchFor')} onChange={onSearch} />
       </View>
     </>
   );
 });
 
 const AddButtons = memo(function AddButtons({ afloat }: { afloat?: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { addFromContacts } = useContacts();
   const buttons = [
     <Button
@@ -74,12 +73,11 @@ const AddButtons = memo(function AddButtons({ afloat }: { afloat?: boolean }): R
   return afloat ? <FloatingBar aboveTabs>{[...buttons].reverse()}</FloatingBar> : buttons;
 });
 
-function Results({ search }: { search: string }): ReactNode {
-  const { t } = useTranslation();
+function Results({ search, query }: Omit<ClientSearch, 'onType'>): ReactNode {
+  const t = useWords();
   const sort = usePreferences((state) => state.clientSort);
   const isSignedIn = useMembership((state) => !!state.account);
   const list = useRef<FlashListRef<ListedClient>>(null);
-  const query = useClientPages(search, sort);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search, sort]);
 
   if (search === '' && !query.isPlaceholderData && query.data?.length === 0) {
@@ -116,10 +114,10 @@ function Results({ search }: { search: string }): ReactNode {
 }
 
 export function ClientListScreen(): ReactNode {
-  const [search, setSearch] = useDebounced('');
+  const { onType, ...results } = useClientSearch(usePreferences((state) => state.clientSort));
   return (
-    <Screen header={<Header onSearch={setSearch} />}>
-      <Results search={search} />
+    <Screen header={<Header onSearch={onType} />}>
+      <Results {...results} />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { BackBar } from '@/components/layout/TitleBar';
@@ -14,12 +13,12 @@ import { Text } from '@/components/Text';
 import type { ListedClient } from '@/db/clientSearch';
 import { useOverviewQuery } from '@/feature/card/useOverview';
 import { goBack } from '@/hooks/goBack';
-import { useDebounced } from '@/hooks/useDebounced';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import type { Client } from '@/schemas/records';
 import { ClientRow } from './components/ClientRow';
-import { useClientPages } from './useClientPages';
+import { useClientSearch } from './useClientSearch';
 
 const LABELS = {
   name: 'form.name',
@@ -29,11 +28,10 @@ const LABELS = {
 } as const;
 
 function OtherCards({ id, name }: Client): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const { merge } = useServices().merge;
-  const [search, setSearch] = useDebounced('');
-  const query = useClientPages(search, 'name');
+  const { query, onType } = useClientSearch('name');
 
   async function mergeWith(other: ListedClient): Promise<void> {
     const title = t('merge.question', { name, other: other.name });
@@ -55,7 +53,7 @@ function OtherCards({ id, name }: Client): ReactNode {
         <Text variant="small" tone="muted">
           {t('merge.hint', { name })}
         </Text>
-        <SearchField onChange={(text) => setSearch(text.trim())} />
+        <SearchField onChange={onType} />
       </View>
     </>
   );
@@ -71,7 +69,7 @@ function OtherCards({ id, name }: Client): ReactNode {
 }
 
 export function MergeScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <Found query={useOverviewQuery(id)} missingTitle={t('faults.missing.client')}>

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { attempt } from '@/components/overlay/attempt';
 import { offerChoices } from '@/components/overlay/choices';
 import { ask, toast } from '@/components/overlay/overlays';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import type { Client } from '@/schemas/records';
 import type { PickedContact } from '@/services/ports/device';
 
@@ -26,7 +26,7 @@ interface ContactFlows {
 }
 
 export function useContacts(): ContactFlows {
-  const { t } = useTranslation();
+  const t = useWords();
   const { contacts } = useServices();
   const { links } = useAdapters();
   const isPicking = useRef(false);

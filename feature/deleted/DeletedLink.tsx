@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LinkRow } from '@/components/LinkRow';
 import { WORK_TABLES } from '@/constants/book';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 
 /** Shows on a card that has lost records lately, perhaps on another device. */
 export function DeletedLink({ clientId }: { clientId: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { deleted } = useServices();
   const { data } = useBookQuery([WORK_TABLES, 'anyDeleted', clientId], () =>
     deleted.page({ offset: 0, limit: 1 }, clientId)

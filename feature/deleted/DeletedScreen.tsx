@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@/components/Button';
 import { IconLine } from '@/components/IconLine';
 import { FloatingBar } from '@/components/layout/FloatingBar';
@@ -17,12 +16,13 @@ import { useRecordCounts } from '@/feature/records/useRecordCounts';
 import { useBookPages } from '@/hooks/useBookQuery';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import type { DeletedRecord } from '@/services/deleted.service';
 
 const EVERY_ONE = { offset: 0, limit: Number.MAX_SAFE_INTEGER };
 
 function DeletedCard({ item }: { item: DeletedRecord }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const { deleted } = useServices();
   const records = useRecordCounts()(item.alongWith);
@@ -62,7 +62,7 @@ function DeletedCard({ item }: { item: DeletedRecord }): ReactNode {
 }
 
 export function DeletedScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { deleted } = useServices();
   const { clientId } = useLocalSearchParams<{ clientId?: string }>();
   const query = useBookPages([WORK_TABLES, 'deleted', clientId], 6, (page) => deleted.page(page, clientId));

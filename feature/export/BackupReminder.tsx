@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { attempt } from '@/components/overlay/attempt';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { useToday } from '@/store/today';
 
 export function BackupReminder(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { isDue, dismiss } = useServices().backupReminder;
   if (!useBookQuery([['backup', 'sync'], 'isDue', useToday()], isDue).data) return null;
   return (

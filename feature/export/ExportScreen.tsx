@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { CardColumn, Screen } from '@/components/layout/Screen';
 import { BackBar } from '@/components/layout/TitleBar';
@@ -8,6 +7,7 @@ import { Notice } from '@/components/Notice';
 import { MessageCard } from '@/components/states/Message';
 import { Text } from '@/components/Text';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import type { ExportFormat } from '@/services/export.service';
 import { BackupTooLargeError } from '@/services/export/photoBackup';
 import { usePhotoBackupLimits } from './usePhotoBackupLimits';
@@ -19,7 +19,7 @@ const FORMATS = [
 ] as const;
 
 export function ExportScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { exports } = useServices();
   const photoLimits = usePhotoBackupLimits();
   const [percent, setPercent] = useState(0);

@@ -1,10 +1,10 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { USUAL_OXIDANTS_PCT, USUAL_RATIOS } from '@/constants/trade';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { readOxidant, readRatio } from '@/schemas/forms/typedText';
 import type { MixtureHost, MixturePath } from './mixturePath';
 import { useEditorContext } from './useEditorContext';
@@ -12,7 +12,7 @@ import { UsualValues } from './UsualValues';
 
 /** The strengths and ratios that the colorist uses most with the mixture's brand. */
 export function DeveloperChips({ path }: { path: MixturePath }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { suggestions } = useServices();
   const { oxidantScale, print } = useEditorContext();
   const { control } = useFormContext<MixtureHost>();

@@ -1,6 +1,5 @@
 import { memo, useId, type ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { RowErrors } from '@/components/form/FieldError';
 import { PickerField } from '@/components/form/PickerField';
@@ -10,6 +9,7 @@ import { MenuButton } from '@/components/MenuButton';
 import { UNITS } from '@/constants/trade';
 import { firstStated } from '@/formula/mixture';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import { readOxidant } from '@/schemas/forms/typedText';
 import { oxidantPct } from '@/schemas/values';
 import { usePreferences } from '@/store/preferences';
@@ -27,7 +27,7 @@ interface Props {
 const RATIO_KEYS = Platform.OS === 'android' ? 'visible-password' : 'numbers-and-punctuation';
 
 export const LineEditor = memo(function LineEditor({ control, path, index, onRemove }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const scale = usePreferences((state) => state.oxidantScale);
   const { fontScale } = useWindowDimensions();

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Tile, TileRow } from '@/components/Tile';
 import { NOTHING } from '@/constants/signs';
 import { mixtureTotals } from '@/formula/mixture';
 import { measureTyped } from '@/formula/typedLines';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import type { MixtureHost, MixturePath } from './mixturePath';
 
 export function LiveTotals({ control, path }: { control: Control<MixtureHost>; path: MixturePath }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const totals = useWatch({ control, name: `${path}.lines`, compute: (lines) => mixtureTotals(measureTyped(lines)) });
 

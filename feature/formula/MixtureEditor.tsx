@@ -1,10 +1,10 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button, QuietRow } from '@/components/Button';
 import { toast } from '@/components/overlay/overlays';
 import { LIMITS } from '@/constants/limits';
 import { withoutLine } from '@/formula/typedLines';
+import { useWords } from '@/hooks/useWords';
 import { blankLine, hasFormula } from '@/schemas/forms/mixtureForm';
 import { DeveloperChips } from './DeveloperChips';
 import { LineEditor } from './LineEditor';
@@ -21,7 +21,7 @@ interface Props {
 
 /** The lines of one bowl or strand zone, with their totals. */
 export function MixtureEditor({ path, copy }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { newId, defaultUnit } = useEditorContext();
   const { control, getValues } = useFormContext<MixtureHost>();
   const { fields, append, replace } = useFieldArray({ control, name: `${path}.lines` });

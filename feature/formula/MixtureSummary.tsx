@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Caption } from '@/components/Caption';
 import { Icon } from '@/components/Icon';
@@ -7,6 +6,7 @@ import { Text } from '@/components/Text';
 import { NOTHING } from '@/constants/signs';
 import { developerPortions } from '@/formula/mixture';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import type { Bowl, FormulaLine } from '@/schemas/records';
 
 function Part({ code, name, amount }: { code: string; name: string; amount?: string }): ReactNode {
@@ -31,7 +31,7 @@ interface Props extends Pick<Bowl, 'lines' | 'minutes' | 'note'> {
 
 /** A bowl or a strand zone, as it is weighed out: shades above their own developer, then what takes none. */
 export function MixtureSummary({ title, lines, minutes, note }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const portions = developerPortions(lines);
   const shadeRow = ({ id, shade, brand, additive, amount, unit }: FormulaLine): ReactNode => (
@@ -72,7 +72,7 @@ export function MixtureSummary({ title, lines, minutes, note }: Props): ReactNod
 }
 
 export function BowlSummaries({ bowls }: { bowls: Bowl[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   return bowls.map(({ id, label, ...bowl }, index) => (
     <MixtureSummary key={id} title={label ?? t('formula.bowl', { number: index + 1 })} {...bowl} />
   ));

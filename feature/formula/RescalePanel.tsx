@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useForm, useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ButtonRow } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
@@ -9,13 +8,14 @@ import { LIMITS } from '@/constants/limits';
 import { rescaleBy, rescaleTo } from '@/formula/rescale';
 import { rescaleTyped } from '@/formula/typedLines';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import { hasFormula } from '@/schemas/forms/mixtureForm';
 import { readDecimal } from '@/schemas/forms/typedText';
 import type { MixtureHost, MixturePath } from './mixturePath';
 
 /** Makes more or less of a mixture, in the same proportions. */
 export function RescalePanel({ path }: { path: MixturePath }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const { control, getValues, setValue } = useFormContext<MixtureHost>();
   const own = useForm({ defaultValues: { amount: '' } });

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ShareButton } from '@/feature/card/components/ShareButton';
 import { printBowl, type PrintWords } from '@/formula/printFormula';
 import { decimalMarkOf } from '@/helpers/decimalMark';
+import { useWords } from '@/hooks/useWords';
 import type { Bowl } from '@/schemas/records';
 import { usePreferences } from '@/store/preferences';
 
 /** Shares bowls in the form that "Type it" reads, each with its note. Prices and result notes stay private. */
 export function ShareFormulaButton({ date, bowls }: { date: string; bowls: Bowl[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
 
   function write(): string {
     const { locale, oxidantScale } = usePreferences.getState();

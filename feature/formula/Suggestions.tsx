@@ -1,12 +1,12 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { create } from 'zustand';
 import { Chip } from '@/components/Chip';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import type { MixtureHost, MixturePath } from './mixturePath';
 
 type Field = 'brand' | 'shade';
@@ -16,7 +16,7 @@ export const useCursor = create<{ lineId?: string; field?: Field }>(() => ({}));
 
 /** What the colorist has used before, for the field being typed in. A chip fills it in and moves on to the next. */
 export function Suggestions({ line, field }: { line: `${MixturePath}.lines.${number}`; field: Field }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { suggestions } = useServices();
   const { control, setValue, setFocus } = useFormContext<MixtureHost>();
   const [brand = '', shade = ''] = useWatch({ control, name: [`${line}.brand`, `${line}.shade`] });

@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { CardColumn, Screen } from '@/components/layout/Screen';
 import { BackBar } from '@/components/layout/TitleBar';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import type { OpenedList } from '@/services/import.service';
 import type { IncomingFile } from '@/services/ports/device';
 import type { OpenedBackup } from '@/services/restore.service';
@@ -16,7 +16,7 @@ import { ListPreview } from './components/ListPreview';
 const BACKUP_NAME = /\.json$|^tintkeep-backup/i;
 
 export function ImportScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { imports, restore } = useServices();
   const [opened, setOpened] = useState<{ list?: OpenedList; backup?: OpenedBackup }>();
   const close = (): void => setOpened(undefined);

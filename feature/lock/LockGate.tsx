@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState, Keyboard, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/layout/Screen';
 import { Message } from '@/components/states/Message';
 import { useAdapters } from '@/hooks/useAdapters';
+import { useWords } from '@/hooks/useWords';
 import { usePreferences } from '@/store/preferences';
 import { useHiddenPreview } from './useHiddenPreview';
 
@@ -13,7 +13,7 @@ const GRACE_MS = 60_000;
 
 /** Covers the app while it is locked or out of sight. The screens stay mounted, so nothing typed is lost. */
 export function LockGate({ children }: PropsWithChildren): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { lock, now } = useAdapters();
   const usesLock = usePreferences((state) => state.usesLock);
   const [isLocked, setIsLocked] = useState(usesLock);

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { attempt } from '@/components/overlay/attempt';
 import { toast } from '@/components/overlay/overlays';
 import { GridTile } from '@/feature/more/components/TileGroup';
 import { useAdapters } from '@/hooks/useAdapters';
+import { useWords } from '@/hooks/useWords';
 import { usePreferences } from '@/store/preferences';
 
 /** Only the phone's owner can turn the lock on or off. */
 export function LockTile(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { lock } = useAdapters();
   const usesLock = usePreferences((state) => state.usesLock);
 

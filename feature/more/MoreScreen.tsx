@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { CardColumn, Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { SyncBadge } from '@/feature/sync/components/SyncBadge';
+import { useWords } from '@/hooks/useWords';
 import { AccountTiles } from './components/AccountTiles';
 import { ProfileCard } from './components/ProfileCard';
 import { SettingTiles } from './components/SettingTiles';
 import { GridTile, TileGroup } from './components/TileGroup';
 
 export function MoreScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Screen
       header={

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Section } from '@/components/Card';
@@ -14,6 +13,7 @@ import type { ShownPhoto } from '@/db/photoRows';
 import { useOverviewQuery } from '@/feature/card/useOverview';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { Thumbnail } from './components/Thumbnail';
 import { openViewer } from './routes';
 import { usePickPhotos } from './usePickPhotos';
@@ -35,7 +35,7 @@ function occasionsOf(photos: ShownPhoto[], clientId: string): Occasion[] {
 }
 
 function OccasionCard({ item: { date, parentTable, clientId, photos } }: { item: Occasion }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Section title={useFormat().day(date)} aside={parentTable ? t(`records.${parentTable}.name`) : t('photos.onCard')}>
       <View className="flex-row flex-wrap gap-2">
@@ -48,7 +48,7 @@ function OccasionCard({ item: { date, parentTable, clientId, photos } }: { item:
 }
 
 export function GalleryScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { clientPhotos } = useServices();
   const query = useOverviewQuery(id);

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from '@/components/Button';
@@ -19,6 +18,7 @@ import { useOfferUndo } from '@/feature/deleted/useOfferUndo';
 import { pairOf } from '@/helpers/photoChoice';
 import { goBack } from '@/hooks/goBack';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import type { ClientOverview } from '@/services/client.service';
 import { Filmstrip } from './components/Filmstrip';
 import { PhotoPane } from './components/PhotoPane';
@@ -37,7 +37,7 @@ function PhotoCaption({ photo }: { photo: ShownPhoto }): ReactNode {
 }
 
 function Viewer({ overview: { client, photos }, firstId }: { overview: ClientOverview; firstId: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { clientPhotos } = useServices();
   const { bottom } = useSafeAreaInsets();
   const offerUndo = useOfferUndo();
@@ -136,7 +136,7 @@ function Viewer({ overview: { client, photos }, firstId }: { overview: ClientOve
 }
 
 export function ViewerScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { id, photoId } = useLocalSearchParams<{ id: string; photoId: string }>();
   return (
     <Found query={useOverviewQuery(id)} missingTitle={t('faults.missing.client')}>

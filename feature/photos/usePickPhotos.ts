@@ -1,10 +1,10 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { attempt } from '@/components/overlay/attempt';
 import { ask, toast } from '@/components/overlay/overlays';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import type { PhotoSource } from '@/services/ports/device';
 
 const PICKING = { mutationKey: ['pickPhotos'] };
@@ -19,7 +19,7 @@ interface Picking {
 
 /** Has the colorist take or choose photos, hands on those that were stored, and says what went wrong with the rest. */
 export function usePickPhotos(onPicked: (ids: string[]) => unknown): Picking {
-  const { t } = useTranslation();
+  const t = useWords();
   const { id: clientId } = useLocalSearchParams<{ id: string }>();
   const { links } = useAdapters();
   const { clientPhotos } = useServices();

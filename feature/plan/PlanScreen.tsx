@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -10,11 +9,12 @@ import { AddRecordButton, NoRecords } from '@/feature/card/components/RecordTab'
 import { useOverview } from '@/feature/card/useOverview';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import type { PlanStep } from '@/schemas/records';
 import { StepRow } from './StepRow';
 
 function Steps({ steps }: { steps: PlanStep[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { plan } = useServices();
   return (
     <CardColumn>

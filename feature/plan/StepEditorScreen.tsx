@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { DayField } from '@/components/form/DayField';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -7,10 +6,11 @@ import { TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { RecordEditor, type EditorProps } from '@/feature/card/RecordEditor';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { planStepForm, planStepToForm } from '@/schemas/forms/planStepForm';
 
 function StepEditor({ record, editOf, ...frame }: EditorProps<'planSteps'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { plan } = useServices();
   const form = useSchemaForm(() => [planStepForm, planStepToForm(record)]);
   return (

@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { attempt } from '@/components/overlay/attempt';
@@ -8,12 +7,13 @@ import { Touchable } from '@/components/Touchable';
 import { openEditor } from '@/feature/card/routes';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import type { PlanStep } from '@/schemas/records';
 import { useToday } from '@/store/today';
 
 /** A step of the plan: its circle ticks it off, and its text opens its editor. */
 export function StepRow({ step, children }: PropsWithChildren<{ step: PlanStep }>): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const today = useToday();
   const { plan } = useServices();

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import { useMembership } from '@/store/membership';
 import { usePreferences } from '@/store/preferences';
 
 /** Shown from seven days before Pro ends. If dismissed, it comes back for the last day. */
 export function ExportReminder(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const { dueReminder, endsAt } = useMembership();
   const dismissed = usePreferences((state) => state.dismissedReminder);

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormBody } from '@/components/form/FormBody';
 import { IconLine } from '@/components/IconLine';
@@ -8,6 +7,7 @@ import { BackBar } from '@/components/layout/TitleBar';
 import { Notice } from '@/components/Notice';
 import { MessageCard } from '@/components/states/Message';
 import { useAdapters } from '@/hooks/useAdapters';
+import { useWords } from '@/hooks/useWords';
 import { ManageButton } from './components/ManageButton';
 import { PromoCodeSection } from './components/PromoCodeSection';
 import { RestoreButton } from './components/RestoreButton';
@@ -23,7 +23,7 @@ const BENEFITS = [
 
 /** What Pro gives, where the user stands, and every way to get it. */
 export function Paywall(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { backend, billing, offersPromoCodes } = useAdapters();
   return (
     <FormBody>
@@ -48,7 +48,7 @@ export function Paywall(): ReactNode {
 }
 
 export function SubscriptionScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Screen header={<BackBar title={t('pro.subscription')} />}>
       <Paywall />

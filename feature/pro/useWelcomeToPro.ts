@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { ask, toast } from '@/components/overlay/overlays';
+import { useWords } from '@/hooks/useWords';
 import { useMembership } from '@/store/membership';
 
 /** Says that Pro is on. Without an account it hangs on this install alone, so one is offered. */
 export function useWelcomeToPro(): () => void {
-  const { t } = useTranslation();
+  const t = useWords();
   return async () => {
     const title = t('pro.unlocked');
     if (useMembership.getState().account) return toast(title);

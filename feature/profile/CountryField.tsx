@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FieldFace, FieldFrame } from '@/components/form/FieldFrame';
 import { offerChoices } from '@/components/overlay/choices';
 import { Touchable } from '@/components/Touchable';
 import { countries, countryName } from '@/helpers/regions';
+import { useWords } from '@/hooks/useWords';
 import { usePreferences } from '@/store/preferences';
 
 export function CountryField(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const locale = usePreferences((state) => state.locale);
   const { value, onChange } = useController<{ country: string }>({ name: 'country' }).field;
   const label = t('profile.country');

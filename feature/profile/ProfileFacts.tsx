@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconLine } from '@/components/IconLine';
 import { countryName } from '@/helpers/regions';
+import { useWords } from '@/hooks/useWords';
 import { closestLocale, LANGUAGES } from '@/locales';
 import type { Fields } from '@/schemas/records';
 import { usePreferences } from '@/store/preferences';
 
 export function ProfileFacts({ profile }: { profile: Fields<'profile'> }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const language = usePreferences((state) => state.locale);
   const { name, email, city, country, locale, defaultUnit, oxidantScale, currency } = profile;
   const settings = [

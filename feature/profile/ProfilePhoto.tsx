@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { StoredImage } from '@/components/StoredImage';
 import { Text } from '@/components/Text';
 import { initials } from '@/helpers/initials';
+import { useWords } from '@/hooks/useWords';
 import type { Profile } from '@/services/profile.service';
 
 /** The photo, or else the initials, or else a figure. */
 export function ProfilePhoto({ profile, size }: { profile?: Profile | null; size: number }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const frame = { width: size, height: size, borderRadius: size * 0.3 };
   const letters = initials(profile?.name ?? '', profile?.locale);
   if (profile?.photoPath) {

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -11,6 +10,7 @@ import { attempt } from '@/components/overlay/attempt';
 import { askToDelete } from '@/components/overlay/overlays';
 import { Found } from '@/components/states/Found';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { profileForm, profileToForm } from '@/schemas/forms/profileForm';
 import type { Profile } from '@/services/profile.service';
 import { CountryField } from './CountryField';
@@ -18,7 +18,7 @@ import { ProfilePhoto } from './ProfilePhoto';
 import { useProfile } from './useProfile';
 
 function PhotoCard({ profile }: { profile: Profile }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { pickPhoto, setPhoto } = useServices().profile;
 
   async function confirmRemoval(): Promise<void> {
@@ -51,7 +51,7 @@ function PhotoCard({ profile }: { profile: Profile }): ReactNode {
 }
 
 function ProfileForm({ profile }: { profile: Profile }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { save } = useServices().profile;
   const form = useSchemaForm(() => [profileForm, profileToForm(profile)]);
   // A profile that was never saved has no rev, and one that arrives meanwhile is unseen all the same.

@@ -1,5 +1,4 @@
 import type { ComponentType, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconLine } from '@/components/IconLine';
 import { AllergyTestFacts, CautionFacts } from '@/feature/allergy/components/AllergyFacts';
 import { ClientFacts } from '@/feature/card/components/ClientFacts';
@@ -9,6 +8,7 @@ import { ProfileFacts } from '@/feature/profile/ProfileFacts';
 import { StrandTestFacts } from '@/feature/strandTests/StrandTestFacts';
 import { VisitFacts } from '@/feature/visits/components/VisitFacts';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import type { Content } from '@/schemas/api/sync';
 import { isReadable, type CardTable, type Fields } from '@/schemas/records';
 import { day } from '@/schemas/values';
@@ -45,7 +45,7 @@ export function RecordDate({ fields }: { fields: Content }): ReactNode {
 
 /** All that a record of any kind says, to be read and not edited. */
 export function RecordBody({ table, id, fields }: NamedRecord): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const kind = kindOf(table);
   if (kind === 'unknown' || !isReadable(table, fields)) {
     return <IconLine icon="alert-circle-outline" tone="muted" text={t('setAside.reasons.unreadable')} />;

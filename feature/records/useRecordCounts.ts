@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { WORK_TABLES } from '@/constants/book';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 
 /** Puts counts by table into words, such as "2 visits, 1 care note". */
 export function useRecordCounts(): (counts: Record<string, number | undefined>) => string {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   return (counts) =>
     format.list(

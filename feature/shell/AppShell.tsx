@@ -9,13 +9,13 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { OverlayHost } from '@/components/overlay/OverlayHost';
 import { useOverlays } from '@/components/overlay/overlays';
 import { Theme } from '@/components/Theme';
-import { clientPages } from '@/feature/clients/useClientPages';
+import { clientPages } from '@/feature/clients/useClientSearch';
 import { LockGate } from '@/feature/lock/LockGate';
-import { FormatProvider } from '@/hooks/useFormat';
 import { ServicesContext } from '@/hooks/useServices';
 import type { Services } from '@/services';
 import { usePreferences } from '@/store/preferences';
 import { AppCrashScreen, BookFaultScreen } from './FaultScreens';
+import { LanguageProvider } from './LanguageProvider';
 import { useFollowBook } from './useFollowBook';
 
 // By default an answer waits for a timer before it is drawn, which costs a frame.
@@ -25,15 +25,13 @@ function OpenBook({ services, children }: PropsWithChildren<{ services: Services
   useFollowBook(services);
   return (
     <ServicesContext value={services}>
-      <FormatProvider>
-        <LockGate>
-          <ErrorBoundary FallbackComponent={AppCrashScreen} onReset={() => useOverlays.setState({}, true)}>
-            <Portal.Host>
-              <OverlayHost>{children}</OverlayHost>
-            </Portal.Host>
-          </ErrorBoundary>
-        </LockGate>
-      </FormatProvider>
+      <LockGate>
+        <ErrorBoundary FallbackComponent={AppCrashScreen} onReset={() => useOverlays.setState({}, true)}>
+          <Portal.Host>
+            <OverlayHost>{children}</OverlayHost>
+          </Portal.Host>
+        </ErrorBoundary>
+      </LockGate>
     </ServicesContext>
   );
 }
@@ -65,18 +63,22 @@ export function AppShell({ launch, children }: PropsWithChildren<{ launch(): Pro
     open();
   }
 
-  if (!outcome) return null;
+  // What needs neither the book nor the language is set up while those are on their way.
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <Theme>
-            {'error' in outcome ? (
-              <BookFaultScreen error={outcome.error} retry={retry} />
-            ) : (
-              <QueryClientProvider client={queries}>
-                <OpenBook services={outcome.services}>{children}</OpenBook>
-              </QueryClientProvider>
+            {outcome && (
+              <LanguageProvider>
+                {'error' in outcome ? (
+                  <BookFaultScreen error={outcome.error} retry={retry} />
+                ) : (
+                  <QueryClientProvider client={queries}>
+                    <OpenBook services={outcome.services}>{children}</OpenBook>
+                  </QueryClientProvider>
+                )}
+              </LanguageProvider>
             )}
           </Theme>
         </KeyboardProvider>

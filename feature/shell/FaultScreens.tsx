@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBar } from '@/components/layout/TitleBar';
 import { Message } from '@/components/states/Message';
 import { Text } from '@/components/Text';
 import { BookUnavailableError } from '@/db/driver';
+import { useWords } from '@/hooks/useWords';
 
 interface FaultProps {
   error: Error;
@@ -17,7 +17,7 @@ interface FaultProps {
 type Fault = 'crash' | 'open' | BookUnavailableError['reason'];
 
 function FaultScreen({ fault, error, retry, children }: PropsWithChildren<FaultProps & { fault: Fault }>): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Screen header={<TitleBar title={t('common.appName')} />}>
       <Message
@@ -52,7 +52,7 @@ export function AppCrashScreen({ error, resetErrorBoundary, children }: PropsWit
 
 /** Takes the place of one screen, so the rest of the app can still be reached. */
 export function CrashScreen(props: FallbackProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <AppCrashScreen {...props}>
       {router.canDismiss() && (

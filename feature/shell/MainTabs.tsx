@@ -1,11 +1,11 @@
 import { Tabs, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/Icon';
 import { onlyWhenFocused } from '@/components/layout/onlyWhenFocused';
 import { FONTS } from '@/constants/palette';
 import { usePalette } from '@/hooks/usePalette';
+import { useWords } from '@/hooks/useWords';
 
 function tab(title: string, icon: IconName, restingIcon: IconName): BottomTabNavigationOptions {
   return {
@@ -17,7 +17,7 @@ function tab(title: string, icon: IconName, restingIcon: IconName): BottomTabNav
 }
 
 export function MainTabs(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { muted } = usePalette();
   const { bottom } = useSafeAreaInsets();
   return (

@@ -6,14 +6,13 @@ import interSemiBold from '@/assets/fonts/Inter-SemiBold.ttf';
 import { FONTS } from '@/constants/palette';
 import type { Adapters } from '@/hooks/useAdapters';
 import { openServices, type Services } from '@/services';
-import type { Device } from '@/services/ports/device';
 import { devicePreferences } from '@/services/profile.service';
 import { mirrorMembership } from '@/store/membership';
 import { loadPreferences, mirrorProfile, usePreferences } from '@/store/preferences';
 import { useToday } from '@/store/today';
 
-async function openWithProfile(device: Device, preferencesLoaded: Promise<void>): Promise<Services> {
-  const services = await openServices(device);
+async function withProfile(opening: Promise<Services>, preferencesLoaded: Promise<void>): Promise<Services> {
+  const services = await opening;
   const [profile] = await Promise.all([services.profile.get(), preferencesLoaded]);
   mirrorProfile(profile);
   mirrorMembership(services);
@@ -23,12 +22,13 @@ async function openWithProfile(device: Device, preferencesLoaded: Promise<void>)
 
 /** All that must happen before the first screen. If the book fails, the fonts and language are still there to say so. */
 async function launch(device: Adapters): Promise<Services> {
+  const opening = openServices(device);
   const preferencesLoaded = loadPreferences(devicePreferences(device)).then(() => {
     // A phone takes a moment to switch, which should pass behind the splash screen.
     const { theme } = usePreferences.getState();
     if (theme !== 'system') device.applyTheme(theme, theme);
   });
-  const services = openWithProfile(device, preferencesLoaded);
+  const services = withProfile(opening, preferencesLoaded);
   const fonts = {
     ...Ionicons.font,
     [FONTS.regular]: interRegular,

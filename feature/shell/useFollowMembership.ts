@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { inTurns } from '@/helpers/inTurns';
 import { reminderTimes } from '@/helpers/proStanding';
 import { asTimePasses } from '@/hooks/asTimePasses';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { mirrorMembership, useMembership } from '@/store/membership';
 
 const RETRY_MINUTES = 10;
@@ -42,7 +42,7 @@ function onceRouted(move: () => void): () => void {
 const inTurn = inTurns();
 
 function useExportReminders(): void {
-  const { t } = useTranslation();
+  const t = useWords();
   const { book, membership } = useServices();
   const { reminders } = useAdapters();
   const endsAt = useMembership((state) => state.endsAt);

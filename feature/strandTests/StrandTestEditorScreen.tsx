@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, Section } from '@/components/Card';
 import { DayField } from '@/components/form/DayField';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -16,11 +15,12 @@ import { useIsPickingPhotos } from '@/feature/photos/usePickPhotos';
 import { TypeItButton } from '@/feature/typing/TypeItButton';
 import { TypingSection } from '@/feature/typing/TypingSection';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { strandTestForm, strandTestToForm } from '@/schemas/forms/strandTestForm';
 import { useTypingIntoZones } from './useTypingIntoZones';
 
 function StrandTestEditor({ record, editOf, clientId, ...frame }: EditorProps<'strandTests'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { card } = useServices();
   const context = useEditorContext();
   const isPicking = useIsPickingPhotos();

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/Text';
 import { MixtureSummary } from '@/feature/formula/MixtureSummary';
+import { useWords } from '@/hooks/useWords';
 import type { Fields } from '@/schemas/records';
 
 export function StrandTestFacts({ test }: { test: Fields<'strandTests'> }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <>
       {test.zones.map(({ zone, lines, minutes, result }) => (

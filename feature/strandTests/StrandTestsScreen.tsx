@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, QuietRow } from '@/components/Button';
 import { DatedCard, RecordTab } from '@/feature/card/components/RecordTab';
 import { repeat } from '@/feature/card/routes';
@@ -7,11 +6,12 @@ import { ShareFormulaButton } from '@/feature/formula/ShareFormulaButton';
 import { PhotoStrip } from '@/feature/photos/components/PhotoStrip';
 import { bowlsOfTest } from '@/formula/repeat';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import type { StrandTest } from '@/schemas/records';
 import { StrandTestFacts } from './StrandTestFacts';
 
 function StrandTestCard({ item: test }: { item: StrandTest }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const bowls = bowlsOfTest(test, useFormat().zones);
   return (
     <DatedCard table="strandTests" record={test}>

@@ -1,17 +1,17 @@
 import type { UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ask, toast } from '@/components/overlay/overlays';
 import { ZONES } from '@/constants/trade';
 import { useEditorContext } from '@/feature/formula/useEditorContext';
 import { useTyping, type Typing } from '@/feature/typing/useTyping';
 import { zonesNamed } from '@/formula/typedFormula';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import { hasFormula, mixtureToForm } from '@/schemas/forms/mixtureForm';
 import type { StrandTestFormValues } from '@/schemas/forms/strandTestForm';
 
 /** A zone has no label or note, so what a typed mixture has of those goes into the notes of the whole test. */
 export function useTypingIntoZones<Read>(form: UseFormReturn<StrandTestFormValues, unknown, Read>): Typing {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const context = useEditorContext();
   const { getValues, setValue } = form;

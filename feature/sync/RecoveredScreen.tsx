@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ButtonRow } from '@/components/Button';
 import { Caption } from '@/components/Caption';
@@ -13,11 +12,12 @@ import { Text } from '@/components/Text';
 import { useDeleteClient } from '@/feature/card/useDeleteClient';
 import { kindOf, RecordBody } from '@/feature/records/RecordBody';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import type { RecoveredClient } from '@/services/recovered.service';
 import { useRecovered } from './useRecovered';
 
 function RecoveredCard({ client }: { client: RecoveredClient }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { recovered } = useServices();
   const deleteClient = useDeleteClient();
   const name = client.name ?? t('recovered.unnamed');
@@ -50,7 +50,7 @@ function RecoveredCard({ client }: { client: RecoveredClient }): ReactNode {
 }
 
 export function RecoveredScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Screen header={<BackBar title={t('recovered.title')} />}>
       <Loaded query={useRecovered()}>

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@/components/Button';
 import { IconLine } from '@/components/IconLine';
 import { CardColumn, Screen } from '@/components/layout/Screen';
@@ -13,11 +12,12 @@ import { RecordDate } from '@/feature/records/RecordBody';
 import { RecordCard } from '@/feature/records/RecordCard';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { clientOf } from '@/services/namedRecords';
 import type { SetAsideRecord } from '@/services/setAside.service';
 
 function SetAsideCard({ record }: { record: SetAsideRecord }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { setAside } = useServices();
   const button = { compact: true, kind: 'tinted', className: 'grow' } as const;
   return (
@@ -43,7 +43,7 @@ function SetAsideCard({ record }: { record: SetAsideRecord }): ReactNode {
 }
 
 export function SetAsideScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const query = useBookQuery([['queue', 'sync'], 'setAside'], useServices().setAside.list);
   return (
     <Screen header={<BackBar title={t('setAside.title')} />}>

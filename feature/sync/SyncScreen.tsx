@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { LinkRow } from '@/components/LinkRow';
@@ -13,6 +12,7 @@ import { AccountFrame } from '@/feature/account/components/AccountFrame';
 import { RequestButton } from '@/feature/account/components/RequestButton';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { useMembership } from '@/store/membership';
 import { VersionsLink } from './components/VersionsLink';
 import { useRecovered } from './useRecovered';
@@ -26,7 +26,7 @@ const WAYS_ON = {
 } as const;
 
 function StatusCard({ state, icon, tint, title, waiting, photos, syncedAt }: SyncStatus): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const { sync } = useServices();
   const progress = useSyncProgress();
@@ -56,7 +56,7 @@ function StatusCard({ state, icon, tint, title, waiting, photos, syncedAt }: Syn
 }
 
 export function SyncScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { sync } = useServices();
   const status = useSyncStatus();
   const recovered = useRecovered().data?.length;

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ButtonRow } from '@/components/Button';
 import { Caption } from '@/components/Caption';
@@ -18,11 +17,12 @@ import { RecordCard } from '@/feature/records/RecordCard';
 import { useBookPages } from '@/hooks/useBookQuery';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { isReadable, TABLES } from '@/schemas/records';
 import type { EarlierVersion } from '@/services/versions.service';
 
 function VersionCard({ item }: { item: EarlierVersion }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const { versions } = useServices();
   const offerUndo = useOfferUndo();
@@ -74,7 +74,7 @@ function VersionCard({ item }: { item: EarlierVersion }): ReactNode {
 }
 
 export function VersionsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { versions } = useServices();
   const { clientId } = useLocalSearchParams<{ clientId?: string }>();
   const query = useBookPages([TABLES, 'versions', clientId], 6, (page) => versions.page(page, clientId));

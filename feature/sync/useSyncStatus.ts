@@ -1,10 +1,10 @@
 import { useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { MessageProps } from '@/components/states/Message';
 import { SYNC_LIMITS } from '@/constants/sync';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { stateOf, type SyncLedger, type SyncState } from '@/services/sync/status';
 
 const LOOKS: Record<SyncState, Required<Pick<MessageProps, 'icon' | 'tint'>>> = {
@@ -33,7 +33,7 @@ const LONG_TRANSFER = 100;
 export type SyncStatus = SyncLedger & (typeof LOOKS)[SyncState] & { state: SyncState; title: string };
 
 export function useSyncStatus(): SyncStatus | undefined {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const { sync, book } = useServices();
   const activity = useSyncExternalStore(sync.subscribe, sync.activity);
@@ -53,7 +53,7 @@ export function useSyncStatus(): SyncStatus | undefined {
 
 /** How far a long transfer, such as a first sync, has come. */
 export function useSyncProgress(): { label: string; share: number } | undefined {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const { sync } = useServices();
   const progress = useSyncExternalStore(sync.subscribe, () => sync.activity().progress);

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ButtonRow } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
@@ -12,11 +11,12 @@ import type { Converted } from '@/formula/readBowls';
 import { applyAnswer } from '@/formula/readFormula';
 import type { TypedBowl } from '@/formula/typedFormula';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import { usePreferences } from '@/store/preferences';
 import type { TypingHost } from './useTyping';
 
 function Lack({ result }: { result: Converted }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   function describe(): string | undefined {
     if ('bowl' in result) return undefined;
@@ -38,7 +38,7 @@ export function BowlPreview({
   index: number;
   wholeText: string;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const unit = usePreferences((state) => state.defaultUnit);
   const { control, setValue } = useFormContext<TypingHost>();
   const { text, bowl, result, unread, questions, asksAmount } = typed;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
+import { useWords } from '@/hooks/useWords';
 import type { TypingHost } from './useTyping';
 
 export function TypeItButton({ className }: { className?: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { field } = useController<TypingHost>({ name: 'typed.isOpen' });
   if (field.value) return null;
   return (

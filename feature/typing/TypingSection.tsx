@@ -1,6 +1,5 @@
 import { useDeferredValue, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { Section } from '@/components/Card';
@@ -8,6 +7,7 @@ import { TextField } from '@/components/form/TextField';
 import { Text } from '@/components/Text';
 import { useEditorContext } from '@/feature/formula/useEditorContext';
 import { finishedBowls, readTyped } from '@/formula/typedFormula';
+import { useWords } from '@/hooks/useWords';
 import { NOTHING_TYPED } from '@/schemas/forms/mixtureForm';
 import { BowlPreview } from './BowlPreview';
 import type { TypingHost } from './useTyping';
@@ -20,7 +20,7 @@ interface Props {
 }
 
 function OpenSection({ onUse, hasZones }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { control, setValue } = useFormContext<TypingHost>();
   // Reading a long text must not hold up the next letter.
   const typed = useDeferredValue(useWatch({ control, name: 'typed' }));

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { ZONES, type Zone } from '@/constants/trade';
+import { useWords } from '@/hooks/useWords';
 import type { TypingHost } from './useTyping';
 
 export function ZoneChips({ bowlKey, zones }: { bowlKey: string; zones: Zone[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { setValue } = useFormContext<TypingHost>();
   const toggle = (pressed: Zone): void =>
     setValue(

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, QuietRow } from '@/components/Button';
 import { DatedCard, RecordTab } from '@/feature/card/components/RecordTab';
 import { repeat } from '@/feature/card/routes';
@@ -8,6 +7,7 @@ import { ShareFormulaButton } from '@/feature/formula/ShareFormulaButton';
 import { PhotoStrip } from '@/feature/photos/components/PhotoStrip';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import type { VisitInHistory } from '@/services/history.service';
 import { FormulaChanges } from './components/FormulaChanges';
 import { LevelHistory } from './components/LevelHistory';
@@ -16,7 +16,7 @@ import { VisitFacts } from './components/VisitFacts';
 const LEVELS_IN_A_ROW = 6;
 
 function VisitCard({ item: visit }: { item: VisitInHistory }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <DatedCard table="visits" record={visit}>
       <VisitFacts visit={visit}>

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Section } from '@/components/Card';
 import { DayField } from '@/components/form/DayField';
@@ -16,6 +15,7 @@ import { TypingSection } from '@/feature/typing/TypingSection';
 import { repeatOf } from '@/formula/repeat';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { currencyOf, visitForm, visitToForm } from '@/schemas/forms/visitForm';
 import { BowlSections } from './components/BowlSections';
 import { DiagnosticSection } from './components/DiagnosticSection';
@@ -24,7 +24,7 @@ import { ProceduresField } from './components/ProceduresField';
 import { useTypingIntoBowls } from './useTypingIntoBowls';
 
 function VisitEditor({ record, editOf, clientId, source, ...frame }: EditorProps<'visits'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const { card } = useServices();
   const context = useEditorContext();

@@ -1,16 +1,16 @@
 import type { UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { askWhich, toast } from '@/components/overlay/overlays';
 import { LIMITS } from '@/constants/limits';
 import { useEditorContext } from '@/feature/formula/useEditorContext';
 import { useTyping, type Typing } from '@/feature/typing/useTyping';
 import { fold } from '@/helpers/fold';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import { bowlToForm, isBlankBowl, type BowlFormValues, type VisitFormValues } from '@/schemas/forms/visitForm';
 
 /** Typed bowls follow those that the visit has. One with the same label, as after a Repeat, can take its place. */
 export function useTypingIntoBowls<Read>(form: UseFormReturn<VisitFormValues, unknown, Read>): Typing {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const context = useEditorContext();
 

@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { FormBody } from '@/components/form/FormBody';
 import { Screen } from '@/components/layout/Screen';
 import { BackBar } from '@/components/layout/TitleBar';
 import { MessageCard } from '@/components/states/Message';
 import { useAdapters } from '@/hooks/useAdapters';
+import { useWords } from '@/hooks/useWords';
 import type { Account } from '@/schemas/api/accounts';
 import { useMembership } from '@/store/membership';
 
 /** A screen that needs the server. A build without one says so in its place. */
 export function AccountFrame({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { backend } = useAdapters();
   return (
     <Screen header={<BackBar title={title} />}>
@@ -40,7 +40,7 @@ export function SignedInFrame({
   title: string;
   children(account: Account): ReactNode;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const account = useMembership((state) => state.account);
   return (
     <AccountFrame title={title}>

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { MAILED_CODE_INPUT, OWN_EMAIL_INPUT } from '@/components/form/inputKinds';
@@ -8,6 +7,7 @@ import { TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { IconLine } from '@/components/IconLine';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { resetPasswordRequest } from '@/schemas/api/accounts';
 import { addressForm } from '@/schemas/forms/accountForms';
 import { useMayTakeBook } from '../useMayTakeBook';
@@ -16,7 +16,7 @@ import { RequestForm } from './RequestForm';
 import { ResendButton } from './ResendButton';
 
 function CodeForm({ way, email, onEntered }: WayProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { account } = useServices();
   const mayTakeBook = useMayTakeBook();
   const isReset = way === 'reset';
@@ -62,7 +62,7 @@ function CodeForm({ way, email, onEntered }: WayProps): ReactNode {
 
 /** Signs in, or resets the password, by a mailed code: first the address, then the code. */
 export function CodeSignIn(props: WayProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { membership } = useServices();
   const [sentTo, setSentTo] = useState<string>();
   const form = useSchemaForm(() => [addressForm, { email: props.email }]);

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { OWN_EMAIL_INPUT } from '@/components/form/inputKinds';
@@ -7,6 +6,7 @@ import { PasswordField } from '@/components/form/PasswordField';
 import { TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { signUpRequest } from '@/schemas/api/accounts';
 import { addressAndPasswordForm } from '@/schemas/forms/accountForms';
 import { useMayTakeBook } from '../useMayTakeBook';
@@ -23,7 +23,7 @@ export interface WayProps {
 }
 
 export function PasswordSignIn({ way, email, onSwitch, onEntered }: WayProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { account } = useServices();
   const mayTakeBook = useMayTakeBook();
   const isNew = way === 'signUp';

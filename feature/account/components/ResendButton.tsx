@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/overlay/overlays';
+import { useWords } from '@/hooks/useWords';
 import { RequestButton } from './RequestButton';
 
 export function ResendButton({ send }: { send(): Promise<unknown> }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const resend = (): Promise<void> => send().then(() => toast(t('auth.resent')));
   return <RequestButton kind="plain" compact label={t('auth.resend')} send={resend} />;
 }

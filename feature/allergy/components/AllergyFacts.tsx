@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Tag } from '@/components/Chip';
 import { IconLine } from '@/components/IconLine';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import type { Fields } from '@/schemas/records';
 
 const RESULT_TINTS = { pending: 'amber', noReaction: 'ink', reaction: 'danger' } as const;
 
 export function AllergyTestFacts({ fields }: { fields: Fields<'allergyTests'> }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const { product, date, time, result, notes } = fields;
   return (
@@ -24,7 +24,7 @@ export function AllergyTestFacts({ fields }: { fields: Fields<'allergyTests'> })
 }
 
 export function useCautionText(): (caution: Fields<'cautions'>) => string {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   return ({ kind, text, date }) =>
     [t(`allergy.kinds.${kind}`), date && format.day(date), text].filter(Boolean).join(' · ');

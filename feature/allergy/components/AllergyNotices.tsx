@@ -1,5 +1,4 @@
 import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconLine } from '@/components/IconLine';
 import { useOverviewQuery } from '@/feature/card/useOverview';
@@ -7,6 +6,7 @@ import { allergyNotices } from '@/helpers/allergyNotices';
 import { asTimePasses } from '@/hooks/asTimePasses';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { usePreferences } from '@/store/preferences';
 import { useCautionText } from './AllergyFacts';
 
@@ -14,7 +14,7 @@ type Line = ComponentProps<typeof IconLine>;
 
 /** What a colorist should know before mixing for a client, the gravest first. It informs, and blocks nothing. */
 export function AllergyNotices({ clientId }: { clientId: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const cautionText = useCautionText();
   const { book } = useServices();

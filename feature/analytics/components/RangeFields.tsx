@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DayInput } from '@/components/form/DayField';
 import type { DayRange } from '@/helpers/periods';
+import { useWords } from '@/hooks/useWords';
 
 /** Moving one end past the other takes the other along, so the range is never backwards. */
 export function RangeFields({
@@ -12,7 +12,7 @@ export function RangeFields({
   range: DayRange;
   onChange(range: DayRange): void;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <View className="flex-row flex-wrap gap-2 px-4 pb-3">
       <DayInput

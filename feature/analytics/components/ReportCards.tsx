@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Card, Section } from '@/components/Card';
 import { BarChart } from '@/components/charts/BarChart';
@@ -8,6 +7,7 @@ import { Text } from '@/components/Text';
 import { TINTS, type Tint } from '@/components/tints';
 import { UNITS } from '@/constants/trade';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import { sumAmounts, type Report } from '@/services/analytics.service';
 import { TopDyes } from './TopDyes';
 
@@ -33,7 +33,7 @@ function Figure({ label, values, tint }: { label: string; values: string[]; tint
 }
 
 export function ReportCards({ report }: { report: Report }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const { visits, newClients, consultations, takings, dyes, bars, span } = report;
   const added = <Figure tint="blue" label={t('analytics.newClients')} values={[format.number(newClients)]} />;

@@ -1,17 +1,17 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/Card';
 import { PieChart } from '@/components/charts/PieChart';
 import { Segments } from '@/components/Segments';
 import { CHART_COLORS } from '@/constants/palette';
 import { UNITS, type Unit } from '@/constants/trade';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import { rankDyes, sumAmounts, type DyeUse } from '@/services/analytics.service';
 
 const GROUPINGS = ['shade', 'brand'] as const;
 
 export function TopDyes({ dyes }: { dyes: DyeUse[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const [by, setBy] = useState<(typeof GROUPINGS)[number]>('shade');
   const [wanted, setWanted] = useState<Unit>('g');

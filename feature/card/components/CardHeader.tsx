@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { BackBar } from '@/components/layout/TitleBar';
@@ -8,6 +7,7 @@ import { MenuButton } from '@/components/MenuButton';
 import { Swatch } from '@/components/Swatch';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import { openEditor } from '../routes';
 import { useDeleteClient } from '../useDeleteClient';
 import { useOverview } from '../useOverview';
@@ -16,7 +16,7 @@ import { useReach } from '../useReach';
 const NO_BREAK_SPACE = '\u00a0';
 
 export function CardHeader(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const reach = useReach();
   const deleteClient = useDeleteClient(() => router.dismissTo('/'));

@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { Section } from '@/components/Card';
 import { IconLine } from '@/components/IconLine';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import { useOverview } from '../useOverview';
 import { useReach } from '../useReach';
 import { ClientFacts } from './ClientFacts';
 
 export function ClientDetails(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const reach = useReach();
   const { client, nextVisit } = useOverview();

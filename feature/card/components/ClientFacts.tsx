@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconLine } from '@/components/IconLine';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import type { Fields } from '@/schemas/records';
 
 export function ClientFacts({ client }: { client: Partial<Fields<'clients'>> }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const { phone, email, birthDate, notes } = client;
   return (

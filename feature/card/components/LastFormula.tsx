@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, QuietRow } from '@/components/Button';
 import { Section } from '@/components/Card';
 import { IconLine } from '@/components/IconLine';
@@ -8,11 +7,12 @@ import { BowlSummaries } from '@/feature/formula/MixtureSummary';
 import { ShareFormulaButton } from '@/feature/formula/ShareFormulaButton';
 import { PhotoStrip } from '@/feature/photos/components/PhotoStrip';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import { openEditor, repeat } from '../routes';
 import { useOverview } from '../useOverview';
 
 export function LastFormula(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const { client, formulaVisit, nextTimeNotes } = useOverview();
   const clientId = client.id;

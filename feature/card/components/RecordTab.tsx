@@ -1,6 +1,5 @@
 import isEqual from 'fast-deep-equal';
 import { memo, useMemo, type FunctionComponent, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/Button';
 import { Section } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
@@ -11,6 +10,7 @@ import type { Page } from '@/db/rows';
 import { useBookPages } from '@/hooks/useBookQuery';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import type { CardTable, Stored } from '@/schemas/records';
 import { openEditor } from '../routes';
 import { useOverview } from '../useOverview';
@@ -28,12 +28,12 @@ type TabTable = keyof typeof ICONS;
 const CARDS_ON_A_SCREEN = 6;
 
 export function NoRecords({ table }: { table: TabTable }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   return <Message icon={ICONS[table]} title={t(`records.${table}.empty`)} hint={t(`records.${table}.emptyHint`)} />;
 }
 
 export function AddRecordButton({ table }: { table: CardTable }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const clientId = useOverview().client.id;
   return (
     <FloatingBar>
@@ -50,7 +50,7 @@ interface DatedCardProps {
 
 /** A record under its date, with the button that edits it. */
 export function DatedCard({ table, record, children }: DatedCardProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const edit = (
     <IconButton
       icon="create-outline"

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { attempt } from '@/components/overlay/attempt';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import { useOverview } from '../useOverview';
 
 /** Hands a text to another app, under the client's name and its date. */
 export function ShareButton({ date, write }: { date: string; write(): string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const { outbox } = useAdapters();
   const { name } = useOverview().client;

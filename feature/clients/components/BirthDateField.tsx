@@ -1,6 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Section } from '@/components/Card';
 import { RowErrors } from '@/components/form/FieldError';
@@ -8,13 +7,14 @@ import { PickerField } from '@/components/form/PickerField';
 import { TextField } from '@/components/form/TextField';
 import { NOTHING } from '@/constants/signs';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import type { ClientFormValues } from '@/schemas/forms/clientForm';
 
 const MONTHS = Array.from({ length: 12 }, (_, index) => String(index + 1).padStart(2, '0'));
 
 /** Three fields and no calendar, because many clients give the day and keep the year to themselves. */
 export function BirthDateField(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const { control, getFieldState, trigger } = useFormContext<ClientFormValues>();
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -8,9 +7,10 @@ import { Text } from '@/components/Text';
 import { useOpenCard } from '@/feature/card/useOverview';
 import { useFormat } from '@/hooks/useFormat';
 import type { ListedClient } from '@/db/clientSearch';
+import { useWords } from '@/hooks/useWords';
 
 export function ClientRow({ item, onPress }: { item: ListedClient; onPress?(): unknown }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const openCard = useOpenCard();
   const { id, name, phone, level, lastVisit, nextVisit, alert, found } = item;

@@ -1,18 +1,18 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/Notice';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { LANGUAGES } from '@/locales';
 import type { ClientFormValues } from '@/schemas/forms/clientForm';
 import { usePreferences } from '@/store/preferences';
 
 /** Points out a client who may be the same person. It blocks nothing, since relatives share phones and names. */
 export function DuplicateNotice({ clientId }: { clientId: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { clientList } = useServices();
   const alphabet = usePreferences((state) => LANGUAGES[state.locale].alphabet);
   const { control } = useFormContext<ClientFormValues>();

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/Card';
 import { IconLine } from '@/components/IconLine';
 import { Notice } from '@/components/Notice';
@@ -12,6 +11,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useLongJob } from '@/hooks/useLongJob';
 import { useServices } from '@/hooks/useServices';
 import { useWhileInFront } from '@/hooks/useWhileInFront';
+import { useWords } from '@/hooks/useWords';
 import type { OpenedBackup } from '@/services/restore.service';
 import { JobButton } from './JobButton';
 
@@ -23,7 +23,7 @@ const TILES = [
 ] as const;
 
 export function BackupPreview({ backup }: { backup: OpenedBackup }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const describe = useRecordCounts();
   const whileInFront = useWhileInFront();

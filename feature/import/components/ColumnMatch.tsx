@@ -1,5 +1,4 @@
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Section } from '@/components/Card';
 import { Tag } from '@/components/Chip';
@@ -7,6 +6,7 @@ import { offerChoices, type Choice } from '@/components/overlay/choices';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { COLUMN_ROLES, DATE_ORDERS, type DateOrder } from '@/constants/import';
+import { useWords } from '@/hooks/useWords';
 import type { Sheet } from '@/services/import/grid';
 import { matchColumns, withRole, type Match, type MatchOptions } from '@/services/import/matchColumns';
 
@@ -56,7 +56,7 @@ const HEADER_CHOICES = 10;
 
 /** What the reader took the sheet, the header and each column for. Each can be corrected. */
 export function ColumnMatch({ sheets, reading: { sheet, match }, options, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const readAnew = (chosen = sheet, headerRow?: number): void =>
     onChange({ sheet: chosen, match: matchColumns(chosen, { ...options, headerRow }) });
 

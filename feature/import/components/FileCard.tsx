@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { MessageCard, type MessageProps } from '@/components/states/Message';
@@ -8,6 +7,7 @@ import { usePhotoBackupLimits } from '@/feature/export/usePhotoBackupLimits';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useFormat } from '@/hooks/useFormat';
 import { useLongJob } from '@/hooks/useLongJob';
+import { useWords } from '@/hooks/useWords';
 import { ImportError } from '@/services/import/importError';
 import type { IncomingFile } from '@/services/ports/device';
 import { RestoreError } from '@/services/restore/restoreError';
@@ -20,7 +20,7 @@ interface Props extends MessageProps {
 
 /** Has the colorist pick a file, and says why if it cannot be read. */
 export function FileCard({ button, open, ...message }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const photoLimits = usePhotoBackupLimits();
   const { pickFile } = useAdapters();

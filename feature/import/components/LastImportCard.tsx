@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { attempt } from '@/components/overlay/attempt';
 import { askToDelete, toast } from '@/components/overlay/overlays';
 import { MessageCard } from '@/components/states/Message';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 
 export function LastImportCard(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { imports } = useServices();
   const { data: last } = useBookQuery([['clients'], 'lastImport'], imports.last);
   if (!last) return null;

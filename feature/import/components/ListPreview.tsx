@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Section } from '@/components/Card';
 import { Notice } from '@/components/Notice';
@@ -9,6 +8,7 @@ import { ClientFacts } from '@/feature/card/components/ClientFacts';
 import { useFormat } from '@/hooks/useFormat';
 import { useLongJob } from '@/hooks/useLongJob';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import type { Client } from '@/schemas/records';
 import { gainsOf, type OpenedList } from '@/services/import.service';
 import { isNameRole } from '@/services/import/columnRoles';
@@ -25,7 +25,7 @@ const NOBODY: ClientList<Client> = { clients: [], skipped: [], shortened: [] };
 
 /** How a client list reads, with the means to correct that, and the button that imports it. */
 export function ListPreview({ list, onDone }: { list: OpenedList; onDone(): void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const { imports } = useServices();
   const { fileName, sheets, existing } = list;

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Section } from '@/components/Card';
 import { Text } from '@/components/Text';
+import { useWords } from '@/hooks/useWords';
 
 interface Props {
   title: string;
@@ -13,7 +13,7 @@ interface Props {
 
 /** Rows of a file that the colorist should know about, a few at first. */
 export function RowNotes({ title, hint, notes }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const [shown, setShown] = useState(10);
   if (notes.length === 0) return null;
   return (

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { attempt } from '@/components/overlay/attempt';
 import { ask } from '@/components/overlay/overlays';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { addressToConfirm } from '@/schemas/api/accounts';
 import { useMembership } from '@/store/membership';
 import { GridTile, TileGroup } from './TileGroup';
 
 export function AccountTiles(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { signOut } = useServices().account;
   const account = useMembership((state) => state.account);
 

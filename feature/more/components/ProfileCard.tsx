@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Tag } from '@/components/Chip';
@@ -9,10 +8,11 @@ import { Text } from '@/components/Text';
 import { ProfilePhoto } from '@/feature/profile/ProfilePhoto';
 import { useProfile } from '@/feature/profile/useProfile';
 import { countryName } from '@/helpers/regions';
+import { useWords } from '@/hooks/useWords';
 import { useMembership } from '@/store/membership';
 
 export function ProfileCard(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { data: profile } = useProfile();
   const { isPro, account } = useMembership();
   const place = [profile?.city, profile?.country && countryName(profile.country, profile.locale)]

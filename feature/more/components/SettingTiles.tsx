@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { attempt } from '@/components/overlay/attempt';
 import { offerChoices, type Choice } from '@/components/overlay/choices';
 import { THEMES } from '@/constants/book';
@@ -7,6 +6,7 @@ import { ALLERGY_TEST, OXIDANT_SCALES, UNITS } from '@/constants/trade';
 import { LockTile } from '@/feature/lock/LockTile';
 import { currencyCodes, currencyName } from '@/helpers/regions';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { LANGUAGES, LOCALE_TAGS } from '@/locales';
 import type { Preferences } from '@/services/profile.service';
 import { usePreferences } from '@/store/preferences';
@@ -33,7 +33,7 @@ function Setting<Value extends string>({
 }
 
 export function SettingTiles(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { profile } = useServices();
   const current = usePreferences();
   const save = (change: Partial<Preferences>): Promise<void> => attempt(() => profile.save(change));

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/Text';
 import type { ShownPhoto } from '@/db/photoRows';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import { Thumbnail } from './Thumbnail';
 
 interface Props {
@@ -16,7 +16,7 @@ const STEP = 80;
 
 /** All of a client's photos in a row that scrolls, and starts with the chosen one in view. */
 export function Filmstrip({ photos, chosen, onChoose }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const inView = Math.ceil(useWindowDimensions().width / STEP);
   const [first] = useState(Math.max(0, Math.min(photos.indexOf(chosen) - 1, photos.length - inView)));

@@ -1,17 +1,17 @@
 import type { ReactNode, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { StoredImage } from '@/components/StoredImage';
 import { Text } from '@/components/Text';
 import { Zoomable, type Zoom } from '@/components/Zoomable';
 import type { ShownPhoto } from '@/db/photoRows';
+import { useWords } from '@/hooks/useWords';
 import { photoPath } from '@/services/photos/photoStore';
 import { usePhotoName } from '../usePhotoName';
 
 /** A whole photo on neutral gray, with nothing laid over it. */
 export function PhotoPane({ photo, ref }: { photo: ShownPhoto; ref?: Ref<Zoom> }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const name = usePhotoName()(photo).join(', ');
   return (
     <View className="flex-1 justify-center bg-photo-ground">

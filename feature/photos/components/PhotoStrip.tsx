@@ -1,10 +1,10 @@
 import { useDeferredValue, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useOverview } from '@/feature/card/useOverview';
 import { fewOf } from '@/helpers/photoChoice';
+import { useWords } from '@/hooks/useWords';
 import { openViewer } from '../routes';
 import { Thumbnail, THUMBNAIL_FRAME } from './Thumbnail';
 
@@ -12,7 +12,7 @@ const IN_A_ROW = 4;
 
 /** A row of the photos of a visit or a strand test on the open card. */
 export function PhotoStrip({ parentId }: { parentId: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { client, photos } = useOverview();
   const own = photos.filter((photo) => photo.parentId === parentId);
   // The formula is what the colorist came for. The row holds its place, and is filled a moment later.

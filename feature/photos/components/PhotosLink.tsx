@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LinkRow } from '@/components/LinkRow';
 import { useOverview } from '@/feature/card/useOverview';
+import { useWords } from '@/hooks/useWords';
 import { openGallery } from '../routes';
 
 export function PhotosLink(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { client, photos } = useOverview();
   return (
     <LinkRow

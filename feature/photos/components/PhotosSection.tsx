@@ -1,6 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { Section } from '@/components/Card';
@@ -12,6 +11,7 @@ import type { ShownPhoto } from '@/db/photoRows';
 import { useOverviewQuery } from '@/feature/card/useOverview';
 import { usePalette } from '@/hooks/usePalette';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import type { PhotoChanges } from '@/schemas/forms/photoChanges';
 import { photoPath } from '@/services/photos/photoStore';
 import { usePhotoName } from '../usePhotoName';
@@ -19,7 +19,7 @@ import { useIsPickingPhotos, usePickPhotos } from '../usePickPhotos';
 import { Thumbnail } from './Thumbnail';
 
 function PickButtons({ stage, onPicked }: { stage?: PhotoStage; onPicked(ids: string[]): void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { accent } = usePalette();
   const { pick, busyWith } = usePickPhotos(onPicked);
   const look = { tone: 'accent', disabled: useIsPickingPhotos(), className: 'bg-accent-tint' } as const;
@@ -43,7 +43,7 @@ function PickButtons({ stage, onPicked }: { stage?: PhotoStage; onPicked(ids: st
 }
 
 function Thumbnails({ photos, onRemove }: { photos: ShownPhoto[]; onRemove(id: string): void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const nameOf = usePhotoName();
   const open = (photo: ShownPhoto): void =>
     showSheet({
@@ -91,7 +91,7 @@ interface Props {
 
 /** The photos of the record that a form edits. What is done here takes effect with Save, like the rest of the form. */
 export function PhotosSection({ clientId, parentId, hasStages }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { hold, sweep } = useServices().clientPhotos;
   const { control, getValues } = useFormContext<{ date: string; photos: PhotoChanges }>();
   const { value: changes, onChange } = useController({ control, name: 'photos' }).field;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { StoredImage } from '@/components/StoredImage';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { ShownPhoto } from '@/db/photoRows';
+import { useWords } from '@/hooks/useWords';
 import { photoPath } from '@/services/photos/photoStore';
 import { usePhotoName } from '../usePhotoName';
 
@@ -20,7 +20,7 @@ export const THUMBNAIL_FRAME =
   'h-[72px] w-[72px] shrink items-center justify-center overflow-hidden rounded-2xl bg-tile';
 
 export function Thumbnail({ photo, onPress, isChosen }: Props): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { id, stage, isHere } = photo;
   const label = [...usePhotoName()(photo), ...(isHere ? [] : [t('photos.waiting')])].join(', ');
   const face = (

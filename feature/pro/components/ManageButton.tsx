@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { attempt } from '@/components/overlay/attempt';
 import { onForeground } from '@/hooks/asTimePasses';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { useMembership } from '@/store/membership';
 
 export function ManageButton(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { billing, links, subscriptionsUrl } = useAdapters();
   const { pro } = useServices();
 

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/Card';
 import { TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { RequestForm } from '@/feature/account/components/RequestForm';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { redeemRequest } from '@/schemas/api/entitlements';
 import { useWelcomeToPro } from '../useWelcomeToPro';
 
 export function PromoCodeSection(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { pro } = useServices();
   const welcome = useWelcomeToPro();
   const form = useSchemaForm(() => [redeemRequest, { code: '' }]);

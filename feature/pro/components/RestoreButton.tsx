@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/overlay/overlays';
 import { RequestButton } from '@/feature/account/components/RequestButton';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { useMembership } from '@/store/membership';
 
 export function RestoreButton(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { pro } = useServices();
 
   async function restore(): Promise<void> {

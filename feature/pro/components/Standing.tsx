@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/Notice';
 import { RequestButton } from '@/feature/account/components/RequestButton';
 import { TRUSTED_OFFLINE_DAYS } from '@/helpers/proStanding';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import { useMembership } from '@/store/membership';
 
 /** Where the user stands with Pro, unless they have never had it. */
 export function Standing(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const { pro } = useServices();
   const { state, until, endsAt } = useMembership();

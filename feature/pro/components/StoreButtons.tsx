@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { toast } from '@/components/overlay/overlays';
 import { Text } from '@/components/Text';
 import { useRequest } from '@/feature/account/useRequest';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 import type { Billing } from '@/services/ports/billing';
 import { useMembership } from '@/store/membership';
 import { useWelcomeToPro } from '../useWelcomeToPro';
@@ -14,7 +14,7 @@ import { useWelcomeToPro } from '../useWelcomeToPro';
 type Way = 'purchase' | 'redeemOfferCode';
 
 export function StoreButtons({ billing }: { billing: Billing }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { pro } = useServices();
   const canBuy = useMembership(({ state }) => state === 'free' || state === 'ended');
   const isWaiting = useMembership((state) => state.unsentReceipts.length > 0);

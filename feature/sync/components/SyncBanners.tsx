@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
+import { useWords } from '@/hooks/useWords';
 import { holdOf } from '@/services/sync/status';
 import { useMembership } from '@/store/membership';
 import { usePreferences } from '@/store/preferences';
@@ -10,7 +10,7 @@ import { useSyncProgress } from '../useSyncStatus';
 
 /** Halfway through a transfer a client can be deleted and their records not yet, so nobody is called recovered then. */
 export function SyncBanners(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const progress = useSyncProgress();
   const hold = useMembership(holdOf);
   const entitlements = useMembership((state) => state.entitlements);

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LinkRow } from '@/components/LinkRow';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 
 /** Leads to the earlier versions of the whole book or, if it has any, of one client's card. */
 export function VersionsLink({ clientId }: { clientId?: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { versions } = useServices();
   const { data: count } = useBookQuery([['earlierVersions'], 'count', clientId], () => versions.count(clientId));
   if (clientId && !count) return null;

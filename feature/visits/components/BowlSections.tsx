@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { Section } from '@/components/Card';
@@ -11,10 +10,11 @@ import { LIMITS } from '@/constants/limits';
 import { MixtureEditor } from '@/feature/formula/MixtureEditor';
 import { useEditorContext } from '@/feature/formula/useEditorContext';
 import { TypeItButton } from '@/feature/typing/TypeItButton';
+import { useWords } from '@/hooks/useWords';
 import { bowlToForm, isBlankBowl, type VisitFormValues } from '@/schemas/forms/visitForm';
 
 export function BowlSections(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const context = useEditorContext();
   const { control, getValues } = useFormContext<VisitFormValues>();
   const { fields, append, remove } = useFieldArray({ control, name: 'bowls' });

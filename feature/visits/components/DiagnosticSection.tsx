@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Section } from '@/components/Card';
 import { PickerField } from '@/components/form/PickerField';
@@ -10,11 +9,12 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { NOTHING } from '@/constants/signs';
 import { LEVELS, POROSITIES } from '@/constants/trade';
+import { useWords } from '@/hooks/useWords';
 import type { VisitFormValues } from '@/schemas/forms/visitForm';
 
 /** Five swatches to a row on a phone, where ten would be too narrow for a gloved thumb. A second tap clears. */
 function LevelField({ name }: { name: 'naturalLevel' | 'currentLevel' }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { control } = useFormContext<VisitFormValues>();
   const { value, onChange } = useController({ control, name: `diagnostic.${name}` }).field;
   const title = t(`diagnostic.${name}`);
@@ -44,7 +44,7 @@ function LevelField({ name }: { name: 'naturalLevel' | 'currentLevel' }): ReactN
 }
 
 export function DiagnosticSection(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { control } = useFormContext<VisitFormValues>();
   const porosities = POROSITIES.map((value) => ({ value, label: t(`porosity.${value}`) }));
   return (

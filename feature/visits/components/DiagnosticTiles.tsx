@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconLine } from '@/components/IconLine';
 import { Swatch } from '@/components/Swatch';
 import { Tile, TileRow } from '@/components/Tile';
 import type { Level } from '@/constants/trade';
+import { useWords } from '@/hooks/useWords';
 import type { Diagnostic } from '@/schemas/records';
 
 function LevelTile({ label, level }: { label: string; level: Level }): ReactNode {
@@ -15,7 +15,7 @@ function LevelTile({ label, level }: { label: string; level: Level }): ReactNode
 }
 
 export function DiagnosticTiles({ diagnostic }: { diagnostic: Diagnostic }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const { naturalLevel, currentLevel, grayPct, porosity, undertone } = diagnostic;
   return (
     <>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconLine } from '@/components/IconLine';
 import { NOTHING } from '@/constants/signs';
 import type { FormulaChange } from '@/formula/changes';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 
 const signed = (by: number, print: (size: number) => string): string => (by > 0 ? '+' : '−') + print(Math.abs(by));
 
@@ -12,7 +12,7 @@ function fromTo<Value>({ from, to }: Record<'from' | 'to', readonly Value[]>, pr
 }
 
 export function FormulaChanges({ changes, namesBowls }: { changes: FormulaChange[]; namesBowls: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const minutes = (value: number): string => t('units.minutes', { value });
   const nameOf = ({ bowl }: FormulaChange): string =>

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Section } from '@/components/Card';
 import { Swatch } from '@/components/Swatch';
 import { Text } from '@/components/Text';
 import type { Level } from '@/constants/trade';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 
 /** A swatch for each visit, as tall as its level is light. */
 export function LevelHistory({ levels }: { levels: { id: string; date: string; level: Level }[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   return (
     <View className="pb-2">

@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { IconLine } from '@/components/IconLine';
 import { useOverviewQuery } from '@/feature/card/useOverview';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import type { StrandTest, Visit } from '@/schemas/records';
 
 /** Over a new visit: what it is a copy of, and what the colorist meant to do next time. */
 export function NextTimeNotes({ clientId, source }: { clientId: string; source?: Visit | StrandTest }): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const current = useOverviewQuery(clientId).data?.nextTimeNotes;
   // Saving this visit changes them, a moment before its editor closes.

@@ -1,18 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { TextField } from '@/components/form/TextField';
 import { PROCEDURES } from '@/constants/trade';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import type { VisitFormValues } from '@/schemas/forms/visitForm';
 
 const SHOWN_AT_FIRST = 5;
 
 export function ProceduresField(): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const { control, getValues } = useFormContext<VisitFormValues>();
   const { value: chosen, onChange } = useController({ control, name: 'procedures' }).field;

@@ -1,18 +1,18 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Tag } from '@/components/Chip';
 import { IconLine } from '@/components/IconLine';
 import { Text } from '@/components/Text';
 import { BowlSummaries } from '@/feature/formula/MixtureSummary';
 import { useFormat } from '@/hooks/useFormat';
+import { useWords } from '@/hooks/useWords';
 import type { Fields } from '@/schemas/records';
 import { useToday } from '@/store/today';
 import { DiagnosticTiles } from './DiagnosticTiles';
 
 /** Children go under the formula. */
 export function VisitFacts({ visit, children }: PropsWithChildren<{ visit: Fields<'visits'> }>): ReactNode {
-  const { t } = useTranslation();
+  const t = useWords();
   const format = useFormat();
   const isUpcoming = visit.date > useToday();
   const { procedures, price, currency, diagnostic, resultNotes, nextTime } = visit;
