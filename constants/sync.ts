@@ -15,6 +15,9 @@ export const SYNC_LIMITS = {
 /** The table of what lost to a concurrent change. An id in it is `table:id:rev` of the version that lost. */
 export const EARLIER_VERSIONS = 'earlierVersions';
 
+/** Stands in the `replaces` of a stub that was erased on purpose. No version has it as its rev. */
+export const ERASURE_MARK = '00000000-0000-0000-0000-000000000000';
+
 /**
  * A compressed push is marked by its type, because React Native on Android drops `Content-Encoding` from a binary
  * body. Text shorter than `fromLength` fits one packet as it is.

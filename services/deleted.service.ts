@@ -7,12 +7,13 @@ import type { Book } from '@/db/book';
 import type { Db } from '@/db/connection';
 import { wasMerged } from '@/db/mergedCards';
 import { photosOf, takesPhotos, wentWithParent } from '@/db/photoRows';
-import { columnsOf, contentOf, hasLiveRecords, keyedBy, type Page, type RecordKey, type RecordRow } from '@/db/rows';
+import { contentOf, hasLiveRecords, keyedBy, type Page, type RecordKey, type RecordRow } from '@/db/rows';
 import { among } from '@/db/sqlLists';
 import { contactLinks, drafts, records, unreadable } from '@/db/tables';
 import { countBy } from '@/helpers/countBy';
 import { daysAfter } from '@/helpers/entitlements';
 import { withClientNames, type NamedRecord } from './namedRecords';
+import { erasureOf } from './sync/erasures';
 
 export interface DeletedRecord extends NamedRecord {
   keptUntil: string;
@@ -111,13 +112,7 @@ export function createDeletedService(book: Book): DeletedService {
           .select()
           .from(records)
           .where(and(eq(records.table, EARLIER_VERSIONS), among(sql`${records.data} ->> 'recordId'`, ids)));
-        const deletedAt = writer.now.toISOString();
-        await writer.put(
-          [...rows, ...versions].map((stored) => ({
-            stored,
-            row: { ...stored, ...columnsOf(null), ...writer.stamp(stored), deletedAt },
-          }))
-        );
+        await writer.put([...rows, ...versions].map((stored) => ({ stored, row: erasureOf(writer, stored) })));
         await db.delete(drafts).where(or(among(drafts.id, ids), eq(drafts.clientId, key.id)));
         await db.delete(unreadable).where(keyedBy(rows, unreadable));
         await db.delete(contactLinks).where(eq(contactLinks.clientId, key.id));

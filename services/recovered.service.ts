@@ -8,12 +8,12 @@ import type { NamedRecord } from './namedRecords';
 /** A client who was deleted on one device, with what another added to the card meanwhile. */
 export interface RecoveredClient {
   id: string;
-  /** There is none if the purge came first. */
+  /** There is none if the client was erased, or if no device with new records still had their details. */
   name?: string;
   records: NamedRecord[];
 }
 
-/** To delete one for good, remove the client again. */
+/** To decline one, remove the client again, which deletes the recovered records too. */
 export interface RecoveredService {
   list(): Promise<RecoveredClient[]>;
   keep(id: string, nameIfPurged: string): Promise<void>;

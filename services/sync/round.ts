@@ -7,9 +7,10 @@ import { batchAfter, countQueued, reject, setPending, stillAsSent, type Queued }
 import { receive, setAsideWhole } from '@/db/sync/receive';
 import type { Writer } from '@/db/writer';
 import { pause } from '@/helpers/pause';
-import type { PullReply, PushReply } from '@/schemas/api/sync';
+import type { PullReply, PushReply, SyncRecord } from '@/schemas/api/sync';
 import type { Membership } from '../membership';
 import { BackendError, type BackendApi } from '../ports/backendApi';
+import { upholdErasures } from './erasures';
 
 export interface Progress {
   direction: 'down' | 'up';
@@ -27,6 +28,12 @@ interface RoundOptions {
   onProgress(progress: Progress): void;
 }
 
+/** How far a pull has got: the page that is on its way, and how many records are written. */
+interface Download {
+  next?: Promise<PullReply>;
+  done: number;
+}
+
 const MOST_IN_A_COMMIT = 10_000;
 const NEXT_PAGE_MS = 100;
 /** Lets a batch leave before the thread is busy packing the next. */
@@ -39,6 +46,11 @@ export class RoundOutdated extends Error {}
 function early<Reply>(request: Promise<Reply>): Promise<Reply> {
   request.catch(() => undefined);
   return request;
+}
+
+async function takeIn(writer: Writer, records: SyncRecord[]): Promise<void> {
+  await upholdErasures(writer, records);
+  await receive(writer, records);
 }
 
 /**
@@ -73,42 +85,40 @@ export class Round {
   }
 
   private async pull(waitUntil?: AbortSignal): Promise<void> {
-    const { book, signal, onProgress } = this.options;
-    const wait = waitUntil && SYNC_LIMITS.waitSeconds;
-    let next: Promise<PullReply> | undefined = this.call((api) =>
-      api.pull({ since: this.binding.cursor, wait }, waitUntil ?? signal)
-    );
-    if ((await next).cursor === this.binding.cursor) return;
-    let done = 0;
-
-    const take = async (writer: Writer, { records, unreadable, cursor, more, remaining }: PullReply): Promise<void> => {
-      next = more ? early(this.call((api) => api.pull({ since: cursor }, signal))) : undefined;
-      const total = done + records.length + remaining;
-      onProgress({ direction: 'down', done, total });
-      // The request leaves, and the screen gets a turn, before the page is written.
-      if (more) await pause(0);
-      await receive(writer, records);
-      await setAsideWhole(writer, unreadable);
-      if (!more) await followMerges(writer);
-      await this.note(writer, { cursor });
-      done += records.length;
-      onProgress({ direction: 'down', done, total });
-    };
-
-    // A commit costs more as the book grows. So later pages share one, while they keep coming and no screen is waiting.
-    while (next) {
-      const first: PullReply = await next;
-      const commitAt = done + Math.min(done * 2, MOST_IN_A_COMMIT);
-      await this.write((writer) =>
-        writer.inBulk(async () => {
-          for (let page: PullReply | void = first; page;) {
-            await take(writer, page);
-            if (done >= commitAt || book.isWaitedFor()) return;
-            page = await Promise.race([next?.catch(() => undefined), pause(NEXT_PAGE_MS)]);
-          }
-        })
-      );
+    const request = { since: this.binding.cursor, wait: waitUntil && SYNC_LIMITS.waitSeconds };
+    const first = this.call((api) => api.pull(request, waitUntil ?? this.options.signal));
+    if ((await first).cursor === this.binding.cursor) return;
+    const download: Download = { next: first, done: 0 };
+    while (download.next) {
+      const page = await download.next;
+      await this.write((writer) => writer.inBulk(() => this.fillCommit(writer, page, download)));
     }
+  }
+
+  /** A commit costs more as the book grows. So later pages share one, while they keep coming and no screen is waiting. */
+  private async fillCommit(writer: Writer, first: PullReply, download: Download): Promise<void> {
+    const commitAt = download.done + Math.min(download.done * 2, MOST_IN_A_COMMIT);
+    for (let page: PullReply | void = first; page;) {
+      await this.takePage(writer, page, download);
+      if (download.done >= commitAt || this.options.book.isWaitedFor()) return;
+      page = await Promise.race([download.next?.catch(() => undefined), pause(NEXT_PAGE_MS)]);
+    }
+  }
+
+  private async takePage(writer: Writer, page: PullReply, download: Download): Promise<void> {
+    const { signal, onProgress } = this.options;
+    const { records, unreadable, cursor, more, remaining } = page;
+    download.next = more ? early(this.call((api) => api.pull({ since: cursor }, signal))) : undefined;
+    const total = download.done + records.length + remaining;
+    onProgress({ direction: 'down', done: download.done, total });
+    // The request leaves, and the screen gets a turn, before the page is written.
+    if (more) await pause(0);
+    await takeIn(writer, records);
+    await setAsideWhole(writer, unreadable);
+    if (!more) await followMerges(writer);
+    await this.note(writer, { cursor });
+    download.done += records.length;
+    onProgress({ direction: 'down', done: download.done, total });
   }
 
   private async push(): Promise<void> {
@@ -151,7 +161,7 @@ export class Round {
         if (result?.status === 'deferred') this.wasDeferred = true;
         if (result?.status === 'rejected') await reject(writer, record, result.reason);
       }
-      await receive(
+      await takeIn(
         writer,
         results.flatMap((result) => (result.status === 'superseded' && result.winner) || [])
       );
