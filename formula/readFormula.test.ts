@@ -166,9 +166,19 @@ function stepsToRead(text) {
   return steps;
 }
 
-test.each(['30g 6N + ', '6g ', '10V ', '1', '1:', 'word ', '6N + 1:2 ', '6% ', 'roots ', '60g 6% + 6N + '])(
-  'steps grow in line with the length of %j repeated',
-  (piece) => {
-    expect(stepsToRead(''.padEnd(8000, piece)) / stepsToRead(''.padEnd(2000, piece))).toBeLessThan(4.5);
-  }
-);
+test.each([
+  '30g 6N + ',
+  '6g ',
+  '10V ',
+  '1',
+  '1:',
+  'word ',
+  '6N + 1:2 ',
+  '6% ',
+  'roots ',
+  '60g 6% + 6N + ',
+  '6N 6% and ',
+  'use word ',
+])('steps grow in line with the length of %j repeated', (piece) => {
+  expect(stepsToRead(''.padEnd(8000, piece)) / stepsToRead(''.padEnd(2000, piece))).toBeLessThan(4.5);
+});

@@ -20,8 +20,9 @@ export function readInDetail(text: string): BowlReading[] {
   }
   const readings: BowlReading[] = [];
   for (const section of sectionsOf(tokenize(text))) {
-    const mixtures = mixturesOf(text, section.tokens);
-    const labelled = spanOf(section.label).start > spanOf(section.tokens).start ? mixtures.at(-1) : mixtures[0];
+    const endsInLabel = spanOf(section.label).start > spanOf(section.tokens).start;
+    const mixtures = mixturesOf(text, section.tokens, endsInLabel);
+    const labelled = endsInLabel ? mixtures.at(-1) : mixtures[0];
     for (const facts of mixtures) {
       const label = facts === labelled ? section.label : [];
       const span = spanOf([...label, ...facts].sort((a, b) => a.start - b.start));

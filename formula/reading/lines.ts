@@ -3,7 +3,7 @@ import { FRACTION } from './numbers';
 import { spanOf, textAt, unquote } from './spelling';
 import type { LineFact, ReadLine, Token } from './types';
 
-const LONGEST_NAME = 6;
+export const LONGEST_NAME = 6;
 /** In `1.5 6N` or `3/4 6N` the first number is more likely an amount than a second shade. */
 const MAY_BE_AMOUNT = new RegExp(`^(\\d+([.,][257]?5)?|${FRACTION})$`);
 
@@ -40,7 +40,7 @@ function lineOf(source: string, runs: Token[][], heading: Token[] = []): LineFac
   const additive = tokens.some(isAdditive);
   const shadeAt = additive && name.at(-1)?.kind !== 'quoted' ? 0 : Math.max(0, name.map(isCode).lastIndexOf(true));
   const isUnclear = name.length > LONGEST_NAME || name.some(isLooseNumber) || (shadeAt > 0 && heading.length > 0);
-  if (isUnclear) return undefined;
+  if (isUnclear || [...heading, ...name].some(({ isProse }) => isProse)) return undefined;
   const brand = [...heading, ...name.slice(0, shadeAt)];
   const line: ReadLine = {
     ...(brand.length > 0 && { brand: nameOf(source, brand) }),

@@ -1,8 +1,9 @@
 import { volToPct } from '@/constants/oxidant';
 import { digitsOf } from '@/helpers/fold';
+import { bowlsOf, type Boundary, type Stretch } from './boundaries';
 import { factsOf, unread } from './clause';
 import { isColor, isOfFormula, isQuantity, isUnmeasured, ofKind } from './kinds';
-import { clausesOf, isShadeLike } from './sections';
+import { clausesOf, isShadeLike, type Clause } from './sections';
 import type { Fact, Token } from './types';
 
 /** How the colorist writes, which tells `6g` the amount from `6g` the shade. */
@@ -10,6 +11,13 @@ interface Habits {
   weighs: boolean;
   writesCapitalG: boolean;
   amountFirst?: boolean;
+}
+
+/** A stretch, with what it has shown so far. */
+interface OpenStretch extends Stretch {
+  hasStops?: boolean;
+  hasStrength?: boolean;
+  isWeighed?: boolean;
 }
 
 const closesBowl = ofKind('strength', 'developer', 'noDeveloper', 'ratio', 'minutes');
@@ -64,18 +72,37 @@ function readClause(source: string, tokens: Token[], opensBowl: boolean, habits:
   return before && after && [...before, ...after];
 }
 
-/** The facts of each mixture in a section. A color opens a new one once the last has its developer or its time. */
-export function mixturesOf(source: string, tokens: Token[]): Fact[][] {
+/** Beside weighed colors, the percent of `+ clear 10%` may be its share of them. */
+function mayBeShare(facts: Fact[]): boolean {
+  return facts.some((fact, index) => {
+    const next = facts[index + 1];
+    return fact.kind === 'line' && isUnmeasured(fact) && next?.kind === 'strength' && /[%％]/.test(next.text);
+  });
+}
+
+/** A full stop or a line break ends a bowl for certain only if none parts the bowl itself. */
+function boundaryBefore({ after, afterWord }: Clause, isClosed: boolean, hasStops: boolean): Boundary {
+  if (after === 'plus') return 'and';
+  if (after === 'then') return afterWord && !isClosed ? 'pause' : 'break';
+  return after === 'stop' && !hasStops ? 'break' : 'pause';
+}
+
+/**
+ * The facts of each mixture in a section. A color may open a new one once the last has its developer or its time.
+ * `endsInLabel` says that the last has a name of its own.
+ */
+export function mixturesOf(source: string, tokens: Token[], endsInLabel: boolean): Fact[][] {
   const sureAmounts = tokens.filter(({ kind, doubt }) => kind === 'amount' && !doubt);
   const habits: Habits = {
     weighs: sureAmounts.length > 0,
     writesCapitalG: sureAmounts.some(({ text }) => text.includes('G')),
   };
   const lastStrengthAt = tokens.filter(ofKind('strength')).at(-1)?.start ?? -1;
-  let mixture: Fact[] = [];
-  const mixtures = [mixture];
+  let stretch: OpenStretch = { after: 'break', facts: [] };
+  const stretches = [stretch];
   let state: 'empty' | 'open' | 'closed' = 'empty';
-  for (const { after, tokens: clause } of clausesOf(tokens)) {
+  for (const whole of clausesOf(tokens)) {
+    const { after, afterWord, tokens: clause } = whole;
     const mayOpen: boolean = (state === 'closed' && after !== 'plus') || (state !== 'empty' && after === 'then');
     const opensBowl: boolean = state === 'empty' || (mayOpen && lastStrengthAt > (clause[0]?.start ?? 0));
     const isAfterword: boolean = mayOpen && !opensBowl && clause.every(mayBeProse);
@@ -84,20 +111,25 @@ export function mixturesOf(source: string, tokens: Token[]): Fact[][] {
     const read: Fact[] | undefined = isAfterword
       ? undefined
       : readClause(source, withNamedVolumes(clause), opensBowl, habits);
-    const facts: Fact[] = read ?? (isLoneAmount ? clause : [unread(clause, 'notUnderstood', mayHoldColor)]);
+    let facts: Fact[] = read ?? (isLoneAmount ? clause : [unread(clause, 'notUnderstood', mayHoldColor)]);
     const holdsColor = (fact: Fact): boolean =>
       fact.kind === 'unread' ? fact.mayHoldColor && opensBowl : isColor(fact);
-    if (mayOpen && facts.some(holdsColor)) {
-      mixture = [];
-      mixtures.push(mixture);
-      state = 'empty';
+    if ((mayOpen || (state === 'closed' && stretch.hasStrength && afterWord)) && facts.some(holdsColor)) {
+      stretch = { after: boundaryBefore(whole, state === 'closed', !!stretch.hasStops), facts: [] };
+      stretches.push(stretch);
+      if (mayOpen) state = 'empty';
     }
+    if (after === 'stop' && state === 'open') stretch.hasStops = true;
+    if (stretch.isWeighed && mayBeShare(facts)) facts = [unread(clause, 'ambiguous', true)];
     for (const fact of facts) {
-      mixture.push(fact);
+      stretch.facts.push(fact);
+      if (fact.kind === 'strength') stretch.hasStrength = true;
+      if (isColor(fact) && fact.line.amount) stretch.isWeighed = true;
       if (fact.kind === 'line' && !isUnmeasured(fact)) habits.amountFirst = fact.end === fact.name.at(-1)?.end;
       if (state === 'empty' && holdsColor(fact)) state = 'open';
       if (state === 'open' && closesBowl(fact)) state = 'closed';
     }
   }
-  return mixtures;
+  if (endsInLabel && stretch.after === 'pause') stretch.after = 'break';
+  return bowlsOf(stretches);
 }

@@ -1,6 +1,6 @@
 import { LIMITS } from '@/constants/limits';
 import { readDecimal } from '@/schemas/forms/typedText';
-import { NUMERALS } from './numerals';
+import { AND_A_HALF, NUMERALS } from './numerals';
 import { anyOf, entriesOf, LETTER, markNumerals } from './spelling';
 import { MEASURE_WORDS } from './vocabulary';
 
@@ -11,10 +11,12 @@ const AND = anyOf(MEASURE_WORDS.and);
 export const POINT = ` ${anyOf(MEASURE_WORDS.point)} `;
 const HALF = anyOf(...NUMERALS.flatMap(([value, list]) => (value === 0.5 ? list : [])));
 const NUMERAL = `[A-Z_\\u0400-\\u042f]{2,20}(?!${LETTER})`;
-const SPELLED = `${NUMERAL}(?:(?: ${AND} |${POINT}|[ -])${NUMERAL}){0,5}`;
+/** The half of `one to two half an hour` begins another number. */
+const PLUS_HALF = `(?: ${AND} ${HALF}| ${anyOf(AND_A_HALF)})`;
+const SPELLED = `${NUMERAL}(?:${PLUS_HALF}|(?: ${AND} |${POINT}|[ -])(?!${HALF})${NUMERAL}){0,5}`;
 
 export const DECIMAL = '(?:\\d{1,9}(?:[.,]\\d{1,9})?|(?<![^-\\s(+:,;/&=])\\.\\d{1,9})';
-export const NUMBER = `(?:\\d{1,3} (?:${AND} )?${HALF}|\\d{1,3}${POINT}\\d{1,3}|(?:\\d{1,3} {1,2}| )?\\d⁄\\d{1,2}|${DECIMAL}|${SPELLED})`;
+export const NUMBER = `(?:\\d{1,3}${PLUS_HALF}|\\d{1,3}${POINT}\\d{1,3}|(?:\\d{1,3} {1,2}| )?\\d⁄\\d{1,2}|${DECIMAL}|${SPELLED})`;
 /** Only the fractions of a measuring cup, since `7/1` and `5/4` are shades. */
 export const FRACTION = `(?:\\d{1,2}(?: ${AND} |[ -]))?(?:1/2|[12]/3|[13]/4|[1357]/8|1/16|1/32)`;
 

@@ -1,8 +1,12 @@
+/** A half that adds to the number before it with no "and" between. */
+export const AND_A_HALF = 'buçuk';
+
 /** Numbers as dictation spells them. Those in between are sums, as in "thirty five" and "one and a half". */
 export const NUMERALS: [number, string][] = [
   [
     0.5,
-    'half, a half, one half, medio, media, meio, meia, demi, demie, halbe, mezzo, mezza, pół, половиной, buçuk, yarım',
+    `half, a half, one half, medio, media, meio, meia, demi, demie, un demi, une demi, halbe, eine halbe, mezzo, mezza,
+      pół, половиной, yarım, ${AND_A_HALF}`,
   ],
   [1, 'one, un, uno, una, um, uma, une, ein, eins, eine, jeden, jedna, jednego, один, одна, одному, одного, bir'],
   [1.5, 'anderthalb, eineinhalb, półtora, полтора, полторы, полутора, півтора'],

@@ -2,11 +2,14 @@ import { LIMITS } from '@/constants/limits';
 import { isCode, isFiller, isOfFormula, isQuantity, isSeparator, ofKind } from './kinds';
 import { isLowercase } from './lines';
 import { spanOf } from './spelling';
+import { withoutStrayWords } from './strayWords';
 import type { Separator, Token } from './types';
 
 /** What stands between two separators. `after` is the strongest separator before it. */
 export interface Clause {
   after: Separator;
+  /** That separator is a word, such as `and` or `then`, and says less than a sign or an empty line. */
+  afterWord?: boolean;
   tokens: Token[];
 }
 
@@ -87,7 +90,7 @@ function withBrandsJoined(clauses: Clause[]): Clause[] {
     const head = joined.at(-1);
     const isBrand =
       (joined.length === 1 || head?.after === 'then') &&
-      head?.tokens.every((token) => token.kind === 'word' && !isLowercase(token));
+      head?.tokens.every((token) => token.kind === 'word' && !token.isProse && !isLowercase(token));
     const takesBrand =
       (clause.after === 'comma' || clause.after === 'stop') &&
       clause.tokens.some(isCode) &&
@@ -101,16 +104,17 @@ function withBrandsJoined(clauses: Clause[]): Clause[] {
 export function clausesOf(tokens: Token[]): Clause[] {
   let clause: Clause = { after: 'plus', tokens: [] };
   const clauses = [clause];
-  for (const [index, token] of tokens.entries()) {
+  for (const [index, token] of withoutStrayWords(tokens).entries()) {
     const joinsShades = token.kind === 'colon' && [index - 1, index + 1].every((at) => isShadeLike(tokens[at]));
     const separator = BY_STRENGTH.find((kind) => kind === (joinsShades ? 'plus' : token.kind));
+    const afterWord = /\p{L}/u.test(token.text);
     if (!separator) {
       if (!isFiller(token)) clause.tokens.push(token);
     } else if (clause.tokens.length > 0) {
-      clause = { after: separator, tokens: [] };
+      clause = { after: separator, afterWord, tokens: [] };
       clauses.push(clause);
     } else if (token.text === '+' || BY_STRENGTH.indexOf(separator) > BY_STRENGTH.indexOf(clause.after)) {
-      clause.after = separator;
+      Object.assign(clause, { after: separator, afterWord });
     }
   }
   return withBrandsJoined(clauses.filter((each) => each.tokens.length > 0));

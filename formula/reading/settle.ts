@@ -28,11 +28,23 @@ function ask(token: Token): Question {
   };
 }
 
+const shadeOf = ({ line }: LineFact): string => line.shade.normalize('NFKC');
+
+/** A strength that lacks its sign: the last color of `20g 10/16 + 40g 1.9`, or a bare `6` among shades such as `7/0`. */
+function unsignedStrength(colors: LineFact[]): LineFact | undefined {
+  const [last, others] = [colors.at(-1), colors.slice(0, -1)];
+  if (!last || others.length === 0 || isUnmeasured(last)) return undefined;
+  const hasBareShades = others.some((color) => /^[\d.,]+$/.test(shadeOf(color)));
+  const strengths = hasBareShades ? /^(1[.,][59]|2[.,]7)$/ : /^(1[.,][59]|2[.,]7|[47][.,]5|[23469]|1[02])$/;
+  return last.name.at(-1)?.kind === 'code' && strengths.test(shadeOf(last)) ? last : undefined;
+}
+
 /** Turns into unread text the lines that only the rest of the bowl shows to be doubtful. */
 function checkLines(facts: Fact[], questions: Question[]): Fact[] {
   const statesDeveloper = facts.some(ofKind('strength', 'developerAmount', 'noDeveloper', 'developer'));
   const isMixed = statesDeveloper || facts.filter(ofKind('line', 'ratio')).length > 1;
   const isWeighed = facts.some((fact) => isColor(fact) && !isUnmeasured(fact));
+  const unsigned = statesDeveloper ? undefined : unsignedStrength(facts.filter(isColor));
   let count = 0;
 
   function faultOf(fact: LineFact): UnreadReason | undefined {
@@ -42,6 +54,7 @@ function checkLines(facts: Fact[], questions: Question[]): Fact[] {
       questions.push(ask(volumes));
       return 'ambiguous';
     }
+    if (fact === unsigned) return 'ambiguous';
     const isBareNumber = /^[\d.,]+$/.test(fact.name.at(-1)?.text ?? '') && !fact.line.additive;
     const isStray = letterOf(fact.name) === 'w' ? isWeighed || !isMixed : isBareNumber && isWeighed;
     if (isUnmeasured(fact) && isStray) return 'notUnderstood';

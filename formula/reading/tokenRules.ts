@@ -3,7 +3,7 @@ import { UNITS, type Unit } from '@/constants/trade';
 import { DECIMAL, FRACTION, NUMBER, numberIn, POINT } from './numbers';
 import { anyOf, HANGUL, HIRAGANA, KANJI, KATAKANA, LETTER } from './spelling';
 import type { Meaning, PlainKind, Share, WordKind } from './types';
-import { MEASURE_WORDS, SHARE_WORDS, UNIT_WORDS, WORDS } from './vocabulary';
+import { MEASURE_WORDS, SENTENCE_WORDS, SHARE_WORDS, UNIT_WORDS, WORDS } from './vocabulary';
 
 /** A pattern, and what a match of it means. Giving nothing passes the text on to the next rule. */
 type Rule = [pattern: string, means: PlainKind | ((match: string[]) => Meaning | undefined)];
@@ -83,6 +83,11 @@ export const RULES: Rule[] = [
   [`(?<=^|[+\\n:(] ?)(?:\\d\\d?, \\d|\\d0, \\d0) ?(?:${WEIGHT}|${STRENGTH})`, 'unclear'],
   [`(?<=[\\d ]),\\d ?${MEASURE}|\\d{1,4}['·]\\d{1,3} ?${MEASURE}|[12] \\d00 ?${WEIGHT}`, 'unclear'],
   [`\\d{1,4},\\d{1,4},\\d{1,4} ?${MEASURE}|${LETTER}{1,3}\\d{2,9}${WEIGHT}`, 'unclear'],
+  // A unit before its amount, as in `7.1 gr 10`.
+  [
+    `(?:\\d|1[0-2])(?:[.,](?!5\\D)|/)\\d{1,2} ?${anyOf(UNIT_WORDS.g, UNIT_WORDS.ml)}\\.? ?\\d{1,3}${NUMBER_END}`,
+    'unclear',
+  ],
   // One amount for several shades in brackets.
   [`(?<=\\d ?${WEIGHT} ?)\\(${CODE}(?: ?\\+ ?${CODE}){1,5}\\)`, 'unclear'],
   ...shareRules,
@@ -101,7 +106,7 @@ export const RULES: Rule[] = [
   [`${anyOf(volumes)}\\.? ?([1-4]0)${NUMBER_END}`, ([, number]) => strength(volToPct(numberIn(number)))],
   [`(\\d{1,2}) ?v(?!${LETTER})`, shadeOrVolumes],
   [
-    `(${FRACTION}|${NUMBER})(?: ${anyOf(article)})? ?${anyOf(hours)}(?:(?: ${anyOf(and)})? ?(\\d{1,2}) ?${MINUTES}|(\\d\\d)${NUMBER_END})?`,
+    `(${FRACTION}|${NUMBER})(?: ${anyOf(article)})?(?: |(?<!\\d)-)?${anyOf(hours)}(?:(?: ${anyOf(and)})? ?(\\d{1,2}) ?${MINUTES}|(\\d\\d)${NUMBER_END})?`,
     ([, whole, rest, glued]) => ({ kind: 'minutes', value: numberIn(whole) * 60 + numberIn(rest ?? glued) }),
   ],
   [`(${NUMBER})${GAP}${MINUTES}`, ([, number]) => ({ kind: 'minutes', value: numberIn(number) })],
@@ -119,6 +124,7 @@ export const RULES: Rule[] = [
   ],
   [`(?:1/[234]|2/3)(?!\\d)|${MEASURE}`, 'unclear'],
   [`(?:[a-z]{1,4}-?|[a-z]\\d-|${TONE_ONLY})?${CODE}`, 'code'],
+  [`${anyOf(SENTENCE_WORDS)}(?![-.]${LETTER})`, () => ({ kind: 'word', isProse: true })],
   [`${LETTER}+(?:['.@-]${LETTER}+){0,3}|${KATAKANA}+|${KANJI}+|${HANGUL}+`, 'word'],
   [',', 'comma'],
   [':', 'colon'],

@@ -1,4 +1,4 @@
-import { ofKind } from './kinds';
+import { isWord, ofKind } from './kinds';
 import { plainText } from './spelling';
 import { RULES } from './tokenRules';
 import type { Meaning, Token } from './types';
@@ -27,6 +27,8 @@ function inContext(token: Token, earlier: Token[]): Token {
   if ('value' in token && Number.isNaN(token.value)) return { kind: 'unclear', text, start, end };
   // The `6G` of `6N + 6A + 6G each` is no amount.
   if (isShared(token) && /^(0\d+[gG]|(\d|1[0-2]) ?G)/.test(text)) return { kind: 'unclear', text, start, end };
+  // `Olaplex no 1` has a number, but `no 7` may be a refusal.
+  if (token.kind === 'code' && /^no \d/i.test(text) && !isWord(before)) return { kind: 'unclear', text, start, end };
   // The tone of a dictated `8 A` or `6 NA` is no little word.
   const isTone = before?.kind === 'code' && /^\d+$/.test(before.text) && /^[A-Z]{1,2}$|^n?a$/.test(text);
   return isTone && token.kind !== 'developer' ? { kind: 'word', text, start, end } : token;

@@ -25,7 +25,7 @@ export interface Span {
   end: number;
 }
 
-/** An `ambiguous` piece has a question. `noRatio` is an amount of developer with no total of color in its unit. */
+/** An `ambiguous` piece may have a question. `noRatio` is an amount of developer with no total of color in its unit. */
 export type UnreadReason = 'notUnderstood' | 'outOfRange' | 'conflicting' | 'ambiguous' | 'noRatio';
 
 export interface UnreadPiece extends Span {
@@ -76,8 +76,11 @@ export type Share = 'each' | 'total';
 
 export type Quantity = { kind: 'amount'; value: number; unit: Unit } | { kind: 'parts'; value: number };
 
-/** `doubt` marks what is spelled like a shade and like something else: `6g` may be grams, and `10V` volumes. */
-export type Meaning = { doubt?: 'grams' | 'volumes' } & (
+/**
+ * `doubt` marks what is spelled like a shade and like something else: `6g` may be grams, and `10V` volumes.
+ * `isProse` marks a word that is never part of a name.
+ */
+export type Meaning = { doubt?: 'grams' | 'volumes'; isProse?: boolean } & (
   | Quantity
   | { kind: Share; value: number; unit: Unit }
   | { kind: 'strength' | 'minutes'; value: number }

@@ -11,7 +11,7 @@ export const UNIT_WORDS: Record<Unit, string> = {
 };
 
 export const MEASURE_WORDS = {
-  percent: `%, %ig, percent, per cent, pct, por ciento, por cento, pour cent, pourcent, prozent, per cento, percento,
+  percent: `%, %ig*, percent, per cent, pct, por ciento, por cento, pour cent, pourcent, prozent, per cento, percento,
     procent*, процент*, відсот*, パーセント, 퍼센트, 프로`,
   percentFirst: '%, yüzde',
   volumes: 'vol, vols, volum*, vl, вол, волюм*, об, объем*, ボリューム, 볼륨',
@@ -45,12 +45,27 @@ const ALL_OVER = 'all over, 全体, 전체';
 
 export const ZONE_WORDS: Record<Zone, string> = {
   roots: `root, roots, regrowth, raíz, raíces, raízes, racine, racines, ansatz, radici, radice, ricrescita, odrost*,
-    корни, корені, коріння, dip, dipler, 根元, 根本, リタッチ, 뿌리, ${ALL_OVER}`,
+    корни, корень, корінь, корені, коріння, dip, dipler, 根元, 根本, リタッチ, 新生部, 뿌리, ${ALL_OVER}`,
   mids: `mids, midlengths, mid-lengths, lengths, medios, largos, comprimento, longueurs, längen, lunghezze, długość,
-    długości, длина, длину, длине, довжина, boy, boylar, 中間, 중간, ${ALL_OVER}`,
+    długości, длина, длину, длине, полотно, довжина, boy, boylar, 中間, 중간, ${ALL_OVER}`,
   ends: `ends, puntas, pontas, pointes, spitzen, punte, końce, końcówki, концы, кінці, кінчики, uçlar, 毛先, 모발끝, 모발 끝,
     ${ALL_OVER}`,
 };
+
+const NEGATIONS = `no, not, never, none, nor, without, instead, except, leave out, left out, out of,
+  don't, dont, didn't, didnt, doesn't, doesnt,
+  can't, cant, cannot, won't, wont, shouldn't, isn't, wasn't, avoid*, skip*, omit*, stop, stopped, allerg*, alerg*,
+  sin, ni, nunca, jamás, nada, evit*, en vez, en lugar, excepto, não, nem, sem, em vez, exceto, pas, sans, jamais, sauf,
+  au lieu, nicht, nie, niemals, kein*, ohne, statt, anstatt, außer, non, mai, niente, senza, invece, tranne, nigdy, bez,
+  zamiast, oprócz, unika*, не, нет, нельзя, никогда, без, вместо, кроме, аллерг*, ні, немає, ніколи, замість, крім,
+  алерг*, değil, yok, asla, hayır, yerine, hariç, olmadan, alerji*, 禁止, 不可, 以外, 無し, 안, 말고, 금지, 대신, 없이, 제외`;
+
+const HEDGES = `maybe, perhaps, probabl*, possibl*, prob, might, may, could, should, think, guess, unsure, consider*, try,
+  tried, about, approx*, around, roughly, quizá, quizás, tal vez, a lo mejor, creo, probar, aprox*, unos, unas, talvez,
+  provavelmente, acho, cerca, peut-être, peut être, essayer, environ, vielleicht, vllt, evtl, eventuell, wahrscheinlich,
+  etwa, ungefähr, ca, circa, forse, magari, probabilmente, provare, może, chyba, ewentualnie, około, может, возможно,
+  наверно*, вроде, кажется, попробовать, около, примерно, може, можливо, мабуть, спробувати, близько, приблизно, belki,
+  galiba, sanırım, yaklaşık, 多分, 次回, 前回, 約, 아마, 아마도, 다음, 지난번, 약`;
 
 export const WORDS: Record<WordKind, string> = {
   plus: `+, &, plus, and, with, w/, w, mixed with, y, con, más, e, com, mais, et, avec, und, mit, più, i, z, oraz, и, с,
@@ -62,7 +77,7 @@ export const WORDS: Record<WordKind, string> = {
   filler: `of, for, at, on, in, the, @, de, del, do, da, por, durante, en, na, nas, du, d', à, pendant, sur, für, auf, di,
     per, su, przez, по, için, を, で, は, に, の, 1剤, 1液, 1제, 염모제, 동안, 을, 를, 로`,
   field: `time, processing time, process, processed, processing, leave, leave on, ratio, mix, mixed, mixing ratio,
-    formula, brand, shade, amount, add, use, used,
+    formula, brand, shade, amount, add, use, used, applied,
     tiempo, exposición, proporción, mezcla, dejar, tempo, pausa, proporção, deixar, temps, pause, pose, mélange,
     zeit, einwirkzeit, ewz, einwirken, verhältnis, im verhältnis, mischung, mischungsverhältnis, posa, rapporto,
     czas, proporcj*, время, выдержк*, пропорци*, соотношени*, час, витримк*, пропорці*, süre, bekleme, oran*,
@@ -77,8 +92,8 @@ export const WORDS: Record<WordKind, string> = {
     'nape',
   ].join(', '),
   service: `toner, toning, gloss, glaze, highlights, lowlights, foils, balayage, root smudge, root shadow, root melt,
-    retouch, touch up, touch-up,
-    matiz, mechas, tonalizante, patine, mèches, glossing, strähnen, tönung, tonalizzante, tonowanie, тонирование,
+    retouch, touch up, touch-up, retoque, retouche, ritocco, тон, tinte, tinta, tintura, teinture, farba, краска, фарба, boya,
+    matiz, matizar, mechas, tonalizante, patine, mèches, glossing, strähnen, tönung, tonalizzante, tonowanie, тонирование,
     тонировка, мелирование, осветление, тонування, освітлення, cila, トナー, 토너`,
   developer: `developer, dev, cream developer, peroxid*, ox, oxi, oxy, oxid*, oxyd*, oxig*, oxyg*, h2o2, activator,
     activador, activateur, aktivator, ativador, attivatore, aktywator*, processing solution, lotion, emulsion,
@@ -98,12 +113,21 @@ export const WORDS: Record<WordKind, string> = {
   additive: `olaplex, wellaplex, fibreplex, fiberplex, smartbond, bondpro, b3, plex, bond builder, bonder, ph-bonder,
     k18, water, conditioner, олаплекс*, плекс*, オラプレックス, ファイバープレックス, プレックス, 올라플렉스, 플렉스`,
   additiveMark: 'additive, aditivo, additif, zusatz, additiv, additivo, dodatek, добавка, katkı, 添加剤, 첨가제',
-  unclear: `or, not, no, never, without, instead, maybe, about, approx*, around, if, was, next, last, try, each, total,
+  unclear: `${NEGATIONS}, ${HEDGES}, or, if, was, next, last, each, total,
     more, less, extra, minus, than, up to, double, twice, quarter, third, thousand, dash, pinch, splash, touch of, bit,
     little, some, drop, drops, scoop*, tube, tubes, pump, pumps, cap, caps, inch*, cm, mm, kg, mg, tsp, tbsp, ribbon*,
     gray, grey, grays, greys, canas, brancos, blancs, grau, grauanteil, bianchi, siw*, седин*, сивин*, beyaz, 白髪, 새치,
-    o, ou, oder, oppure, lub, albo, или, або, чи, veya, sin, sem, sans, ohne, senza, bez, без, não, pas, nicht, non, nie,
-    не, değil, cada, chaque, chacun, je, po, poco, pouco, peu, etwas, ca, circa, environ, gota*, goutte*, tropfen,
+    o, ou, oder, oppure, lub, albo, или, або, чи, veya,
+    cada, chaque, chacun, je, po, poco, pouco, peu, etwas, gota*, goutte*, tropfen,
     gocc*, kropl*, tubo*, tubk*, cuchar*, colher*, löffel, см, кг, капл*, капел*, крапл*, тюбик*, ложк*, немного, чуть,
-    трохи, около, примерно, damla, tüp, kaşık, biraz, 約, 各, 少々, 少量, 滴, プッシュ, 또는, 약간, 조금, 약, 각, 방울`,
+    трохи, damla, tüp, kaşık, biraz, 各, 少々, 少量, 滴, プッシュ, 또는, 약간, 조금, 각, 방울`,
 };
+
+/** Brands cannot be listed, but the words that make a sentence can. None of them is part of a name. */
+export const SENTENCE_WORDS = `she, he, we, they, her, his, client, is, are, were, has, had, have, did, will, would, to,
+  from, this, that, these, but, also, only, just, again, same, still, usual*, today, before, after, over, previous*,
+  want*, asked, asks, need*, prefer*, like, likes, liked, loves, loved, hate*, went, switch*, chang*, apply, put,
+  ok, okay, ella, quiere, quería, tiene, tenía, hoy, antes, también, ela, quer, tem, hoje, também, elle, veut, voulait,
+  avant, aussi, aujourd'hui, sie, möchte, wollte, hat, hatte, heute, vorher, wieder, nur, auch, lei, vuole, voleva, oggi,
+  anche, ona, chce, dziś, dzisiaj, tylko, wcześniej, она, хочет, хотела, был, была, было, сегодня, раньше, только, вона,
+  хоче, був, була, було, сьогодні, раніше, тільки, bugün, önce, sadece, yine, 今回, 今日, 希望, 오늘, 이번`;
