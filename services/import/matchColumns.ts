@@ -40,8 +40,9 @@ function describe(rows: Row[], index: number, header: string, role: ColumnRole, 
 /** Finds the header, unless `headerRow` states it, and what each column holds. */
 export function matchColumns(sheet: Sheet, options: MatchOptions & { headerRow?: number }): Match {
   const { locale, today = dayOf(new Date()), headerRow = findHeader(sheet.rows)?.number ?? 0 } = options;
-  const written = sheet.rows.find(({ number }) => number === headerRow)?.cells ?? [];
-  const rows = sheet.rows.filter(({ number }, at) => number > headerRow && !isCaption(sheet.rows, at, headerRow));
+  const header = sheet.rows.find(({ number }) => number === headerRow);
+  const written = header?.cells ?? [];
+  const rows = sheet.rows.filter(({ number }, at) => number > headerRow && !isCaption(sheet.rows, at, header));
   const headers = Array.from({ length: Math.max(written.length, widthOf(rows)) }, (_, index) => written[index] ?? '');
   const roles = chooseRoles(headers, rows, today);
   return { headerRow, columns: roles.map((role, index) => describe(rows, index, headers[index] ?? '', role, locale)) };

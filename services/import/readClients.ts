@@ -3,10 +3,9 @@ import type { ClientDetails } from '@/schemas/forms/clientForm';
 import { isNameRole } from './columnRoles';
 import { findDuplicates } from './duplicates';
 import { filledCells, type Row, type Sheet } from './grid';
-import { saysTotal } from './headerMeaning';
 import { ImportError } from './importError';
 import type { Match } from './matchColumns';
-import { isCaption, isIndexLetter, repeats } from './otherRows';
+import { isCaption, isIndexLetter, isTotals, repeats } from './otherRows';
 import { rowReader } from './rowReader';
 
 type NoClient = 'caption' | 'repeatedHeader' | 'totals' | 'noName';
@@ -35,12 +34,6 @@ export interface ReadOptions<Existing> {
   existing?: readonly Existing[];
 }
 
-/** Suma with a phone is a client. */
-function isTotals({ cells }: Row, { name, phone, email, birthDate }: ClientDetails): boolean {
-  if (phone || email || birthDate) return false;
-  return saysTotal(/^[\d\s.,]*$/.test(name) ? (cells.find(Boolean) ?? '') : name);
-}
-
 /** Every filled row but the header ends up in `clients` or in `skipped`. */
 export function readClients<Existing extends ClientDetails = ClientDetails>(
   { rows }: Sheet,
@@ -57,7 +50,7 @@ export function readClients<Existing extends ClientDetails = ClientDetails>(
     if (row.number < headerRow) return 'caption';
     if (header && repeats(row, header)) return 'repeatedHeader';
     if (isTotals(row, client)) return 'totals';
-    if (isCaption(rows, at, headerRow) || isIndexLetter(row, rows[at + 1])) return 'caption';
+    if (isCaption(rows, at, header) || isIndexLetter(row, rows[at + 1])) return 'caption';
     return client.name ? undefined : 'noName';
   }
 

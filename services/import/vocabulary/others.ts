@@ -45,4 +45,26 @@ export const TOTALS = `total, totals, grand total, subtotal, sum, average, count
 export const CAPTIONS = `clients, customers, contacts, report, export, exported, generated, printed,
   clientes, clientas, listado, clientèle, Kunden, Kundinnen, Kundenliste, Kundenkartei, clienti, elenco,
   klienci, klientki, klientów, клиенты, клиентов, список, клієнти, клієнтів, müşteriler, listesi`;
-export const JOINED_CAPTIONS = 'client list, customer list, contact list, 顧客, 名簿, 一覧, リスト, 고객, 명단, 목록';
+export const JOINED_CAPTIONS = 'client list, customer list, contact list, end of list, 顧客, 名簿, 一覧, 명단, 목록';
+
+/** Totals that people are also called. */
+export const NAMELIKE_TOTALS = 'sum, count, soma, suma, somme, 計';
+
+/** What a group of clients is called. Like `CAPTIONS`, they are nobody's name. */
+export const GROUPS = `active, inactive, archive, archived, lapsed, former, regulars, vip, vips, waitlist, waiting,
+  blacklist, women, ladies, gents, kids, children,
+  activos, activas, inactivos, inactivas, antiguos, antiguas, nuevos, nuevas, mujeres, hombres,
+  ativos, ativas, inativos, inativas, antigos, antigas, mulheres, homens, crianças,
+  actifs, actives, inactifs, inactives, anciens, anciennes, nouveaux, nouvelles, archives, femmes, hommes, enfants,
+  aktiv, aktive, inaktiv, inaktive, ehemalige, Archiv, Stammkunden, Neukunden, Warteliste,
+  attivi, attive, inattivi, inattive, archivio, nuovi, uomini, bambini,
+  aktywni, aktywne, nieaktywni, nieaktywne, archiwum, kobiety, mężczyźni, dzieci,
+  активные, неактивные, архив, новые, старые, бывшие, постоянные, женщины, мужчины, дети,
+  активні, неактивні, архів, нові, колишні, постійні, жінки, чоловіки, діти,
+  aktif, pasif, arşiv, kadınlar, erkekler, çocuklar, 新規, 休眠, 常連, 失客, 고객, 신규, 휴면, 단골,
+  신규고객, 휴면고객, 단골고객, リスト, お客様リスト`;
+
+/** These may stand in a title too, but alone some are names. */
+export const TITLE_FILLERS = `my, our, all, the, of, and, no, not, non, old, new, past, previous, current, regular, other,
+  lost, ex, list, number, continued, client, customer, de, di, mis, mes, meine, lista, liste, número, nombre, alte, neue,
+  novos, novas, vecchi, nowi, stali, byli, мои, количество, eski, yeni, 관리`;
