@@ -12,6 +12,16 @@ export const SYNC_LIMITS = {
   waitSeconds: 25,
 } as const;
 
+/** The room for one account's records. */
+export const RECORD_QUOTA = {
+  /** Unless the server is set otherwise. */
+  megabytes: 1024,
+  /** What each record counts for besides its `data`. */
+  envelopeBytes: 256,
+  /** The share of the quota by which deletes may exceed it. */
+  reserveForDeletes: 0.1,
+} as const;
+
 /** The table of what lost to a concurrent change. An id in it is `table:id:rev` of the version that lost. */
 export const EARLIER_VERSIONS = 'earlierVersions';
 

@@ -21,5 +21,6 @@ export interface Context extends Adapters {
   limits: Limiters;
   log: Logger;
   photoQuotaBytes: number;
+  recordQuotaBytes: number;
   waiting: WaitingRoom;
 }

@@ -1,6 +1,11 @@
 import { getTableName } from 'drizzle-orm';
 import type { Pool } from 'pg';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import {
+  type RateLimiterAbstract,
+  RateLimiterMemory,
+  RateLimiterPostgres,
+  RateLimiterRes,
+} from 'rate-limiter-flexible';
 import type { ApiErrorCode } from '@/schemas/api/errors';
 import { ApiError } from './apiError';
 import { rateLimits } from './db/tables';
@@ -17,8 +22,12 @@ export const RATE_LIMITS = {
   wrongCodesPerAddress: { points: 30, duration: 24 * HOUR },
   mailsPerAddress: { points: 10, duration: HOUR },
   rechecksPerPurchase: { points: 10, duration: MINUTE },
+  syncsPerAccount: { points: 5000, duration: 5 * MINUTE },
 };
 export type RateLimits = typeof RATE_LIMITS;
+
+/** These guard no secret, and a shared count would add a commit to every push and pull. */
+const COUNTED_BY_INSTANCE: string[] = ['syncsPerAccount'] satisfies (keyof RateLimits)[];
 
 const WRONG_GUESSES: ApiErrorCode[] = ['wrong_credentials', 'wrong_password', 'wrong_code', 'promo_invalid'];
 
@@ -31,8 +40,9 @@ export interface Limiter {
 }
 export type Limiters = Record<keyof RateLimits, Limiter>;
 
-function createLimiter(pool: Pool, name: string, limit: RateLimits[keyof RateLimits]): Limiter {
-  const counters = new RateLimiterPostgres({
+function createCounters(pool: Pool, name: string, limit: RateLimits[keyof RateLimits]): RateLimiterAbstract {
+  if (COUNTED_BY_INSTANCE.includes(name)) return new RateLimiterMemory(limit);
+  return new RateLimiterPostgres({
     ...limit,
     keyPrefix: name,
     storeClient: pool,
@@ -40,7 +50,9 @@ function createLimiter(pool: Pool, name: string, limit: RateLimits[keyof RateLim
     tableName: getTableName(rateLimits),
     tableCreated: true,
   });
+}
 
+function createLimiter(counters: RateLimiterAbstract): Limiter {
   async function spend(key: string): Promise<void> {
     await counters.consume(sha256(key)).catch((refusal: unknown) => {
       if (!(refusal instanceof RateLimiterRes)) throw refusal;
@@ -74,6 +86,6 @@ function createLimiter(pool: Pool, name: string, limit: RateLimits[keyof RateLim
 }
 
 export function createLimiters(pool: Pool, limits: RateLimits): Limiters {
-  const named = Object.entries(limits).map(([name, limit]) => [name, createLimiter(pool, name, limit)]);
+  const named = Object.entries(limits).map(([name, limit]) => [name, createLimiter(createCounters(pool, name, limit))]);
   return Object.fromEntries(named) as Limiters;
 }

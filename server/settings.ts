@@ -1,6 +1,7 @@
 import addressparser from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
 import { PHOTO_QUOTA_MB } from '@/constants/api';
+import { RECORD_QUOTA } from '@/constants/sync';
 
 export type Environment = Record<string, string | undefined>;
 
@@ -38,6 +39,7 @@ export const serverSettings = databaseSettings.extend({
   PORT: wholeNumber(0, 65_535).default(3000),
   TRUSTED_PROXIES: wholeNumber(0, 10).default(0),
   PHOTO_QUOTA_MB: wholeNumber(0, 1_000_000).default(PHOTO_QUOTA_MB),
+  RECORD_QUOTA_MB: wholeNumber(1, 1_000_000).default(RECORD_QUOTA.megabytes),
 });
 export type ServerSettings = z.infer<typeof serverSettings>;
 

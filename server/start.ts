@@ -41,7 +41,8 @@ export async function startServer({
   const db = await openDatabase(settings.DATABASE_URL, log);
   const limits = createLimiters(db.$client, { ...RATE_LIMITS, ...rateLimits });
   const photoQuotaBytes = settings.PHOTO_QUOTA_MB * MEGABYTE;
-  const context = { ...adapters, db, limits, log, photoQuotaBytes, waiting: createWaitingRoom() };
+  const recordQuotaBytes = settings.RECORD_QUOTA_MB * MEGABYTE;
+  const context = { ...adapters, db, limits, log, photoQuotaBytes, recordQuotaBytes, waiting: createWaitingRoom() };
   const server = createServer(createApp(context, settings.TRUSTED_PROXIES, await routes?.(context)));
 
   try {

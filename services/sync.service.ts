@@ -11,6 +11,7 @@ import type { ProService } from './pro.service';
 import type { ProfilePhotoService } from './profilePhoto.service';
 import { countSetAside } from './setAside.service';
 import { startLoop, type Loop, type Outcome } from './sync/loop';
+import { retryOverQuota } from './sync/overQuota';
 import { Round, RoundOutdated } from './sync/round';
 import { holdOf, troubleOf, type SyncActivity, type SyncLedger } from './sync/status';
 
@@ -62,7 +63,7 @@ export function createSyncService(
     return binding ?? book.write((writer) => bind(writer, userId));
   }
 
-  async function round(waitUntil?: AbortSignal): Promise<Outcome> {
+  async function round(waitUntil?: AbortSignal, isAskedFor = false): Promise<Outcome> {
     const { account } = membership.state();
     if (!account || !mayGoOn()) return { end: 'held' };
     const { signal } = (current = new AbortController());
@@ -71,6 +72,7 @@ export function createSyncService(
       const binding = await readBinding(account.userId);
       if (binding.userId !== account.userId) return { end: 'held' };
       if (!hasRetried) await book.write(retryUnreadable);
+      if (!hasRetried || isAskedFor) await retryOverQuota(book);
       hasRetried = true;
       await new Round({ book, membership, binding, signal, mayGoOn, onProgress: (progress) => show({ progress }) }).run(
         waitUntil
@@ -110,7 +112,7 @@ export function createSyncService(
       return inTurn(async () => {
         // Pro may have been renewed, or the address confirmed, on another device.
         if (activity.hold && activity.hold !== 'signedOut' && activity.hold !== 'off') await pro.check().catch(ignore);
-        return round();
+        return round(undefined, true);
       });
     },
 

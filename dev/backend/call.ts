@@ -8,6 +8,7 @@ export interface Call extends Credentials {
   state: MemoryState;
   now: Date;
   photoQuotaBytes: number;
+  recordQuotaBytes: number;
 }
 
 export function refuse(code: ApiErrorCode): never {

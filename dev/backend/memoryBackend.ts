@@ -1,5 +1,6 @@
 import { PHOTO_QUOTA_MB } from '@/constants/api';
 import { MEGABYTE } from '@/constants/import';
+import { RECORD_QUOTA } from '@/constants/sync';
 import { installSecret } from '@/schemas/api/entitlements';
 import { type PackedRecord, type PullReply, type PullRequest, pullRequest } from '@/schemas/api/sync';
 import { createWaitingRoom } from '@/server/sync/waitingRoom';
@@ -22,6 +23,7 @@ export interface MemoryBackendOptions {
   /** While this is false every call fails as `unreachable`. */
   isOnline?: () => boolean;
   photoQuotaBytes?: number;
+  recordQuotaBytes?: number;
 }
 
 export interface MemoryBackend {
@@ -42,6 +44,7 @@ export function memoryBackend({
   onChange,
   isOnline = () => true,
   photoQuotaBytes = PHOTO_QUOTA_MB * MEGABYTE,
+  recordQuotaBytes = RECORD_QUOTA.megabytes * MEGABYTE,
 }: MemoryBackendOptions): MemoryBackend {
   const waiting = createWaitingRoom();
   const purge = (): void => state.accounts.forEach((owner) => sync.purge(owner, now()));
@@ -51,7 +54,7 @@ export function memoryBackend({
     function answer(caller: Credentials, signal?: AbortSignal): Call {
       if (!isOnline() || signal?.aborted) throw new BackendError('unreachable');
       checked(installSecret, caller.installSecret);
-      return { ...caller, state, now: now(), photoQuotaBytes };
+      return { ...caller, state, now: now(), photoQuotaBytes, recordQuotaBytes };
     }
 
     async function pull(request: PullRequest, signal?: AbortSignal): Promise<PullReply> {

@@ -4,6 +4,7 @@ import { EARLIER_VERSIONS, SYNC_LIMITS } from '@/constants/sync';
 import { daysAfter, isPro } from '@/helpers/entitlements';
 import * as wire from '@/schemas/api/sync';
 import { cursorAt, positionOf, pullReplyText } from '@/server/sync/cursors';
+import { roomTakenBy } from '@/server/sync/quota';
 import { judge, keyOf, pushReplyText, readArrival } from '@/server/sync/verdicts';
 import { type Call, checked, refuse, signedIn } from './call';
 import { getEntitlements } from './entitlements';
@@ -29,7 +30,9 @@ export function push(call: Call, packed: wire.PackedRecord[], since?: string): w
   if (sizeOf(body) > SYNC_LIMITS.pushBytes) refuse('too_large');
   const arrivals = checked(wire.pushRequest, JSON.parse(body)).records.map((record) => readArrival(record, sizeOf));
   const pulledUpTo = since ? (positionOf(book, since) ?? refuse('stale_cursor')) : Infinity;
-  const { verdicts, changes, winners } = judge(arrivals, book.records, pulledUpTo);
+  const used = book.records.reduce((sum, record) => sum + roomTakenBy(record), 0);
+  const room = { used, quota: call.recordQuotaBytes };
+  const { verdicts, changes, winners } = judge(arrivals, book.records, pulledUpTo, room);
 
   const from = cursorAt(book, book.syncCounter);
   const [changed, won] = [new Set(changes.map(keyOf)), new Set(winners.map(keyOf))];

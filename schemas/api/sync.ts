@@ -44,7 +44,7 @@ export const pushRequest = z.object({
 export type PushRequest = z.infer<typeof pushRequest>;
 
 /** A reason from a newer server reads as `invalid`. */
-const rejection = z.string().pipe(z.enum(['invalid', 'too_large']).catch('invalid'));
+const rejection = z.string().pipe(z.enum(['invalid', 'too_large', 'over_quota']).catch('invalid'));
 export type Rejection = z.infer<typeof rejection>;
 
 const pushResult = z.discriminatedUnion('status', [

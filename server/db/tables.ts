@@ -35,6 +35,8 @@ export const accounts = pgTable('accounts', {
   /** A sync cursor is these two. The counter moves only under the account's lock. */
   syncEpoch: uuid('sync_epoch').notNull().defaultRandom(),
   syncCounter: bigint('sync_counter', { mode: 'number' }).notNull().default(0),
+  /** What its records count for against the quota. It too moves only under the lock. */
+  recordBytes: bigint('record_bytes', { mode: 'number' }).notNull().default(0),
 });
 export type AccountRow = typeof accounts.$inferSelect;
 

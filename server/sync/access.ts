@@ -3,12 +3,13 @@ import type { Bearer } from '../accounts/tokens';
 import { ApiError } from '../apiError';
 import type { Context } from '../context';
 import type { Queries } from '../db/database';
-import { accounts, entitlements, tokens } from '../db/tables';
+import { type AccountRow, accounts, entitlements, tokens } from '../db/tables';
 import { holdsPro } from '../entitlements/purchases';
 import type { Head } from './cursors';
 
 /** A caller who may sync, and where their account's history ended when that was checked. */
 export type Member = Bearer & Head;
+type Usage = Pick<AccountRow, 'recordBytes'>;
 export type Admit = (tokenHash: string) => Promise<Member>;
 
 /** Each change is checked four times on its way to another device, so the query is built and planned once. */
@@ -35,10 +36,11 @@ export function prepareAdmission(context: Context): Admit {
   };
 }
 
-/** Takes the account's lock and reads its counter anew. The token may have been revoked during a slow upload. */
-export async function lockCounter(tx: Queries, bearer: Bearer): Promise<Member> {
-  const { rows } = await tx.execute<Pick<Member, keyof Head>>(sql`
-    select sync_epoch as "syncEpoch", sync_counter::float8 as "syncCounter" from ${accounts}
+/** Takes the account's lock and reads its counters anew. The token may have been revoked during a slow upload. */
+export async function lockCounter(tx: Queries, bearer: Bearer): Promise<Member & Usage> {
+  const { rows } = await tx.execute<Pick<Member, keyof Head> & Usage>(sql`
+    select sync_epoch as "syncEpoch", sync_counter::float8 as "syncCounter", record_bytes::float8 as "recordBytes"
+    from ${accounts}
     where id = (select account_id from ${tokens} where hash = ${bearer.tokenHash}) for no key update`);
   if (!rows[0]) throw new ApiError('unauthorized');
   return { ...bearer, ...rows[0] };

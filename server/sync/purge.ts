@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import { type Database, transaction } from '../db/database';
 import { records } from '../db/tables';
 import { dropErasedPhotos } from '../media/clientPhotos';
+import { recountBytes } from './recordRows';
 
 const EVERY_MS = 3_600_000;
 
@@ -40,7 +41,9 @@ export async function purgeRecords(db: Database, now: Date, stop?: AbortSignal):
         ))`);
       const versions = await tx.execute(sql`${ERASE} where account_id = ${id} and ${old} and ${VERSION_OF_STUB}`);
       await dropErasedPhotos(tx, id);
-      return (deleted.rowCount ?? 0) + (versions.rowCount ?? 0);
+      const count = (deleted.rowCount ?? 0) + (versions.rowCount ?? 0);
+      if (count > 0) await recountBytes(tx, id);
+      return count;
     });
   }
   return erased;

@@ -1,11 +1,11 @@
 import { type SQL, sql } from 'drizzle-orm';
-import { SYNC_LIMITS } from '@/constants/sync';
+import { RECORD_QUOTA, SYNC_LIMITS } from '@/constants/sync';
 import type { PackedRecord } from '@/schemas/api/sync';
 import type { Queries } from '../db/database';
 import { accounts, records } from '../db/tables';
 import type { Member } from './access';
 import { announcement } from './changeFeed';
-import type { Arrival, Key, HeldVersion } from './verdicts';
+import type { HeldVersion, Key, Ruling } from './verdicts';
 
 const STAMP = sql`"table", id, updated_at as "updatedAt", rev`;
 const RECORD = sql`${STAMP}, deleted_at as "deletedAt", replaces, data`;
@@ -31,8 +31,8 @@ export async function heldRecords(db: Queries, accountId: string, keys: Key[]): 
   return (await db.execute<PackedRecord>(byKeys(RECORD, accountId, keys))).rows;
 }
 
-/** Stores a batch, moves the counter and wakes the waiting devices. The caller holds the account's lock. */
-export async function storeChanges(tx: Queries, member: Member, changes: Arrival[], now: Date): Promise<void> {
+/** Stores a batch, moves the counters and wakes the waiting devices. The caller holds the account's lock. */
+export async function storeChanges(tx: Queries, member: Member, { changes, used }: Ruling, now: Date): Promise<void> {
   const { accountId, syncCounter } = member;
   const envelopes = JSON.stringify(changes, ['table', 'id', 'updatedAt', 'deletedAt', 'rev', 'replaces', 'clientId']);
   // A line each, which spares escaping and parsing them a second time: JSON.stringify writes no line break.
@@ -54,8 +54,16 @@ export async function storeChanges(tx: Queries, member: Member, changes: Arrival
         excluded.position, excluded.received_at
       )
     )
-    update ${accounts} set sync_counter = sync_counter + ${changes.length} where id = ${accountId}
-    returning ${announcement(accountId)}`);
+    update ${accounts} set sync_counter = sync_counter + ${changes.length}, record_bytes = ${used}
+    where id = ${accountId} returning ${announcement(accountId)}`);
+}
+
+/** Reads all the account's records, which no push does. The caller holds the account's lock. */
+export async function recountBytes(tx: Queries, accountId: string): Promise<void> {
+  await tx.execute(sql`
+    update ${accounts} set record_bytes = (
+      select coalesce(sum(${BYTES} + ${RECORD_QUOTA.envelopeBytes}), 0) from ${records} where account_id = ${accountId}
+    ) where id = ${accountId}`);
 }
 
 type PageRow = PackedRecord & { position: number };

@@ -6,7 +6,7 @@ import { pullRequest, pushRequest } from '@/schemas/api/sync';
 import { parse } from '../apiError';
 import type { Context } from '../context';
 import { tokenHashOf } from '../http/caller';
-import { prepareAdmission } from './access';
+import { type Member, prepareAdmission } from './access';
 import { pull } from './pull';
 import { push } from './push';
 
@@ -24,10 +24,16 @@ async function sendJson(request: Request, response: Response, text: string): Pro
 export function syncRoutes(context: Context): Router {
   const admit = prepareAdmission(context);
 
+  async function admitAndCount(request: Request): Promise<Member> {
+    const member = await admit(tokenHashOf(request));
+    await context.limits.syncsPerAccount.spend(member.accountId);
+    return member;
+  }
+
   return Router()
     .post('/sync/push', async (request, response) => {
       // The caller comes first, so that a stranger's megabytes are never held in memory.
-      const member = await admit(tokenHashOf(request));
+      const member = await admitAndCount(request);
       if (request.is(GZIP.type)) request.headers['content-encoding'] = 'gzip';
       await readBody(request, response);
       await sendJson(request, response, await push(context, member, parse(pushRequest, request.body)));
@@ -35,8 +41,8 @@ export function syncRoutes(context: Context): Router {
     .get('/sync/pull', async (request, response) => {
       const gone = new AbortController();
       response.on('close', () => gone.abort());
-      const tokenHash = tokenHashOf(request);
-      const reply = await pull(context, () => admit(tokenHash), parse(pullRequest, request.query), gone.signal);
+      const member = await admitAndCount(request);
+      const reply = await pull(context, member, admit, parse(pullRequest, request.query), gone.signal);
       // Or the device's next poll would come down the same connection, and keep a stopping server busy.
       if (context.waiting.isClosed()) response.set('Connection', 'close');
       if (reply) await sendJson(request, response, reply);

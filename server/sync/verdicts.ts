@@ -1,6 +1,7 @@
 import { SYNC_LIMITS } from '@/constants/sync';
 import { beats } from '@/helpers/lastWriter';
 import { type PackedRecord, type PushReply, recordId, type Rejection, syncRecord, wireText } from '@/schemas/api/sync';
+import { overflows, type Room, roomTakenBy } from './quota';
 
 export type Key = Pick<PackedRecord, 'table' | 'id'>;
 /** All that it takes to choose between two versions of a record. `bytes` is the size of its data. */
@@ -20,6 +21,8 @@ export interface Ruling {
   changes: Arrival[];
   /** The records that the reply carries back. */
   winners: Key[];
+  /** The room that the account's records take once the changes are stored. */
+  used: number;
 }
 
 export function keyOf({ table, id }: Key): string {
@@ -47,15 +50,23 @@ export function readArrival(input: unknown, sizeOf: (text: string) => number): A
 }
 
 /** A rev that is already held changes nothing, whatever comes with it: a repeat neither erases nor restores data. */
-export function judge(arrivals: (Arrival | Rejection)[], held: HeldVersion[], pulledUpTo = Infinity): Ruling {
+export function judge(arrivals: (Arrival | Rejection)[], held: HeldVersion[], pulledUpTo: number, room: Room): Ruling {
   const latest = new Map<string, Version & Partial<HeldVersion>>(held.map((version) => [keyOf(version), version]));
   const changes = new Map<string, Arrival>();
+  const overQuota = new Set<Arrival>();
+  let { used } = room;
   for (const arrival of arrivals) {
     if (typeof arrival === 'string') continue;
     const key = keyOf(arrival);
     const rival = latest.get(key);
     if (rival && (rival.rev === arrival.rev || !beats(arrival, rival))) continue;
     if (rival && (rival.position ?? 0) > pulledUpTo && !arrival.replaces.includes(rival.rev)) continue;
+    const growth = roomTakenBy(arrival) - roomTakenBy(rival);
+    if (overflows({ used, quota: room.quota }, growth, !!arrival.deletedAt)) {
+      overQuota.add(arrival);
+      continue;
+    }
+    used += growth;
     latest.set(key, arrival);
     changes.set(key, arrival);
   }
@@ -64,6 +75,7 @@ export function judge(arrivals: (Arrival | Rejection)[], held: HeldVersion[], pu
   let bytes = 0;
   const verdicts = arrivals.map((arrival): Verdict => {
     if (typeof arrival === 'string') return { status: 'rejected', reason: arrival };
+    if (overQuota.has(arrival)) return { status: 'rejected', reason: 'over_quota' };
     const winner = latest.get(keyOf(arrival)) ?? arrival;
     if (winner.rev === arrival.rev) return { status: 'applied' };
     if (beats(arrival, winner)) return { status: 'deferred' };
@@ -72,7 +84,7 @@ export function judge(arrivals: (Arrival | Rejection)[], held: HeldVersion[], pu
     winners.push(winner);
     return { status: 'superseded', winner };
   });
-  return { verdicts, changes: [...changes.values()], winners };
+  return { verdicts, changes: [...changes.values()], winners, used };
 }
 
 export function pushReplyText(verdicts: Verdict[], winners: PackedRecord[], span: PushReply['span']): string {

@@ -10,6 +10,7 @@ import { providerContract } from './contract/providers';
 import { pullContract } from './contract/pull';
 import { purgeContract } from './contract/purge';
 import { pushContract } from './contract/push';
+import { quotaContract } from './contract/quota';
 import { signInContract } from './contract/signIn';
 import { peopleOf, testClock } from './support/people';
 import { serverForTests } from './support/server';
@@ -32,8 +33,15 @@ describe('the server, through the HTTP client', () => {
   contract(world);
 });
 
-describe('the in-memory backend', () => {
+function inMemory(options) {
   const clock = testClock();
-  const backend = memoryBackend({ now: clock.now, photoQuotaBytes: MEGABYTE });
-  contract({ ...backend, ...peopleOf(backend.connect, backend.mailbox), clock });
+  const backend = memoryBackend({ now: clock.now, ...options });
+  return { ...backend, ...peopleOf(backend.connect, backend.mailbox), clock };
+}
+
+describe('the in-memory backend', () => contract(inMemory({ photoQuotaBytes: MEGABYTE })));
+
+describe('the quota for records', () => {
+  describe('on the server', () => quotaContract(serverForTests({ recordQuotaMb: 1 })));
+  describe('in memory', () => quotaContract(inMemory({ recordQuotaBytes: MEGABYTE })));
 });

@@ -1,4 +1,5 @@
 import { after, before } from 'node:test';
+import { RECORD_QUOTA } from '@/constants/sync';
 import { standInServices } from '@/dev/server/standIns';
 import { httpBackend } from '@/platform/httpBackend';
 import { createPromoCode } from '../../entitlements/promoCodes';
@@ -23,6 +24,7 @@ export function serverForTests({
   adapters = standInServices,
   rateLimits = ONE_NETWORK,
   proxies = 0,
+  recordQuotaMb = RECORD_QUOTA.megabytes,
 } = {}) {
   const world = { clock: testClock(), logged: [], startInstance };
 
@@ -34,6 +36,7 @@ export function serverForTests({
         PORT: 0,
         TRUSTED_PROXIES: proxies,
         PHOTO_QUOTA_MB: 1,
+        RECORD_QUOTA_MB: recordQuotaMb,
       },
       adapters: {
         mailer: smtpMailer(world.smtp.url, 'Tintkeep <hello@tintkeep.test>'),

@@ -24,7 +24,7 @@ export async function openAccount(world, signIn?) {
 
     /** Gives the function that restores the backup. */
     async backUp() {
-      const [{ syncCounter }] = await db.select().from(accounts).where(eq(accounts.id, userId));
+      const [{ syncCounter, recordBytes }] = await db.select().from(accounts).where(eq(accounts.id, userId));
       const tables = [records, photos];
       const kept = await Promise.all(tables.map((table) => db.select().from(table).where(eq(table.accountId, userId))));
       return async () => {
@@ -32,7 +32,7 @@ export async function openAccount(world, signIn?) {
           await db.delete(table).where(eq(table.accountId, userId));
           if (kept[index].length > 0) await db.insert(table).values(kept[index]);
         }
-        await db.update(accounts).set({ syncCounter }).where(eq(accounts.id, userId));
+        await db.update(accounts).set({ syncCounter, recordBytes }).where(eq(accounts.id, userId));
         await world.renewEpochs(userId);
       };
     },
