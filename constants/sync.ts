@@ -12,8 +12,21 @@ export const SYNC_LIMITS = {
   waitSeconds: 25,
 } as const;
 
+/** The room for one account's records. */
+export const RECORD_QUOTA = {
+  /** Unless the server is set otherwise. */
+  megabytes: 1024,
+  /** What each record counts for besides its `data`. */
+  envelopeBytes: 256,
+  /** The share of the quota by which deletes may exceed it. */
+  reserveForDeletes: 0.1,
+} as const;
+
 /** The table of what lost to a concurrent change. An id in it is `table:id:rev` of the version that lost. */
 export const EARLIER_VERSIONS = 'earlierVersions';
+
+/** Stands in the `replaces` of a stub that was erased on purpose. No version has it as its rev. */
+export const ERASURE_MARK = '00000000-0000-0000-0000-000000000000';
 
 /**
  * A compressed push is marked by its type, because React Native on Android drops `Content-Encoding` from a binary
