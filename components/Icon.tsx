@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import type { ColorToken } from '@/constants/palette';
 import { usePalette } from '@/hooks/usePalette';
 import { TINTS, type Tint } from './tints';
@@ -15,7 +15,13 @@ interface Props {
 
 /** Decoration only: the control or the text beside it carries the label. */
 export const Icon = memo(function Icon({ name, tone = 'muted', size = 20 }: Props): ReactNode {
-  return <Ionicons name={name} size={size} color={usePalette()[tone]} aria-hidden />;
+  // The font is loaded before any screen, so the glyph needs none of the icon set's own wrappers.
+  const style = { fontFamily: Ionicons.getFontFamily(), fontSize: size, color: usePalette()[tone] };
+  return (
+    <Text aria-hidden allowFontScaling={false} selectable={false} style={style}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 });
 
 export function IconDisc({ name, tint, square }: { name: IconName; tint: Tint; square?: boolean }): ReactNode {

@@ -1,6 +1,6 @@
 import { PROFILE_ID } from '@/constants/book';
 import type { Book } from '@/db/book';
-import { contentOf, isRecovered, liveOnCard, newestFirst, rowsAt } from '@/db/rows';
+import { contentOf, isRecovered, liveOnCard, newestFirst, rowAt } from '@/db/rows';
 import { records } from '@/db/tables';
 import type { Writer } from '@/db/writer';
 import type { NamedRecord } from './namedRecords';
@@ -21,7 +21,7 @@ export interface RecoveredService {
 
 /** Undoes the delete of a client, but not of their records. A client who is live, or has yet to arrive, is left alone. */
 export async function reviveClient(writer: Writer, id: string, nameIfPurged: string): Promise<void> {
-  const [stored] = (await rowsAt(writer.db, [{ table: 'clients', id }])).values();
+  const stored = await rowAt(writer.db, { table: 'clients', id });
   if (!stored?.deletedAt) return;
   await writer.save('clients', { id, fields: stored.data ? {} : { ownerId: PROFILE_ID, name: nameIfPurged } });
 }

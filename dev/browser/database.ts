@@ -4,8 +4,6 @@ import { openSqlite } from '@/platform/sqlite';
 /** Long enough for the page that a reload replaces to let go. */
 const WAIT_MS = 1500;
 
-let holdsLock = false;
-
 function lockForLifeOfTab(): Promise<boolean> {
   return new Promise((resolve) => {
     const hold = (): Promise<never> => new Promise(() => resolve(true));
@@ -13,9 +11,11 @@ function lockForLifeOfTab(): Promise<boolean> {
   });
 }
 
+let locking: Promise<boolean> | undefined = lockForLifeOfTab();
+
 /** A browser lets one tab have the database file. Asking for a lock first gives a second tab a reason and a retry. */
 export async function openInOneTab(): Promise<SqlDriver> {
-  holdsLock ||= await lockForLifeOfTab();
-  if (!holdsLock) throw new BookUnavailableError('openElsewhere');
-  return openSqlite();
+  if (await (locking ??= lockForLifeOfTab())) return openSqlite();
+  locking = undefined;
+  throw new BookUnavailableError('openElsewhere');
 }

@@ -10,7 +10,7 @@ import { LANGUAGES, type LocaleTag } from '@/locales';
 import type { Services } from '@/services';
 import { usePreferences } from '@/store/preferences';
 
-const ROWS_ON_A_SCREEN = 16;
+const ROWS_ON_A_SCREEN = 10;
 const TOPICS = ['clients', 'visits', 'strandTests', 'allergyTests', 'cautions'] as const;
 
 export function clientPages(

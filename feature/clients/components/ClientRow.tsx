@@ -20,30 +20,28 @@ export function ClientRow({ item, onPress }: { item: ListedClient; onPress?(): u
   return (
     <Card onPress={onPress ?? (() => openCard(id))} className="flex-row items-center gap-3 py-2.5 pl-3 pr-2">
       <Swatch text={format.initials(name)} level={level} />
-      <View className="flex-1">
-        <Text variant="strong" numberOfLines={1}>
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+        <Text variant="strong" numberOfLines={1} className="w-full">
           {name}
         </Text>
         {alert && (
-          <View className="flex-row items-center gap-1">
+          <View className="w-full flex-row items-center gap-1">
             <Icon name="warning" tone="danger" size={14} />
             <Text variant="tinyLabel" tone="danger">
               {t(alert === 'reaction' ? 'allergy.results.reaction' : 'allergy.kinds.allergy')}
             </Text>
           </View>
         )}
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          {phone && (
-            <Text variant="small" tone="muted" numberOfLines={1}>
-              {phone}
-            </Text>
-          )}
-          <Text variant="tiny" tone="muted" className="ml-auto leading-5">
-            {lastVisit ? format.shortDay(lastVisit) : notInYet()}
+        {phone && (
+          <Text variant="small" tone="muted" numberOfLines={1}>
+            {phone}
           </Text>
-        </View>
+        )}
+        <Text variant="tiny" tone="muted" className="ml-auto leading-5">
+          {lastVisit ? format.shortDay(lastVisit) : notInYet()}
+        </Text>
         {found && (
-          <Text variant="tiny" tone="accent" numberOfLines={1}>
+          <Text variant="tiny" tone="accent" numberOfLines={1} className="w-full">
             {t(`clients.found.${found.in}`, { text: found.text })}
           </Text>
         )}
