@@ -5,6 +5,7 @@ import {
   type InfiniteData,
   type QueryClient,
   type UnusedSkipTokenInfiniteOptions,
+  type UnusedSkipTokenOptions,
   type UseInfiniteQueryResult,
   type UseQueryOptions,
   type UseQueryResult,
@@ -34,7 +35,7 @@ export function refreshBookQueries(queries: QueryClient, tables: ReadonlySet<str
 export function bookQuery<Data>(
   queryKey: BookKey,
   read: () => Promise<Data | undefined>
-): UseQueryOptions<Data | null> {
+): UnusedSkipTokenOptions<Data | null> {
   return { ...LOCAL, queryKey, queryFn: async () => (await read()) ?? null };
 }
 

@@ -35,7 +35,7 @@ function OtherCards({ id, name }: Client): ReactNode {
 
   async function mergeWith(other: ListedClient): Promise<void> {
     const title = t('merge.question', { name, other: other.name });
-    const hint = t('merge.questionHint');
+    const hint = `${t('merge.questionHint')} ${t('deletion.forGood')}`;
     if (!(await ask({ icon: 'git-merge-outline', title, hint, yes: t('merge.yes'), no: t('common.cancel') }))) return;
     const outcome = await merge(
       id,

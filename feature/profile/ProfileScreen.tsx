@@ -13,6 +13,7 @@ import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
 import { profileForm, profileToForm } from '@/schemas/forms/profileForm';
 import type { Profile } from '@/services/profile.service';
+import { useMembership } from '@/store/membership';
 import { CountryField } from './CountryField';
 import { ProfilePhoto } from './ProfilePhoto';
 import { useProfile } from './useProfile';
@@ -53,7 +54,8 @@ function PhotoCard({ profile }: { profile: Profile }): ReactNode {
 function ProfileForm({ profile }: { profile: Profile }): ReactNode {
   const t = useWords();
   const { save } = useServices().profile;
-  const form = useSchemaForm(() => [profileForm, profileToForm(profile)]);
+  const email = useMembership(({ account }) => profile.email ?? account?.email ?? undefined);
+  const form = useSchemaForm(() => [profileForm, profileToForm({ ...profile, email })]);
   // A profile that was never saved has no rev, and one that arrives meanwhile is unseen all the same.
   const [baseRev] = useState(profile.rev ?? '');
   const { control } = form;

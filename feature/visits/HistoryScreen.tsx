@@ -1,3 +1,4 @@
+import { usePrefetchQuery, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Button, QuietRow } from '@/components/Button';
 import { DatedCard, RecordTab } from '@/feature/card/components/RecordTab';
@@ -5,7 +6,7 @@ import { repeat } from '@/feature/card/routes';
 import { useOverview } from '@/feature/card/useOverview';
 import { ShareFormulaButton } from '@/feature/formula/ShareFormulaButton';
 import { PhotoStrip } from '@/feature/photos/components/PhotoStrip';
-import { useBookQuery } from '@/hooks/useBookQuery';
+import { bookQuery } from '@/hooks/useBookQuery';
 import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
 import type { VisitInHistory } from '@/services/history.service';
@@ -34,7 +35,10 @@ function VisitCard({ item: visit }: { item: VisitInHistory }): ReactNode {
 export function HistoryScreen(): ReactNode {
   const { history } = useServices();
   const { id } = useOverview().client;
-  const { data: levels } = useBookQuery([['visits'], 'levels', id], () => history.levels(id, LEVELS_IN_A_ROW));
+  const levelsQuery = bookQuery([['visits'], 'levels', id], () => history.levels(id, LEVELS_IN_A_ROW));
+  // Read ahead of the visits, which would otherwise be drawn first and then pushed down.
+  usePrefetchQuery(levelsQuery);
+  const { data: levels } = useQuery(levelsQuery);
   return (
     <RecordTab
       table="visits"

@@ -19,6 +19,7 @@ import { useWords } from '@/hooks/useWords';
 import { currencyOf, visitForm, visitToForm } from '@/schemas/forms/visitForm';
 import { BowlSections } from './components/BowlSections';
 import { DiagnosticSection } from './components/DiagnosticSection';
+import { LevelField } from './components/LevelField';
 import { NextTimeNotes } from './components/NextTimeNotes';
 import { ProceduresField } from './components/ProceduresField';
 import { useTypingIntoBowls } from './useTypingIntoBowls';
@@ -59,6 +60,11 @@ function VisitEditor({ record, editOf, clientId, source, ...frame }: EditorProps
         </View>
         <ProceduresField />
       </Card>
+      {!typing.isOpen && (
+        <Card className="px-4 py-3">
+          <LevelField name="naturalLevel" />
+        </Card>
+      )}
       <TypingSection onUse={typing.adopt} />
       <BowlSections />
       <BelowTheFold>

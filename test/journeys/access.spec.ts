@@ -1,5 +1,5 @@
 // The walk through the languages has axe check the main screens. These are the states that it does not pass.
-import { TEST_LOGINS } from '@/dev/backend/seeds';
+import { TEST_LOGINS, TEST_PROMO_CODES } from '@/dev/backend/seeds';
 import { test } from '../support/app';
 import { expectAccessible } from '../support/axe';
 
@@ -36,6 +36,15 @@ test('axe finds nothing serious in the sheets and questions about clients', asyn
   await app.press('Not now');
   await app.search('nobody');
   await expectAccessible(app, 'No clients found');
+});
+
+test('axe finds nothing serious as Pro begins and nears its end', async ({ app }) => {
+  await app.tab('Analytics');
+  await app.redeem(TEST_PROMO_CODES.valid);
+  await checkEach(app, [['Pro is on'], ['Not now', 'No visits in this period']]);
+  await app.tab('Clients');
+  for (let week = 0; week < 4; week++) await app.moveClock('+7 d');
+  await expectAccessible(app, 'Export your data before Pro ends');
 });
 
 test('axe finds nothing serious in the settings and the account screens', async ({ app }) => {

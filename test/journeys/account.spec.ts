@@ -28,7 +28,7 @@ test('acceptance 12: after deletion, signing in fails and the remote rows are go
   await app.press('Create account');
   await app.fill({ Email: ' Sam@Example.com', Password: SAM.password });
   await app.press('Create account');
-  await expectAccessible(app, 'Check your mail');
+  await expectAccessible(app, 'Check your email');
   await app.typeMailedCode(SAM.email);
   await app.press('Confirm');
   await app.openFromMore('Subscription');
@@ -54,7 +54,7 @@ test('acceptance 12: after deletion, signing in fails and the remote rows are go
   expect(await tablesWithSam()).toEqual([]);
   await app.openFromMore('Sign in');
   await app.signIn(SAM);
-  await app.see('The email or password is wrong.');
+  await expectAccessible(app, 'The email or password is wrong.');
 });
 
 test('after deletion the device can be wiped, even if the app was closed on the question', async ({ app, page }) => {
@@ -63,6 +63,7 @@ test('after deletion the device can be wiped, even if the app was closed on the 
   await expectAccessible(app, 'Your account is deleted');
   await page.goto('/');
   await app.press('Erase from this device');
+  await expectAccessible(app, 'Erase every record on this device?');
   await app.press('Delete');
   await app.see('No clients yet');
   await app.reloadAt('/');
@@ -79,7 +80,7 @@ test('a mailed code signs in, and another resets the password', async ({ app }) 
     await app.press('Send code');
     await app.fill({ 'Six-digit code': '12', ...extra });
     await app.press(button);
-    await app.see(/^That code is wrong/);
+    await expectAccessible(app, /^That code is wrong/);
     await app.typeMailedCode(free.email);
     await app.press(button);
     await app.openFromMore('Sign out');
@@ -97,7 +98,7 @@ test('changing the email needs the password, a free address and its code', async
   for (const [email, password, outcome] of [
     [SAM.email, 'not the one', 'That isn’t your current password.'],
     [TEST_LOGINS.pro.email, free.password, 'This email already has an account.'],
-    [SAM.email, free.password, 'Check your mail'],
+    [SAM.email, free.password, 'Check your email'],
   ]) {
     await app.fill({ 'New email': email, 'Current password': password });
     await app.press('Send code');
@@ -120,6 +121,7 @@ test('providers are linked and unlinked, but never the last way in', async ({ ap
   await app.press('Link Apple');
   await app.choose('apple@tintkeep.test');
   await app.press('Unlink Google');
+  await expectAccessible(app, 'Stop signing in with Google?');
   await app.press('Unlink');
   await expect(app.group('Apple')).toContainText('your only way to sign in');
   await app.press('Set password');

@@ -25,7 +25,7 @@ test('acceptance 6: a strand test is created, edited and deleted', async ({ app 
 });
 
 test('a zone takes over the mixture of the one above, and a new test is shown once saved', async ({ app }) => {
-  await app.press('New test');
+  await app.press('New strand test');
   await app.fill({ Shade: '9/16', Amount: '5' }, app.group('Roots'));
   await app.press('Same as above');
   await app.fill({ Minutes: '20' }, app.group('Mid-lengths'));

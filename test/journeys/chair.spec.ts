@@ -65,7 +65,7 @@ test('typed text that is unclear is asked about or kept in the note, and never g
 
 test('a strand test is typed by zone, and becomes a visit', async ({ app }) => {
   await app.press(/June/);
-  await app.press('New test');
+  await app.press('New strand test');
   await app.press('Type it');
   await app.fill({ 'Formula as text': 'Ends: 5g 8N + 3% 1:1, 10 min\nRoots: 5g 6N + 6% 1:1, 30 min' });
   await app.find('checkbox', 'Mid-lengths', app.group('Preview 1')).click();
@@ -141,7 +141,7 @@ test('a reload in the middle of an edit loses nothing, and the draft is offered 
   await app.see('0/68');
   await expect(app.text('Unfinished visit')).toHaveCount(0);
 
-  await app.press('New test');
+  await app.press('New strand test');
   await app.fill({ Notes: 'Never mind' });
   await app.press('Cancel');
   await app.press('Discard');

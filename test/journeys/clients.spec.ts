@@ -1,4 +1,5 @@
 import { expect, test } from '../support/app';
+import { expectAccessible } from '../support/axe';
 
 test('acceptance 1: an empty app shows "No clients yet" and both add buttons', async ({ app }) => {
   await app.see('No clients yet');
@@ -24,6 +25,7 @@ test('acceptance 3: the number picked from a contact with two fills the phone fi
   await app.press('From contacts');
   await app.choose('Nora Lindqvist');
   await expect(app.find('dialog', 'Choose a number').getByRole('radio')).toHaveCount(2);
+  await expectAccessible(app, 'Choose a number');
   await app.choose(/0182/);
   await expect(app.field('Name')).toHaveValue('Nora Lindqvist');
   await expect(app.field('Phone')).toHaveValue('+1 415 555 0182');
@@ -103,7 +105,7 @@ test('deleting a client shows what goes with them', async ({ app, page }) => {
   await app.loadSampleBook();
   await app.press(/Elena Koch/);
   await app.menu('Client actions', 'Delete client');
-  await app.see('This also deletes 6 visits, 1 strand test, 3 plan steps, 1 care note, 1 allergy test.');
+  await app.see('This also deletes 6 visits, 1 strand test, 3 plan steps, 1 piece of care advice, 1 allergy test.');
   const card = page.url();
   await app.press('Cancel');
   await app.menu('Client actions', 'Delete client');

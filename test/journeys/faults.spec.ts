@@ -15,7 +15,7 @@ test('a second tab waits for the first to close', async ({ page, context }) => {
   const tab = await context.newPage();
   await tab.goto('/');
   const second = appOn(tab);
-  await second.see('Tintkeep is open in another tab');
+  await expectAccessible(second, 'Tintkeep is open in another tab');
   await page.close();
   await second.press('Try again');
   await expect(second.find('button', /Mira Test/)).toBeVisible();

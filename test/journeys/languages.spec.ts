@@ -77,7 +77,7 @@ const WALK = [
   ['photos.compare', openPhoto('after')],
   ['photos.showOne', press('photos.compare')],
   ['merge.hint', back, back, press('card.actions'), item('merge.title')],
-  ['merge.questionHint', openChloe],
+  ['merge.question', openChloe],
   ['allergy.allergyIs', cancel, back, back, openChloe],
   ['allergy.cautions', tap('allergy.allergyIs')],
   ['allergy.results.pending', press('records.allergyTests.new')],

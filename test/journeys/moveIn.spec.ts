@@ -82,7 +82,7 @@ test('a delete is undone at once or later, or erased', async ({ app }) => {
     await app.menu('Client actions', 'Delete client');
     await app.press('Delete');
     await app.openFromMore('Recently deleted');
-    await expectAccessible(app, 'Deleted along with it: 1 visit, 1 care note');
+    await expectAccessible(app, 'Deleted along with it: 1 visit, 1 piece of care advice');
     await app.press(button);
     if (button === 'Erase now') break;
     await app.press('Back');

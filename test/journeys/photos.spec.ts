@@ -215,3 +215,17 @@ withServer.describe(() => {
     }
   );
 });
+
+withServer.describe(() => {
+  withServer.use({ serverSettings: { PHOTO_QUOTA_MB: '0' } });
+
+  withServer('photos that the account has no room for stay on the device, and Sync says so', async ({ app }) => {
+    await saveVisitWithPhotos(app);
+    await app.press('Back');
+    await app.openFromMore('Sign in');
+    await app.signIn(TEST_LOGINS.pro);
+    await app.openFromMore('Sync');
+    await expectAccessible(app, /2 photos are only on this device/);
+    await app.see('Photo storage is full');
+  });
+});

@@ -49,7 +49,7 @@ test('a date range reports any stretch of the book', async ({ app, page }) => {
   await becomePro(app);
   await app.press(/^Date range/);
   await page.getByLabel('From', { exact: true }).fill('2020-01-01');
-  for (const figure of ['Visits: 33', 'New clients: 12', 'Consultations: 11', 'Takings: $4,180'])
+  for (const figure of ['Visits: 33', 'New clients: 12', 'Consultations: 11', 'Revenue: $4,180'])
     await expect(app.group(figure)).toBeVisible();
 });
 
@@ -78,7 +78,7 @@ test('subscribing, cancelling, grace, expiry, an offer code and restoring each s
   await app.press('Subscribe');
   await app.choose(/^Pay/);
   await app.press('Not now');
-  await app.see(/^Pro is on, and renews/);
+  await expectAccessible(app, /^Pro is on, and renews/);
   await app.press('Manage subscription');
   await app.choose('Cancel the subscription');
   await app.see(/^Pro is on until/);
@@ -124,7 +124,7 @@ test('offline, Pro is trusted for seven days, and comes back with the connection
   await app.moveClock('+1 d');
   await app.see('No visits in this period');
   await app.moveClock('+7 d');
-  await app.see(/^Pro is paused/);
+  await expectAccessible(app, /^Pro is paused/);
   await app.flip('Offline');
   await expect(app.text('No visits in this period')).toBeVisible();
 });

@@ -1,10 +1,12 @@
 // Generates the native projects and the phone bundles in a scratch folder, and checks what they hold.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { LANGUAGES, LOCALE_TAGS } from '@/locales';
+
+const SIZE_BUDGET = 9e6;
 
 const scratch = mkdtempSync(join(tmpdir(), 'tintkeep-builds-'));
 const read = (path: string) => readFileSync(join(scratch, path), 'utf8');
@@ -104,11 +106,20 @@ function checkBundles() {
   }
 }
 
+function checkSize() {
+  const { bundle, assets } = JSON.parse(read('dist/metadata.json')).fileMetadata.android;
+  const fonts = assets.filter(({ ext }) => ext === 'ttf').map(({ path }) => path);
+  const bytes = [bundle, ...fonts].reduce((sum, path) => sum + statSync(join(scratch, 'dist', path)).size, 0);
+  console.log(`The Android bundle and its fonts are ${(bytes / 1e6).toFixed(2)} MB.`);
+  assert.ok(bytes <= SIZE_BUDGET, 'The Android bundle and its fonts are over their budget.');
+}
+
 try {
   checkNativeProjects();
   checkLanguages();
   checkAppleSignInFollowsServer();
   checkBundles();
+  checkSize();
   console.log('The native projects ask only for what the app uses, and the bundles hold nothing from dev/.');
 } finally {
   rmSync(scratch, { recursive: true });

@@ -9,6 +9,8 @@ export const test = base.extend({
   // Chromium logs each refusal by the server as an error.
   expectedErrors: /status of 4\d\d/,
 
+  serverSettings: [{}, { option: true }],
+
   // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern
   async database({}, run) {
     const database = await createTestDatabase();
@@ -16,9 +18,9 @@ export const test = base.extend({
     await database.drop();
   },
 
-  async serverUrl({ database }, run) {
+  async serverUrl({ database, serverSettings }, run) {
     const server = spawn(process.execPath, ['--import', 'tsx', 'dev/server/main.ts'], {
-      env: { ...process.env, DATABASE_URL: database.url, PORT: '0' },
+      env: { ...process.env, ...serverSettings, DATABASE_URL: database.url, PORT: '0' },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
     const [firstLine] = await once(createInterface(server.stdout), 'line');

@@ -18,7 +18,7 @@ export function LastFormula(): ReactNode {
   const clientId = client.id;
   const newTest = {
     icon: 'flask-outline',
-    label: t('card.newTest'),
+    label: t('records.strandTests.new'),
     onPress: () => openEditor('strandTests', { clientId }),
   } as const;
   return (

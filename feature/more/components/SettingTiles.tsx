@@ -85,7 +85,9 @@ export function SettingTiles(): ReactNode {
         icon="medkit-outline"
         selected={String(current.allergyTestMonths)}
         values={ALLERGY_TEST.monthChoices.map(String)}
-        describe={(months) => ({ label: t('allergy.every', { count: Number(months) }) })}
+        describe={(months) => ({
+          label: t(months === '1' ? 'allergy.monthly' : 'allergy.every', { count: Number(months) }),
+        })}
         onChoose={(months) => save({ allergyTestMonths: Number(months) })}
       />
       <LockTile />

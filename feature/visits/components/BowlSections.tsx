@@ -54,13 +54,13 @@ export function BowlSections(): ReactNode {
             </View>
           }>
           <MixtureEditor path={`bowls.${index}`} />
-          <View className="flex-row gap-2">
+          <View className="flex-row flex-wrap gap-2">
             <TextField
               narrow
               control={control}
               name={`bowls.${index}.label`}
               label={t('formula.usedFor')}
-              className="flex-[2]"
+              className="grow-[2] basis-32"
             />
             <TextField
               narrow
@@ -68,7 +68,7 @@ export function BowlSections(): ReactNode {
               name={`bowls.${index}.minutes`}
               label={t('formula.minutes')}
               inputMode="numeric"
-              className="flex-1"
+              className="grow basis-28"
             />
           </View>
           <RowErrors names={[`bowls.${index}.label`, `bowls.${index}.minutes`]} />

@@ -17,7 +17,13 @@ export function NextTimeNotes({ clientId, source }: { clientId: string; source?:
   if (!source && notes.size === 0) return null;
   return (
     <Card className="gap-2 px-4 py-3">
-      {source && <IconLine icon="repeat" tone="muted" text={t('visit.copiedFrom', { day: format.day(source.date) })} />}
+      {source && (
+        <IconLine
+          icon={'zones' in source ? 'flask-outline' : 'repeat'}
+          tone="muted"
+          text={t('visit.copiedFrom', { day: format.day(source.date) })}
+        />
+      )}
       {[...notes].map((note) => (
         <IconLine key={note} icon="bulb-outline" tone="accent" text={t('visit.nextTimeIs', { note })} />
       ))}
