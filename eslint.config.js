@@ -80,6 +80,21 @@ module.exports = defineConfig([
     rules: { 'no-restricted-syntax': ['error', ...literalText] },
   },
   {
+    files: ['{app,feature,components,hooks}/**/*.{ts,tsx}'],
+    ignores: ['feature/shell/LanguageProvider.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'react-i18next', message: 'Use useWords, which is much quicker to mount.' },
+        {
+          name: 'react-native-paper',
+          importNames: ['MD3LightTheme', 'MD3DarkTheme'],
+          message: 'This would bundle all of Paper.',
+        },
+      ],
+    },
+  },
+  {
     files: ['{services,db,formula,helpers,schemas,constants,locales}/**/*.ts'],
     rules: {
       'no-restricted-imports': [

@@ -12,8 +12,6 @@ import { routes } from './routes';
 export function start(adapters: Adapters, companion?: ReactNode): void {
   void preventAutoHideAsync();
   const launch = launcher(adapters);
-  // The database opens on a thread of its own, so it is asked first.
-  void launch();
   registerRootComponent(function Tintkeep(): ReactNode {
     return (
       <AdaptersContext value={adapters}>

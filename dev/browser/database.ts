@@ -4,11 +4,16 @@ import { openSqlite } from '@/platform/sqlite';
 /** Long enough for the page that a reload replaces to let go. */
 const WAIT_MS = 1500;
 
-function lockForLifeOfTab(): Promise<boolean> {
+function request(options: LockOptions): Promise<boolean> {
   return new Promise((resolve) => {
-    const hold = (): Promise<never> => new Promise(() => resolve(true));
-    navigator.locks.request('tintkeep.db', { signal: AbortSignal.timeout(WAIT_MS) }, hold).catch(() => resolve(false));
+    const hold = (lock: Lock | null): unknown => (lock ? new Promise(() => resolve(true)) : resolve(false));
+    navigator.locks.request('tintkeep.db', options, hold).catch(() => resolve(false));
   });
+}
+
+/** On a busy machine the wait can run out with the lock free, so the last word is had without a clock. */
+async function lockForLifeOfTab(): Promise<boolean> {
+  return (await request({ signal: AbortSignal.timeout(WAIT_MS) })) || request({ ifAvailable: true });
 }
 
 let locking: Promise<boolean> | undefined = lockForLifeOfTab();

@@ -40,11 +40,13 @@ async function launch(device: Adapters): Promise<Services> {
 }
 
 /**
- * Launches once, unless it fails. Android mounts the app again when its font size changes, and a second handle on the
- * database would be closed along with the first.
+ * Launches at once, and again only after a failure. Android mounts the app anew when its font size changes, and a
+ * second handle on the database would be closed along with the first.
  */
 export function launcher(adapters: Adapters): () => Promise<Services> {
-  let launched: Promise<Services> | undefined;
+  let launched: Promise<Services> | undefined = launch(adapters);
+  // A failure waits for the first caller.
+  launched.catch(() => undefined);
   return () => {
     launched ??= launch(adapters);
     launched.catch(() => (launched = undefined));

@@ -38,8 +38,8 @@ export const openCsvExport: OpenExportWriter = ({ profile, entitlements }, write
   );
 
   function addRow(sheet: Sheet, ...sources: object[]): void {
-    const cells = sources as Record<string, Cell>[];
-    files.get(sheet)?.rows.push(SHEETS[sheet].map((column) => cells.find((source) => column in source)?.[column]));
+    const cells: Record<string, Cell> = Object.assign({}, ...sources.reverse());
+    files.get(sheet)?.rows.push(SHEETS[sheet].map((column) => cells[column]));
   }
 
   function addRecord<T extends ExportedTable>(table: T, record: Stored<T>): void {
