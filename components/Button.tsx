@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 const KINDS = {
   primary: { ground: 'bg-primary', tone: 'on-primary' },
   tinted: { ground: 'bg-accent-tint', tone: 'accent' },
-  raised: { ground: 'border border-divider bg-card', tone: 'accent' },
+  raised: { ground: 'border border-divider bg-card dark:border-outline dark:bg-tile', tone: 'accent' },
   neutral: { ground: 'bg-tile', tone: 'ink' },
   danger: { ground: 'bg-danger-tint', tone: 'danger' },
   plain: { ground: '', tone: 'accent' },

@@ -40,7 +40,7 @@ export function MenuButton({ label, items, className }: Props): ReactNode {
           anchor={anchor}
           onDismiss={() => setAnchor(undefined)}
           overlayAccessibilityLabel={t('common.close')}
-          contentStyle={{ borderRadius: 16, borderWidth: 1, borderColor: palette.divider }}>
+          contentStyle={{ borderRadius: 16, borderWidth: 1, borderColor: palette.outline }}>
           <View role="menu" aria-label={label}>
             {items.map(({ label: title, icon, danger, onPress }) => (
               <Menu.Item

@@ -55,6 +55,17 @@ export async function ask(question: Question): Promise<boolean> {
   return (await askWhich(question)) === 'yes';
 }
 
+export function askToDiscard(): Promise<boolean> {
+  return ask({
+    icon: 'warning-outline',
+    tint: 'danger',
+    title: i18n.t('form.discard.title'),
+    hint: i18n.t('form.discard.hint'),
+    yes: i18n.t('form.discard.yes'),
+    no: i18n.t('form.discard.no'),
+  });
+}
+
 export function askToDelete(title: string, hint?: string, yes = i18n.t('common.delete')): Promise<boolean> {
   return ask({
     icon: 'trash-outline',

@@ -9,8 +9,11 @@ import { DayPicker } from './DayPicker';
 import { outbox, photos, pickFile } from './files';
 import { guardExits } from './guardExits';
 
-// A phone's note fields grow with their text by themselves.
-document.head.append(Object.assign(document.createElement('style'), { textContent: 'textarea{field-sizing:content}' }));
+// As on a phone, note fields grow with their text, and a screen under another keeps its size and so its scroll position.
+const AS_ON_A_PHONE = `
+  textarea { field-sizing: content }
+  [aria-hidden][style*='display: none'] { display: flex !important; visibility: hidden }`;
+document.head.append(Object.assign(document.createElement('style'), { textContent: AS_ON_A_PHONE }));
 
 export const browserAdapters: DeviceAdapters = {
   ...basics,

@@ -30,26 +30,26 @@ export function OverviewScreen(): ReactNode {
       {alert && <AllergyLink clientId={client.id} />}
       <LastFormula />
       {!alert && <AllergyLink clientId={client.id} />}
-      <PhotosLink />
-      <ClientDetails />
+      {diagnosticVisit?.diagnostic && (
+        <Section title={t('diagnostic.title')} aside={format.day(diagnosticVisit.date)}>
+          <DiagnosticTiles diagnostic={diagnosticVisit.diagnostic} />
+        </Section>
+      )}
+      {openSteps.length > 0 && (
+        <Section title={t('card.plan')}>
+          {openSteps.map((step) => (
+            <StepRow key={step.id} step={step} />
+          ))}
+        </Section>
+      )}
       <BelowTheFold>
-        {diagnosticVisit?.diagnostic && (
-          <Section title={t('diagnostic.title')} aside={format.day(diagnosticVisit.date)}>
-            <DiagnosticTiles diagnostic={diagnosticVisit.diagnostic} />
-          </Section>
-        )}
-        {openSteps.length > 0 && (
-          <Section title={t('card.plan')}>
-            {openSteps.map((step) => (
-              <StepRow key={step.id} step={step} />
-            ))}
-          </Section>
-        )}
         {latestCare && (
           <Section title={t('card.homeCare')} aside={format.day(latestCare.date)}>
             <AdviceText advice={latestCare} />
           </Section>
         )}
+        <ClientDetails />
+        <PhotosLink />
         <VersionsLink clientId={client.id} />
         <DeletedLink clientId={client.id} />
       </BelowTheFold>

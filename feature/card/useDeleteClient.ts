@@ -20,7 +20,9 @@ export function useDeleteClient(onDeleted?: () => void): (client: Pick<Client, '
       if (
         !(await askToDelete(
           t('card.deleteQuestion', { name }),
-          records ? t('card.deleteHint', { records }) : t('deleted.emptyHint')
+          [records && t('card.deleteHint', { records }), t('deleted.keptHint', { place: t('deleted.title') })]
+            .join(' ')
+            .trim()
         ))
       )
         return;

@@ -40,7 +40,7 @@ export function useTypingIntoZones<Read>(form: UseFormReturn<StrandTestFormValue
           lines.map((line) => ({ ...line, id: context.newId() })),
           { shouldDirty: true }
         );
-        if (minutes || filled.includes(zone)) setValue(`${path}.minutes`, minutes);
+        if (minutes) setValue(`${path}.minutes`, minutes);
       }
       const remark = [zonesNamed(bowl.label).length === 0 && bowl.label, bowl.note].filter(Boolean).join(' · ');
       return remark && `${format.zones(zones)}: ${remark}`;

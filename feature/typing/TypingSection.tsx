@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { Section } from '@/components/Card';
 import { TextField } from '@/components/form/TextField';
+import { askToDiscard } from '@/components/overlay/overlays';
 import { Text } from '@/components/Text';
 import { useEditorContext } from '@/feature/formula/useEditorContext';
 import { finishedBowls, readTyped } from '@/formula/typedFormula';
@@ -25,18 +26,16 @@ function OpenSection({ onUse, hasZones }: Props): ReactNode {
   // Reading a long text must not hold up the next letter.
   const typed = useDeferredValue(useWatch({ control, name: 'typed' }));
   const bowls = readTyped(typed, useEditorContext());
-  const close = (
-    <IconButton
-      icon="close"
-      tone="muted"
-      label={t('common.close')}
-      onPress={() => setValue('typed', NOTHING_TYPED, { shouldDirty: true })}
-      className="-m-2.5"
-    />
-  );
+
+  async function discard(): Promise<void> {
+    if (!typed.text.trim() || (await askToDiscard()))
+      setValue('typed', NOTHING_TYPED, { shouldDirty: true, shouldValidate: true });
+  }
+
+  const close = <IconButton icon="close" tone="muted" label={t('common.close')} onPress={discard} className="-m-2.5" />;
 
   return (
-    <Section title={t('typing.title')} aside={!typed.text.trim() && close}>
+    <Section title={t('typing.title')} aside={close}>
       <TextField
         multiline
         autoFocus

@@ -24,10 +24,12 @@ function VisitCard({ item: visit }: { item: VisitInHistory }): ReactNode {
         {visit.changes && <FormulaChanges changes={visit.changes} namesBowls={visit.bowls.length > 1} />}
       </VisitFacts>
       <PhotoStrip parentId={visit.id} />
-      <QuietRow>
-        <Button kind="plain" compact icon="repeat" label={t('visit.repeat')} onPress={() => repeat(visit)} />
-        {visit.bowls.length > 0 && <ShareFormulaButton date={visit.date} bowls={visit.bowls} />}
-      </QuietRow>
+      {visit.bowls.length + visit.procedures.length > 0 && (
+        <QuietRow>
+          <Button kind="plain" compact icon="repeat" label={t('visit.repeat')} onPress={() => repeat(visit)} />
+          {visit.bowls.length > 0 && <ShareFormulaButton date={visit.date} bowls={visit.bowls} />}
+        </QuietRow>
+      )}
     </DatedCard>
   );
 }

@@ -8,7 +8,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useWords } from '@/hooks/useWords';
 import { bowlToForm, isBlankBowl, type BowlFormValues, type VisitFormValues } from '@/schemas/forms/visitForm';
 
-/** Typed bowls follow those that the visit has. One with the same label, as after a Repeat, can take its place. */
+/** Typed bowls follow those that the visit has. One with the same label, as after a Repeat, can replace its lines. */
 export function useTypingIntoBowls<Read>(form: UseFormReturn<VisitFormValues, unknown, Read>): Typing {
   const t = useWords();
   const format = useFormat();
@@ -31,7 +31,13 @@ export function useTypingIntoBowls<Read>(form: UseFormReturn<VisitFormValues, un
       }));
     if (answer === 'no') return false;
 
-    const bowls = [...new Set([...held.map((bowl) => (answer === 'yes' && rivalOf(bowl)) || bowl), ...added])];
+    function replaced(bowl: BowlFormValues): BowlFormValues {
+      const rival = answer === 'yes' && rivalOf(bowl);
+      if (!rival) return bowl;
+      const note = [bowl.note, rival.note].filter(Boolean).join('\n');
+      return Object.assign(rival, { note, minutes: rival.minutes || bowl.minutes });
+    }
+    const bowls = [...new Set([...held.map(replaced), ...added])];
     const isRoom = bowls.length <= LIMITS.bowls;
     if (isRoom) form.setValue('bowls', bowls, { shouldDirty: true });
     else toast(t('formula.tooManyBowls', { max: LIMITS.bowls }));

@@ -105,7 +105,7 @@ test('deleting a client shows what goes with them', async ({ app, page }) => {
   await app.loadSampleBook();
   await app.press(/Elena Koch/);
   await app.menu('Client actions', 'Delete client');
-  await app.see('This also deletes 6 visits, 1 strand test, 3 plan steps, 1 piece of care advice, 1 allergy test.');
+  await app.see(/^This also deletes 6 visits, 1 strand test, 3 plan steps, 1 piece of care advice, 1 allergy test\./);
   const card = page.url();
   await app.press('Cancel');
   await app.menu('Client actions', 'Delete client');
@@ -117,4 +117,16 @@ test('deleting a client shows what goes with them', async ({ app, page }) => {
   await app.see('Client not found');
   await app.press('Go to clients');
   await app.see('Amara Bell');
+});
+
+test('the list keeps its place behind a card and behind another tab', async ({ app, page }) => {
+  await app.loadSampleBook();
+  await app.press(/Мира/);
+  await app.press('Back');
+  await expect(app.find('button', /Мира/)).toBeInViewport();
+  await app.tab('More');
+  await app.see('Theme');
+  await app.tab('Clients');
+  await expect(app.find('button', /Мира/)).toBeInViewport();
+  await expect(app.find('button', /Amara Bell/)).not.toBeInViewport();
 });

@@ -54,7 +54,7 @@ const WALK = [
   ['clients.sorts.name', cancel, loadSampleBook],
   ['card.lastFormula', openElena],
   ['card.delete', press('card.actions')],
-  ['card.deleteHint', item('card.delete')],
+  ['card.deleteQuestion', item('card.delete')],
   ['clientForm.birthDate', cancel, press('card.actions'), item('clients.edit')],
   ['procedures.toning', cancel, tab('card.history')],
   ['procedures.correction', press('records.visits.edit'), press('visit.moreProcedures')],
