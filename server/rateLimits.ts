@@ -23,11 +23,12 @@ export const RATE_LIMITS = {
   mailsPerAddress: { points: 10, duration: HOUR },
   rechecksPerPurchase: { points: 10, duration: MINUTE },
   syncsPerAccount: { points: 5000, duration: 5 * MINUTE },
+  photoRequestsPerAccount: { points: 5000, duration: 5 * MINUTE },
 };
 export type RateLimits = typeof RATE_LIMITS;
 
-/** These guard no secret, and a shared count would add a commit to every push and pull. */
-const COUNTED_BY_INSTANCE: string[] = ['syncsPerAccount'] satisfies (keyof RateLimits)[];
+/** These guard no secret, and a shared count would add a commit to every push, pull and photo. */
+const COUNTED_BY_INSTANCE: string[] = ['syncsPerAccount', 'photoRequestsPerAccount'] satisfies (keyof RateLimits)[];
 
 const WRONG_GUESSES: ApiErrorCode[] = ['wrong_credentials', 'wrong_password', 'wrong_code', 'promo_invalid'];
 

@@ -22,10 +22,16 @@ export function mediaRoutes(context: Context): Router {
   const admit = prepareAdmission(context);
   const router = Router();
 
+  /** Apart from sync's count, so that no record waits for a picture. */
+  async function counted(bearer: Bearer): Promise<Bearer> {
+    await context.limits.photoRequestsPerAccount.spend(bearer.accountId);
+    return bearer;
+  }
+
   /** Whose picture a request is about, and which. A client's photo is for those who may sync. */
   async function placeOf(request: Request): Promise<{ bearer: Bearer; name: string; check?: PhotoCheck }> {
-    if (!request.params.id) return { bearer: await bearerOf(context, request), name: PROFILE };
-    const bearer = await admit(tokenHashOf(request));
+    if (!request.params.id) return { bearer: await bearerOf(context, request).then(counted), name: PROFILE };
+    const bearer = await admit(tokenHashOf(request)).then(counted);
     const id = parse(recordId, request.params.id);
     return { bearer, name: clientPhotoName(id), check: admitClientPhoto(bearer.accountId, id, photoQuotaBytes) };
   }
@@ -49,10 +55,10 @@ export function mediaRoutes(context: Context): Router {
   return router
     .delete(
       `/media/${PROFILE}`,
-      answerBearer(context, (bearer) => removePhoto(db, bearer, PROFILE))
+      answerBearer(context, async (bearer) => removePhoto(db, await counted(bearer), PROFILE))
     )
     .post('/media/standing', async (request, response) => {
-      const { accountId } = await admit(tokenHashOf(request));
+      const { accountId } = await admit(tokenHashOf(request)).then(counted);
       await readJson(request, response);
       response.json(await photoStanding(db, accountId, parse(photoStandingRequest, request.body).ids, photoQuotaBytes));
     });

@@ -1,14 +1,17 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { outcomes } from '@/server/test/support/people';
 import { serverForTests } from '@/server/test/support/server';
 import { stateOf } from '@/services/sync/status';
+import { addToVisit, jpegOf, picturesOf } from '../support/photos';
 import { openAccount, syncInTurn, twoDevices } from './support/account';
 
 const state = async ({ sync }) => stateOf(sync.activity(), await sync.ledger());
 
 describe("at an account's limits", () => {
   const SYNCS = { points: 30, duration: 600 };
-  const world = serverForTests({ recordQuotaMb: 1, rateLimits: { syncsPerAccount: SYNCS } });
+  const rateLimits = { syncsPerAccount: SYNCS, photoRequestsPerAccount: SYNCS };
+  const world = serverForTests({ recordQuotaMb: 1, rateLimits });
 
   test('a record with no room is set aside, and is sent once another is erased', async () => {
     const { phone, tablet } = await twoDevices(world);
@@ -41,5 +44,31 @@ describe("at an account's limits", () => {
     await world.context.limits.syncsPerAccount.forget((await account.api.getAccount()).userId);
     await syncInTurn(phone, tablet);
     assert.deepEqual([await state(phone), await tablet.names()], ['synced', ['Mira', 'Noor']]);
+  });
+
+  test('too many photo requests hold up no record, and the other pictures follow later', async () => {
+    const { account, phone, tablet, mira, visit } = await twoDevices(world);
+    const { api } = account;
+    const pictures = Array.from({ length: SYNCS.points }, () => jpegOf());
+    const [id] = await addToVisit(phone, visit, ...pictures);
+    await phone.synced().then(phone.photoSync.catchUp);
+    assert.equal(await state(phone), 'photosFailed');
+    const requests = [
+      api.getPhoto(id),
+      api.getPhotoStanding([id]),
+      api.putPhoto(pictures[0]),
+      api.removeProfilePhoto(),
+    ];
+    assert.deepEqual(await outcomes(requests), { rate_limited: requests.length });
+    assert.equal(await (await openAccount(world)).api.getPhoto(), null);
+    await phone.addClient('Noor');
+    await syncInTurn(phone, tablet);
+    assert.deepEqual(await tablet.names(), ['Mira', 'Noor']);
+
+    for (const device of [phone, tablet, tablet]) {
+      await world.context.limits.photoRequestsPerAccount.forget((await api.getAccount()).userId);
+      await device.photoSync.catchUp();
+    }
+    assert.deepEqual([await state(phone), await picturesOf(tablet, mira)], ['synced', pictures]);
   });
 });
