@@ -40,13 +40,17 @@ export const accounts = pgTable('accounts', {
 });
 export type AccountRow = typeof accounts.$inferSelect;
 
+const ofAccount = {
+  accountId: uuid('account_id')
+    .notNull()
+    .references(() => accounts.id, OWNED),
+};
+
 export const tokens = pgTable(
   'tokens',
   {
     hash: text('hash').primaryKey(),
-    accountId: uuid('account_id')
-      .notNull()
-      .references(() => accounts.id, OWNED),
+    ...ofAccount,
     createdAt: timestamp('created_at', ZONED).notNull().defaultNow(),
   },
   (table) => [index().on(table.accountId)]
@@ -57,9 +61,7 @@ export const identities = pgTable(
   {
     provider: text('provider').$type<Provider>().notNull(),
     subject: text('subject').notNull(),
-    accountId: uuid('account_id')
-      .notNull()
-      .references(() => accounts.id, OWNED),
+    ...ofAccount,
     /** Apple's, kept only to be revoked. */
     refreshToken: text('refresh_token'),
   },
@@ -70,9 +72,7 @@ export type IdentityRow = typeof identities.$inferSelect;
 export const mailedCodes = pgTable(
   'mailed_codes',
   {
-    accountId: uuid('account_id')
-      .notNull()
-      .references(() => accounts.id, OWNED),
+    ...ofAccount,
     purpose: text('purpose').$type<CodePurpose>().notNull(),
     /** Where the code went. It proves that address and no other. */
     address: text('address').notNull(),
@@ -86,9 +86,7 @@ export const mailedCodes = pgTable(
 export const photos = pgTable(
   'photos',
   {
-    accountId: uuid('account_id')
-      .notNull()
-      .references(() => accounts.id, OWNED),
+    ...ofAccount,
     name: text('name').notNull(),
     type: text('type').$type<PhotoType>().notNull(),
     bytes: bytea('bytes').notNull(),
@@ -100,9 +98,7 @@ export const photos = pgTable(
 export const records = pgTable(
   'records',
   {
-    accountId: uuid('account_id')
-      .notNull()
-      .references(() => accounts.id, OWNED),
+    ...ofAccount,
     table: identifier('table').notNull(),
     id: identifier('id').notNull(),
     /** The account's counter when this version was stored. */
