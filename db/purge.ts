@@ -2,7 +2,7 @@ import { and, eq, exists, isNotNull, isNull, lte, not, or, sql, type SQL, type S
 import { alias } from 'drizzle-orm/sqlite-core';
 import { PURGE_AFTER_DAYS } from '@/constants/limits';
 import { EARLIER_VERSIONS } from '@/constants/sync';
-import { daysAfter } from '@/helpers/entitlements';
+import { daysAfter } from '@/helpers/calendarDay';
 import type { Db } from './connection';
 import { readDeviceValue } from './deviceValues';
 import { columnsOf, hasLiveRecords, liveIn } from './rows';

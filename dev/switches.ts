@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { daysAfter } from '@/helpers/entitlements';
+import { daysAfter } from '@/helpers/calendarDay';
 import type { StandInPurchase } from './backend/standInStore';
 
 const DEFAULTS = {

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -18,4 +19,9 @@ export function timeOf(moment: Date): string {
 
 export function momentOf(day: string, time: string): Date {
   return parseISO(`${day}T${time}`);
+}
+
+/** Whole 24-hour days, so that no time zone changes the length of a term. */
+export function daysAfter(start: Date, days: number): Date {
+  return new Date(start.getTime() + days * millisecondsInDay);
 }

@@ -1,15 +1,9 @@
 import { PROMO_PRODUCT_ID } from '@/constants/api';
 import type { Entitlement } from '@/schemas/api/entitlements';
-
-const DAY_MS = 86_400_000;
+import { daysAfter } from './calendarDay';
 
 export function isPro(entitlements: readonly Pick<Entitlement, 'status'>[]): boolean {
   return entitlements.some(({ status }) => status === 'active' || status === 'grace');
-}
-
-/** Whole 24-hour days, so that no time zone changes the length of a term. */
-export function daysAfter(start: Date, days: number): Date {
-  return new Date(start.getTime() + days * DAY_MS);
 }
 
 /** A code's days start when the promo time already held runs out, so a second code wastes none. */

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Entitlement } from '@/schemas/api/entitlements';
-import { daysAfter, isPro } from './entitlements';
+import { daysAfter } from './calendarDay';
+import { isPro } from './entitlements';
 
 export const TRUSTED_OFFLINE_DAYS = 7;
 const REMINDER_DAYS_BEFORE = [7, 1];

@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { daysAfter } from '@/helpers/entitlements';
+import { daysAfter } from '@/helpers/calendarDay';
 import { runCommand } from './command';
 import { openDatabase } from './db/database';
 import { createPromoCode } from './entitlements/promoCodes';

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
+import { rankDyes } from '@/helpers/rankDyes';
 import { bowl, line, openSalon } from '@/test/support/salon';
-import { rankDyes } from './analytics.service';
 
 const JANUARY = { from: '2027-01-01', to: '2027-01-31' };
 

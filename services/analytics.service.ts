@@ -5,15 +5,8 @@ import type { Unit } from '@/constants/trade';
 import type { Book } from '@/db/book';
 import { clientIndex, dailyTotals } from '@/db/tables';
 import { noonOf } from '@/helpers/calendarDay';
-import { fold } from '@/helpers/fold';
 import { splitRange, type DayRange, type Span } from '@/helpers/periods';
-
-export interface DyeUse {
-  brand: string;
-  shade: string;
-  unit: Unit;
-  amount: number;
-}
+import { sumAmounts, type DyeUse } from '@/helpers/rankDyes';
 
 export interface Report {
   visits: number;
@@ -29,19 +22,6 @@ export interface Report {
 export interface AnalyticsService {
   /** Upcoming visits and additives are not counted. */
   report(range: DayRange): Promise<Report>;
-}
-
-export const sumAmounts = (rows: { amount: number }[]): number => rows.reduce((all, row) => all + row.amount, 0);
-
-/** Adds up one unit's dyes by brand or by shade. Spellings that differ only in case or accents are one dye. */
-export function rankDyes(dyes: DyeUse[], unit: Unit, by: 'brand' | 'shade'): { name: string; amount: number }[] {
-  const ranked = new Map<string, { name: string; amount: number }>();
-  for (const dye of dyes.filter((used) => used.unit === unit)) {
-    const typed = by === 'brand' ? dye.brand : `${dye.brand} ${dye.shade}`.trim();
-    const { name = typed, amount = 0 } = ranked.get(fold(typed)) ?? {};
-    ranked.set(fold(typed), { name, amount: amount + dye.amount });
-  }
-  return [...ranked.values()].sort((a, b) => b.amount - a.amount);
 }
 
 export function createAnalyticsService(book: Book): AnalyticsService {

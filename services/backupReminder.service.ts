@@ -1,7 +1,7 @@
 import type { Book } from '@/db/book';
 import { readDeviceValue, writeDeviceValue, type BackupMarks } from '@/db/deviceValues';
 import { readBacklog } from '@/db/sync/backlog';
-import { daysAfter } from '@/helpers/entitlements';
+import { daysAfter } from '@/helpers/calendarDay';
 
 const QUIET_DAYS = 30;
 

@@ -1,5 +1,5 @@
 import { fileOf, openSalon } from '@/test/support/salon';
-import { gainsOf } from './import.service';
+import { gainsOf } from './import/gains';
 import { readClientFile } from './import/readClientFile';
 
 let salon, mira, earlier, visit;

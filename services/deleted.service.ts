@@ -10,8 +10,8 @@ import { photosOf, takesPhotos, wentWithParent } from '@/db/photoRows';
 import { contentOf, hasLiveRecords, keyedBy, type Page, type RecordKey, type RecordRow } from '@/db/rows';
 import { among } from '@/db/sqlLists';
 import { contactLinks, drafts, records, unreadable } from '@/db/tables';
+import { daysAfter } from '@/helpers/calendarDay';
 import { countBy } from '@/helpers/countBy';
-import { daysAfter } from '@/helpers/entitlements';
 import { withClientNames, type NamedRecord } from './namedRecords';
 import { erasureOf } from './sync/erasures';
 

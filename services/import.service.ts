@@ -1,5 +1,4 @@
 import { and, eq, not, sql } from 'drizzle-orm';
-import isEqual from 'fast-deep-equal';
 import { PROFILE_ID } from '@/constants/book';
 import { IMPORT_LIMITS } from '@/constants/import';
 import type { Book } from '@/db/book';
@@ -9,10 +8,9 @@ import { records } from '@/db/tables';
 import { inPages } from '@/helpers/inPages';
 import type { ClientDetails } from '@/schemas/forms/clientForm';
 import type { Client } from '@/schemas/records';
-import { combine } from './import/duplicates';
+import { blanksOf, type Gain } from './import/gains';
 import type { Sheet } from './import/grid';
 import { ImportError } from './import/importError';
-import type { SkippedRow } from './import/readClients';
 import { readSheets } from './import/readSheets';
 import type { IncomingFile } from './ports/device';
 
@@ -21,30 +19,6 @@ export interface OpenedList {
   sheets: [Sheet, ...Sheet[]];
   /** The clients that the book has, by which duplicates are known. */
   existing: Client[];
-}
-
-/** A card that the book has, with the blanks that a list fills in. */
-export interface Gain {
-  card: Client;
-  details: Partial<ClientDetails>;
-}
-
-const detailsOf = ({ phone, email, birthDate, notes }: Partial<ClientDetails>): Partial<ClientDetails> => ({
-  phone,
-  email,
-  birthDate,
-  notes,
-});
-
-export function gainsOf(skipped: SkippedRow<Client>[]): Gain[] {
-  const fuller = new Map<Client, ClientDetails>();
-  for (const row of skipped) {
-    if (row.reason === 'alreadyInBook')
-      fuller.set(row.existing, combine(fuller.get(row.existing) ?? row.existing, row.client));
-  }
-  return [...fuller]
-    .map(([card, client]) => ({ card, details: detailsOf(client) }))
-    .filter(({ card, details }) => !isEqual(detailsOf(card), details));
 }
 
 export interface ImportService {
@@ -85,7 +59,7 @@ export function createImportService(book: Book): ImportService {
         const filledIn = gains.map(({ card }, index) => ({
           id: card.id,
           rev: saved[index]?.rev,
-          blanks: Object.entries(detailsOf(card)).flatMap(([field, value]) => (value ? [] : field)),
+          blanks: blanksOf(card),
         }));
         await writeDeviceValue(writer.db, 'lastImport', {
           id: importId,

@@ -1,4 +1,5 @@
-import { daysAfter, isPro } from '@/helpers/entitlements';
+import { daysAfter } from '@/helpers/calendarDay';
+import { isPro } from '@/helpers/entitlements';
 import { inTurns } from '@/helpers/inTurns';
 import type { Entitlement, StoreReceipt } from '@/schemas/api/entitlements';
 import type { Membership } from './membership';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { daysAfter } from '@/helpers/entitlements';
+import { daysAfter } from '@/helpers/calendarDay';
 import { entitlement, type Entitlement, type StoreName, type StoreReceipt } from '@/schemas/api/entitlements';
 import { pack, unpack } from './packing';
 

@@ -1,4 +1,4 @@
-import { daysAfter } from '@/helpers/entitlements';
+import { daysAfter } from '@/helpers/calendarDay';
 import type { CodePurpose, Provider } from '@/schemas/api/accounts';
 import type { Head } from '@/server/sync/cursors';
 import type { Arrival } from '@/server/sync/verdicts';

@@ -1,7 +1,8 @@
 import { strToU8 } from 'fflate';
 import { PURGE_AFTER_DAYS } from '@/constants/limits';
 import { EARLIER_VERSIONS, SYNC_LIMITS } from '@/constants/sync';
-import { daysAfter, isPro } from '@/helpers/entitlements';
+import { daysAfter } from '@/helpers/calendarDay';
+import { isPro } from '@/helpers/entitlements';
 import * as wire from '@/schemas/api/sync';
 import { cursorAt, positionOf, pullReplyText } from '@/server/sync/cursors';
 import { roomTakenBy } from '@/server/sync/quota';

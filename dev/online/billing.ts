@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { daysAfter } from '@/helpers/entitlements';
+import { daysAfter } from '@/helpers/calendarDay';
 import type { StoreReceipt } from '@/schemas/api/entitlements';
 import type { Billing } from '@/services/ports/billing';
 import { standingOf, standInReceipt, type StandInPurchase } from '../backend/standInStore';

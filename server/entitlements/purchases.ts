@@ -1,6 +1,7 @@
 import { and, eq, ne, not, notBetween, type SQL } from 'drizzle-orm';
 import { API_TIMEOUT_MS } from '@/constants/api';
-import { daysAfter, isPro } from '@/helpers/entitlements';
+import { daysAfter } from '@/helpers/calendarDay';
+import { isPro } from '@/helpers/entitlements';
 import type { Entitlement, StoreName, StoreReceipt } from '@/schemas/api/entitlements';
 import { ApiError } from '../apiError';
 import type { Context } from '../context';

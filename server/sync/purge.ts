@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { PURGE_AFTER_DAYS } from '@/constants/limits';
 import { EARLIER_VERSIONS } from '@/constants/sync';
-import { daysAfter } from '@/helpers/entitlements';
+import { daysAfter } from '@/helpers/calendarDay';
 import { lockAccount } from '../accounts/accountRows';
 import type { Context } from '../context';
 import { type Database, transaction } from '../db/database';

@@ -6,9 +6,10 @@ import { MessageCard } from '@/components/states/Message';
 import { Text } from '@/components/Text';
 import { TINTS, type Tint } from '@/components/tints';
 import { UNITS } from '@/constants/trade';
+import { sumAmounts } from '@/helpers/rankDyes';
 import { useFormat } from '@/hooks/useFormat';
 import { useWords } from '@/hooks/useWords';
-import { sumAmounts, type Report } from '@/services/analytics.service';
+import type { Report } from '@/services/analytics.service';
 import { TopDyes } from './TopDyes';
 
 /** Units and currencies are never added together, so a figure can have several lines. */

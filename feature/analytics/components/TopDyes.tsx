@@ -4,9 +4,9 @@ import { PieChart } from '@/components/charts/PieChart';
 import { Segments } from '@/components/Segments';
 import { CHART_COLORS } from '@/constants/palette';
 import { UNITS, type Unit } from '@/constants/trade';
+import { rankDyes, sumAmounts, type DyeUse } from '@/helpers/rankDyes';
 import { useFormat } from '@/hooks/useFormat';
 import { useWords } from '@/hooks/useWords';
-import { rankDyes, sumAmounts, type DyeUse } from '@/services/analytics.service';
 
 const GROUPINGS = ['shade', 'brand'] as const;
 
