@@ -1,6 +1,7 @@
+import { MEGABYTE } from './limits';
+
 /** Lengths are in characters. */
 export const API_LIMITS = {
-  email: 254,
   password: { min: 8, max: 256 },
   promoCode: { min: 4, max: 32 },
   installSecret: { min: 32, max: 128 },
@@ -8,7 +9,7 @@ export const API_LIMITS = {
   providerToken: 8192,
   receipt: 32_768,
   jsonBytes: 64 * 1024,
-  photoBytes: 5 * 1024 * 1024,
+  photoBytes: 5 * MEGABYTE,
   /** How many photos one request may ask about. */
   photoIds: 400,
 } as const;

@@ -1,4 +1,4 @@
-export const MEGABYTE = 1024 * 1024;
+import { MEGABYTE } from './limits';
 
 /** What a client list may hold. A busy salon's has a few thousand rows, and an address book about a hundred columns. */
 export const IMPORT_LIMITS = {

@@ -1,3 +1,5 @@
+export const MEGABYTE = 1024 * 1024;
+
 /** Lengths are in characters. The ranges come from the trade; the other limits sit well above real use. */
 export const LIMITS = {
   name: 100,

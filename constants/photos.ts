@@ -1,4 +1,4 @@
-import { MEGABYTE } from './import';
+import { MEGABYTE } from './limits';
 
 /** The longer side, in pixels. */
 export const PHOTO_SIZES = { full: 1600, thumbnail: 320 } as const;

@@ -1,13 +1,13 @@
-const MIB = 1024 * 1024;
+import { MEGABYTE } from './limits';
 
 /** Sizes are of UTF-8 JSON, before compression. */
 export const SYNC_LIMITS = {
   /** One record's `data`. A visit with three lines takes under 1 kB. */
-  dataBytes: MIB,
+  dataBytes: MEGABYTE,
   /** A batch or a page closes at this many records, or with the record that takes it past `pageBytes`. */
   pageRecords: 1000,
-  pageBytes: MIB,
-  pushBytes: 5 * MIB,
+  pageBytes: MEGABYTE,
+  pushBytes: 5 * MEGABYTE,
   replaces: 50,
   waitSeconds: 25,
 } as const;

@@ -1,7 +1,7 @@
 import type { Unit } from '@/constants/trade';
 import { fold } from '@/helpers/fold';
 import type { Bowl, FormulaLine } from '@/schemas/records';
-import { developerPortions, sum } from './mixture';
+import { developerPortions, hasLines, sum } from './mixture';
 
 type Difference =
   | { kind: 'bowlAdded' | 'bowlDropped' }
@@ -12,8 +12,6 @@ type Difference =
 
 /** `bowl` is its label or, for want of one, its number. */
 export type FormulaChange = Difference & { bowl: string | number };
-
-export const hasLines = ({ lines }: Pick<Bowl, 'lines'>): boolean => lines.length > 0;
 
 const productOf = ({ brand, shade, unit, additive }: FormulaLine): string =>
   fold([brand, shade, unit, additive].join('|'));

@@ -1,6 +1,6 @@
 import { LIMITS } from '@/constants/limits';
 import type { Unit } from '@/constants/trade';
-import type { FormulaLine } from '@/schemas/records';
+import type { Bowl, FormulaLine } from '@/schemas/records';
 
 export type MeasuredLine = Pick<FormulaLine, 'amount' | 'unit' | 'developerPct' | 'ratio' | 'additive'>;
 
@@ -21,9 +21,18 @@ export interface MixtureTotal {
 }
 
 // Sums are taken in whole thousandths, so 0.1 + 0.2 is 0.3.
-const STEPS = 10 ** LIMITS.amount.decimals;
-const sumInSteps = (amounts: number[]): number => amounts.reduce((sum, amount) => sum + Math.round(amount * STEPS), 0);
-export const sum = (amounts: number[]): number => sumInSteps(amounts) / STEPS;
+export const THOUSANDTHS = 10 ** LIMITS.amount.decimals;
+export const inThousandths = (amounts: number[]): number =>
+  amounts.reduce((sum, amount) => sum + Math.round(amount * THOUSANDTHS), 0);
+export const sum = (amounts: number[]): number => inThousandths(amounts) / THOUSANDTHS;
+
+export const hasLines = ({ lines }: Pick<Bowl, 'lines'>): boolean => lines.length > 0;
+
+/** How much developer goes with one part of color. */
+export function factorOf(ratio: string): number {
+  const [color, developer] = ratio.split(':');
+  return Number(developer) / Number(color);
+}
 
 /** What a line with no oxidant or ratio of its own takes: the first one stated in its bowl in the same unit. */
 export function firstStated<Line extends { unit: Unit }, Key extends keyof Line>(
@@ -35,8 +44,8 @@ export function firstStated<Line extends { unit: Unit }, Key extends keyof Line>
 }
 
 function developerFor(colorAmounts: number[], ratio: string): number {
-  const [color = NaN, developer = NaN] = ratio.split(':').map((side) => Math.round(Number(side) * STEPS));
-  return Math.round((sumInSteps(colorAmounts) * developer) / color) / STEPS;
+  const [color = NaN, developer = NaN] = ratio.split(':').map((side) => Math.round(Number(side) * THOUSANDTHS));
+  return Math.round((inThousandths(colorAmounts) * developer) / color) / THOUSANDTHS;
 }
 
 export function developerPortions<Line extends MeasuredLine>(lines: readonly Line[]): DeveloperPortion<Line>[] {

@@ -1,6 +1,6 @@
 import type { Zone } from '@/constants/trade';
 import type { Bowl, StrandTest, Visit } from '@/schemas/records';
-import { hasLines } from './changes';
+import { hasLines } from './mixture';
 
 function copyOf({ label, minutes, note, lines }: Bowl, newId: () => string): Bowl {
   return { id: newId(), label, minutes, note, lines: lines.map((line) => ({ ...line, id: newId() })) };

@@ -1,12 +1,11 @@
 import { LIMITS } from '@/constants/limits';
 import type { Unit } from '@/constants/trade';
-import { mixtureTotals, type MeasuredLine } from './mixture';
+import { mixtureTotals, THOUSANDTHS, type MeasuredLine } from './mixture';
 
 /** `tooLittle`: some line would get nothing. `tooMuch`: some line would pass the limit on an amount. */
 export type SplitProblem = 'tooLittle' | 'tooMuch';
 export type Rescaled<Line> = { lines: Line[] } | { problem: SplitProblem | 'noColor' };
 
-const THOUSANDTHS = 10 ** LIMITS.amount.decimals;
 /** What a salon scale shows, in thousandths. A tenth of an ounce is nearly 3 g, too coarse to keep a proportion. */
 const STEP: Record<Unit, number> = { g: 100, ml: 100, oz: 10 };
 

@@ -5,7 +5,7 @@ import { format } from 'node:url';
 import type { Router } from 'express';
 import type { Logger } from 'pino';
 import { API_TIMEOUT_MS } from '@/constants/api';
-import { MEGABYTE } from '@/constants/import';
+import { MEGABYTE } from '@/constants/limits';
 import type { Adapters, Context } from './context';
 import { connectionTo, openDatabase } from './db/database';
 import { createApp } from './http/app';

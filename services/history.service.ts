@@ -13,7 +13,8 @@ import {
   type Page,
 } from '@/db/rows';
 import { records } from '@/db/tables';
-import { formulaChanges, hasLines, type FormulaChange } from '@/formula/changes';
+import { formulaChanges, type FormulaChange } from '@/formula/changes';
+import { hasLines } from '@/formula/mixture';
 import type { Visit } from '@/schemas/records';
 
 /** `changes` is absent for a visit with no formula, and for the first that has one. */

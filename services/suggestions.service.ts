@@ -4,6 +4,7 @@ import { USUAL_OXIDANTS_PCT, USUAL_RATIOS } from '@/constants/trade';
 import type { Book } from '@/db/book';
 import { WHOLE_BOOK } from '@/db/dyeUses';
 import { dyeUses } from '@/db/tables';
+import { factorOf } from '@/formula/mixture';
 import { dyeText } from '@/helpers/searchTerms';
 
 export interface Developers {
@@ -24,11 +25,6 @@ const MOST = 8;
 const { clientId, brand, shade, brandText, shadeText, developerPct, ratio, uses } = dyeUses;
 
 const hasWord = (column: SQLiteColumn, typed: string): SQL => sql`instr(${column}, ${dyeText(typed)})`;
-const factorOf = (text: string): number =>
-  text
-    .split(':')
-    .map(Number)
-    .reduce((color, developer) => developer / color);
 
 /** As many as the usual ones, so that the row of chips keeps its size. */
 function toppedUp<Value>(own: Value[], usual: readonly Value[], sizeOf: (value: Value) => number): Value[] {

@@ -1,5 +1,5 @@
 import { PHOTO_QUOTA_MB } from '@/constants/api';
-import { MEGABYTE } from '@/constants/import';
+import { MEGABYTE } from '@/constants/limits';
 import { RECORD_QUOTA } from '@/constants/sync';
 import { installSecret } from '@/schemas/api/entitlements';
 import { type PackedRecord, type PullReply, type PullRequest, pullRequest } from '@/schemas/api/sync';

@@ -1,4 +1,4 @@
-import { MEGABYTE } from '@/constants/import';
+import { MEGABYTE } from '@/constants/limits';
 import { PHOTO_BACKUP_LIMITS } from '@/constants/photos';
 import { useFormat } from '@/hooks/useFormat';
 

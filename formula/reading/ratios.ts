@@ -1,4 +1,5 @@
 import { LIMITS } from '@/constants/limits';
+import { THOUSANDTHS, inThousandths } from '../mixture';
 import { unread } from './clause';
 import { isColor, isOfDeveloper, isUnmeasured, ofKind } from './kinds';
 import { spanOf } from './spelling';
@@ -17,7 +18,6 @@ export interface Ratios {
   questions: Question[];
 }
 
-const STEPS = 10 ** LIMITS.amount.decimals;
 const commonDivisor = (a: number, b: number): number => (b > 0 ? commonDivisor(b, a % b) : a);
 
 /** Exact, never rounded: `1:1.5` where two decimals say it, and `3:4` otherwise. */
@@ -26,12 +26,12 @@ function ratioOfAmounts(colors: ReadLine[], developer: Quantity): string | undef
     if (developer.kind === 'parts') return parts;
     return unit === developer.unit ? amount : undefined;
   });
-  const color = amounts.reduce((sum: number, amount) => sum + Math.round((amount ?? NaN) * STEPS), 0);
+  const color = inThousandths(amounts.map((amount) => amount ?? NaN));
   if (!color) return undefined;
-  const steps = Math.round(developer.value * STEPS);
+  const steps = Math.round(developer.value * THOUSANDTHS);
   if (steps >= color && (steps * 100) % color === 0) return `1:${steps / color}`;
   const divisor = commonDivisor(color, steps);
-  const scale = Math.max(color, steps) / divisor < 100 ? divisor : STEPS;
+  const scale = Math.max(color, steps) / divisor < 100 ? divisor : THOUSANDTHS;
   return `${color / scale}:${steps / scale}`;
 }
 

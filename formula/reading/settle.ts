@@ -3,6 +3,7 @@ import { LIMITS } from '@/constants/limits';
 import { digitsOf } from '@/helpers/fold';
 import { bowlSchema, formulaLineSchema } from '@/schemas/records';
 import { amount, oxidantPct, ratio } from '@/schemas/values';
+import { factorOf } from '../mixture';
 import { withAmountsPlaced } from './amounts';
 import { unread } from './clause';
 import { isColor, isUnmeasured, ofKind } from './kinds';
@@ -113,10 +114,7 @@ export function settle(source: string, mixture: Fact[]): Omit<BowlReading, 'text
   }
 
   const developerPct = agreed(facts.filter(ofKind('strength')), oxidantPct, ({ value }) => value);
-  const toDeveloper = agreed(ratios.stated, ratio, ({ value }) => {
-    const [color, developer] = value.split(':');
-    return (Number(developer) / Number(color)).toFixed(6);
-  });
+  const toDeveloper = agreed(ratios.stated, ratio, ({ value }) => factorOf(value).toFixed(6));
   // Even two equal times conflict: `20 min + 20 min` may be forty.
   const minutes = agreed(facts.filter(ofKind('minutes')), bowlSchema.shape.minutes, ({ start }) => start);
   const parts = [...(ratios.parts ?? [])];

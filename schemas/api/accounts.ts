@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { API_LIMITS, MAILED_CODE, PROVIDERS } from '@/constants/api';
+import { LIMITS } from '@/constants/limits';
 import { refusedAs } from './errors';
 
 /** Letters of any script pass. Quotes, brackets and commas, which mean something in a mail header, do not. */
@@ -11,7 +12,7 @@ export const accountEmail = z
   .normalize('NFKC')
   .trim()
   .toLowerCase()
-  .max(API_LIMITS.email, refusedAs('invalid_email'))
+  .max(LIMITS.email, refusedAs('invalid_email'))
   .regex(MAILBOX, refusedAs('invalid_email'));
 
 /** Keyboards differ in how they compose accents, so a password is normalized. Its case and spaces count. */

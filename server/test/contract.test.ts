@@ -1,5 +1,5 @@
 import { before, describe } from 'node:test';
-import { MEGABYTE } from '@/constants/import';
+import { MEGABYTE } from '@/constants/limits';
 import { memoryBackend } from '@/dev/backend/memoryBackend';
 import { seed } from '@/dev/server/seed';
 import { accountContract } from './contract/account';

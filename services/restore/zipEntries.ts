@@ -1,7 +1,7 @@
 // fflate's streaming reader finds the end of an entry by looking for four bytes, which turn up by chance in gigabytes
 // of photos, and its other reader needs the whole file in memory. So entries are found by the zip's own directory.
 import { inflateSync, strFromU8, ZipPassThrough } from 'fflate';
-import { MEGABYTE } from '@/constants/import';
+import { MEGABYTE } from '@/constants/limits';
 import type { IncomingFile } from '../ports/device';
 import { RestoreError } from './restoreError';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { API_LIMITS } from '@/constants/api';
-import { MEGABYTE } from '@/constants/import';
+import { MEGABYTE } from '@/constants/limits';
 import { jpegOf } from '@/test/support/photos';
 import { DAY, outcomes, PNG, refused, times } from '../support/people';
 import { at, edited, record, subscriber } from '../support/records';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { MEGABYTE } from '@/constants/import';
+import { MEGABYTE } from '@/constants/limits';
 import { RECORD_QUOTA } from '@/constants/sync';
 import { DAY, times } from '../support/people';
 import { allRecords, at, edited, record, sized, statuses, subscriber } from '../support/records';
