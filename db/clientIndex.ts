@@ -6,6 +6,7 @@ import type { Db } from './connection';
 import { readDeviceValue, writeDeviceValue } from './deviceValues';
 import {
   currentLevel,
+  hasAny,
   hasFormula,
   liveIn,
   liveOnCard,
@@ -119,8 +120,7 @@ export async function indexRows(
 /** An upcoming visit becomes the last one when its day comes, and upcoming again if the clock is put back. */
 export async function moveIndexToDay(db: Db, today: string): Promise<void> {
   const due = or(lte(nextVisit, today), gt(lastVisit, today));
-  if (await db.select({ id: clientIndex.id }).from(clientIndex).where(due).limit(1).get())
-    await sumUpVisits(db, due, today);
+  if (await hasAny(db, clientIndex, due)) await sumUpVisits(db, due, today);
 }
 
 export async function sortIndexIn(db: Db, alphabet: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { and, count, desc, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, or, sql, type SQL } from 'drizzle-orm';
 import type { ClientSort } from '@/constants/book';
 import { fold } from '@/helpers/fold';
 import { excerptOf, searchTerms, type SearchTerm } from '@/helpers/searchTerms';
@@ -74,8 +74,8 @@ export async function searchClients(db: Db, { search, sort, offset, limit }: Sea
   if (first.length === limit || !hasDye) return first;
 
   const isPastThem = first.length === 0 && offset > 0;
-  const before = isPastThem ? await db.select({ total: count() }).from(clientIndex).where(byDetails).get() : undefined;
+  const passed = isPastThem ? offset - (await db.$count(clientIndex, byDetails)) : 0;
   const byDye = and(hasDye, ...terms.map((term) => or(inDyes(term), inDetails(term))), sql`not (${byDetails})`);
-  const rest = { offset: before ? offset - before.total : 0, limit: limit - first.length };
+  const rest = { offset: passed, limit: limit - first.length };
   return [...first, ...(await list(byDye, rest, closestDye(terms), (text) => ({ in: 'formula', text })))];
 }

@@ -2,7 +2,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { inTurns } from '@/helpers/inTurns';
 import type { SqlDriver } from './driver';
 
-export type Db = Pick<SqliteRemoteDatabase, 'select' | 'insert' | 'update' | 'delete'>;
+export type Db = Pick<SqliteRemoteDatabase, 'select' | 'insert' | 'update' | 'delete' | '$count'>;
 export type Work<Result> = (db: Db) => Promise<Result>;
 
 export interface Connection {

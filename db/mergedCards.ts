@@ -34,7 +34,7 @@ export async function followMerges(writer: Writer): Promise<void> {
     .select()
     .from(records)
     .where(and(isRecovered(db), wasMerged))) {
-    const [target] = await findLive(db, 'clients', [String(contentOf(card).mergedInto)]);
+    const target = await findLive(db, 'clients', String(contentOf(card).mergedInto));
     if (target) await moveRecords(writer, card.id, target.id);
   }
 }

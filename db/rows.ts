@@ -1,10 +1,9 @@
 import { and, desc, eq, exists, isNotNull, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/sqlite-core';
+import { alias, type SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Level } from '@/constants/trade';
 import type { Content } from '@/schemas/api/sync';
 import type { CardTable, Stored, Table } from '@/schemas/records';
 import type { Db } from './connection';
-import { among } from './sqlLists';
 import { records } from './tables';
 
 export type RecordRow = typeof records.$inferSelect;
@@ -61,6 +60,16 @@ export async function rowAt(db: Db, key: RecordKey): Promise<RecordRow | undefin
   return (await rowsAt(db, [key])).get(keyOf(key));
 }
 
+/** Stops at the first row, unlike a count. */
+export async function hasAny(db: Db, table: SQLiteTable, which?: SQL): Promise<boolean> {
+  const found = await db
+    .select({ one: sql`1` })
+    .from(table)
+    .where(which)
+    .limit(1);
+  return found.length > 0;
+}
+
 export function toStored<T extends Table>(row: Pick<RecordRow, keyof typeof storedColumns>): Stored<T> {
   return Object.assign(contentOf(row), { id: row.id, updatedAt: row.updatedAt, rev: row.rev }) as Stored<T>;
 }
@@ -94,12 +103,13 @@ export const hasFormula = sql`exists (select 1 from json_each(${records.data}, '
 
 export const newestFirst = [desc(records.date), desc(records.createdAt), desc(records.id)];
 
-export async function findLive<T extends Table>(db: Db, table: T, ids: string[]): Promise<Stored<T>[]> {
-  const rows = await db
+export async function findLive<T extends Table>(db: Db, table: T, id: string): Promise<Stored<T> | undefined> {
+  const row = await db
     .select(storedColumns)
     .from(records)
-    .where(and(liveIn(table), among(records.id, ids)));
-  return rows.map(toStored<T>);
+    .where(and(liveIn(table), eq(records.id, id)))
+    .get();
+  return row && toStored<T>(row);
 }
 
 /** A client's records of one table, newest first. */

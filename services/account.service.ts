@@ -1,6 +1,7 @@
 import { isNotNull } from 'drizzle-orm';
 import type { Book } from '@/db/book';
 import { readDeviceValue } from '@/db/deviceValues';
+import { hasAny } from '@/db/rows';
 import { bind, leaveProfileBehind } from '@/db/sync/binding';
 import { records } from '@/db/tables';
 import type { Account, Provider, Session } from '@/schemas/api/accounts';
@@ -36,7 +37,7 @@ export function createAccountService(
   async function takeBook(userId: string, mayTakeBook: Entry['mayTakeBook']): Promise<boolean> {
     const { owner, hasContent } = await book.read(async (db) => ({
       owner: await readDeviceValue(db, 'binding'),
-      hasContent: await db.select({ id: records.id }).from(records).where(isNotNull(records.data)).limit(1).get(),
+      hasContent: await hasAny(db, records, isNotNull(records.data)),
     }));
     if (owner?.userId === userId) return true;
     if (owner && hasContent && !(await mayTakeBook?.())) return false;

@@ -17,7 +17,7 @@ export interface CardService {
 export function createCardService(book: Book): CardService {
   return {
     page: (table, clientId, page) => book.read((db) => listOnCard(db, table, clientId, page)),
-    find: (table, id) => book.read(async (db) => (await findLive(db, table, [id]))[0]),
+    find: (table, id) => book.read((db) => findLive(db, table, id)),
     save: (table, edit, photos) =>
       book.write(async (writer) => {
         await dropDraft(writer, edit.id);

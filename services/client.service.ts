@@ -51,7 +51,7 @@ function contentsOf(db: Db, clientId: string): Promise<Seen[]> {
 
 export function createClientService(book: Book): ClientService {
   return {
-    find: (id) => book.read(async (db) => (await findLive(db, 'clients', [id]))[0]),
+    find: (id) => book.read((db) => findLive(db, 'clients', id)),
 
     overview: (id) =>
       book.read(async (db) => {

@@ -37,7 +37,7 @@ export function createClientListService(book: Book): ClientListService {
           .where(and(alike, ne(clientIndex.id, id)))
           .limit(1)
           .get();
-        return found && (await findLive(db, 'clients', [found.id]))[0];
+        return found && findLive(db, 'clients', found.id);
       });
     },
   };

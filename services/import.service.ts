@@ -81,7 +81,7 @@ export function createImportService(book: Book): ImportService {
           .where(and(liveIn('clients'), sql`${records.data} ->> 'importId' = ${importId}`, isUntouched));
         await inPages(clients, (page) => writer.removeAll(page));
         for (const { id, rev, blanks } of (await readDeviceValue(db, 'lastImport'))?.filledIn ?? []) {
-          const [card] = await findLive(db, 'clients', [id]);
+          const card = await findLive(db, 'clients', id);
           if (card && card.rev === rev)
             await writer.save('clients', { id, fields: Object.fromEntries(blanks.map((field) => [field, undefined])) });
         }

@@ -55,10 +55,8 @@ export function createMergeService(book: Book): MergeService {
   return {
     merge: (keptId, otherId, describe) =>
       book.write(async (writer) => {
-        const [[kept], [other]] = [
-          await findLive(writer.db, 'clients', [keptId]),
-          await findLive(writer.db, 'clients', [otherId]),
-        ];
+        const kept = await findLive(writer.db, 'clients', keptId);
+        const other = await findLive(writer.db, 'clients', otherId);
         if (!kept || !other || keptId === otherId) throw new Error('A merge needs two cards.');
         const fields = mergedDetails(kept, other, describe);
         if ((fields.notes?.length ?? 0) > LIMITS.longText) return 'notesTooLong';

@@ -56,7 +56,7 @@ export function createProfileService(book: Book, device: Pick<Device, 'locale' |
   let locale: LocaleTag | undefined;
   const get: ProfileService['get'] = () =>
     book.read(async (db) => {
-      const [saved] = await findLive(db, 'profile', [PROFILE_ID]);
+      const saved = await findLive(db, 'profile', PROFILE_ID);
       const defaults = devicePreferences(device);
       locale = closestLocale([saved?.locale ?? '', defaults.locale]);
       return { id: PROFILE_ID, ...defaults, ...saved, locale, photoPath: await readDeviceValue(db, 'photoPath') };

@@ -65,7 +65,7 @@ export function createProfilePhotoService(
     const { settled, binding, announced } = await book.read(async (db) => ({
       settled: await readDeviceValue(db, 'photoSettled'),
       binding: await readDeviceValue(db, 'binding'),
-      announced: (await findLive(db, 'profilePhoto', [PROFILE_ID]))[0],
+      announced: await findLive(db, 'profilePhoto', PROFILE_ID),
     }));
 
     if (settled?.userId !== userId) return meet(userId, path, settled).then(catchUp);

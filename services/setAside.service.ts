@@ -1,4 +1,4 @@
-import { count, eq, isNotNull } from 'drizzle-orm';
+import { eq, isNotNull } from 'drizzle-orm';
 import type { Book } from '@/db/book';
 import type { Db } from '@/db/connection';
 import { contentOf, keyedBy, type RecordKey } from '@/db/rows';
@@ -24,9 +24,7 @@ const isRejected = isNotNull(records.rejection);
 const isListed = eq(unreadable.dismissed, false);
 
 export async function countSetAside(db: Db): Promise<number> {
-  const rejected = await db.select({ total: count() }).from(records).where(isRejected).get();
-  const unread = await db.select({ total: count() }).from(unreadable).where(isListed).get();
-  return (rejected?.total ?? 0) + (unread?.total ?? 0);
+  return (await db.$count(records, isRejected)) + (await db.$count(unreadable, isListed));
 }
 
 export function createSetAsideService(book: Book): SetAsideService {

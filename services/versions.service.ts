@@ -1,4 +1,4 @@
-import { and, count, desc, sql, type SQL } from 'drizzle-orm';
+import { and, desc, sql, type SQL } from 'drizzle-orm';
 import { EARLIER_VERSIONS } from '@/constants/sync';
 import type { Book } from '@/db/book';
 import {
@@ -41,10 +41,7 @@ const versionsOf = (clientId?: string): SQL | undefined =>
 
 export function createVersionsService(book: Book): VersionsService {
   return {
-    count: (clientId) =>
-      book.read(
-        async (db) => (await db.select({ n: count() }).from(records).where(versionsOf(clientId)).get())?.n ?? 0
-      ),
+    count: (clientId) => book.read((db) => db.$count(records, versionsOf(clientId))),
 
     page: ({ offset, limit }, clientId) =>
       book.read(async (db) => {
@@ -71,7 +68,7 @@ export function createVersionsService(book: Book): VersionsService {
 
     restore: (versionId, nameIfPurged) =>
       book.write(async (writer) => {
-        const [version] = await findLive(writer.db, EARLIER_VERSIONS, [versionId]);
+        const version = await findLive(writer.db, EARLIER_VERSIONS, versionId);
         if (!version) return;
         const { table, recordId: id, fields, rev } = version;
         if (!isReadable(table, fields)) throw new Error('This release cannot read the version.');

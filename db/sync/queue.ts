@@ -1,4 +1,4 @@
-import { and, count, gt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, gt, ne, sql, type SQL } from 'drizzle-orm';
 import { SYNC_LIMITS } from '@/constants/sync';
 import type { PackedRecord, Rejection } from '@/schemas/api/sync';
 import type { Db } from '../connection';
@@ -16,7 +16,7 @@ const place = sql<number>`rowid`;
 const isPending = sql`${records.pending} = 1`;
 
 export async function countQueued(db: Db): Promise<number> {
-  return (await db.select({ total: count() }).from(records).where(isPending).get())?.total ?? 0;
+  return db.$count(records, isPending);
 }
 
 /** As many of the records that wait after a place as one push takes. */

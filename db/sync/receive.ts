@@ -1,7 +1,7 @@
 import { beats } from '@/helpers/lastWriter';
 import { syncRecord, type SyncRecord } from '@/schemas/api/sync';
 import { isReadable } from '@/schemas/records';
-import { keyedBy, keyOf, rowsAt } from '../rows';
+import { hasAny, keyedBy, keyOf, rowsAt } from '../rows';
 import { putAll } from '../sqlLists';
 import { unreadable } from '../tables';
 import { isLostTo } from '../versions';
@@ -35,8 +35,7 @@ export async function receive(writer: Writer, incoming: readonly SyncRecord[]): 
     else if (record.deletedAt) readable.push({ ...record, data: null });
     else others.push(record);
   }
-  const hasAny = await writer.db.select({ id: unreadable.id }).from(unreadable).limit(1).get();
-  if (hasAny) await writer.db.delete(unreadable).where(keyedBy(readable, unreadable));
+  if (await hasAny(writer.db, unreadable)) await writer.db.delete(unreadable).where(keyedBy(readable, unreadable));
   await merge(writer, readable.map(rowOf));
   await setAside(writer, others);
   writer.topics.add('sync');

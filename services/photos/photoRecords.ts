@@ -20,7 +20,7 @@ export async function savePhotos(
 
 /** For a record that the same writer is about to delete. Sharing its moment, they come back with it. */
 export async function removePhotosOf(writer: Writer, table: CardTable, id: string): Promise<void> {
-  const [parent] = takesPhotos(table) ? await findLive(writer.db, table, [id]) : [];
+  const parent = takesPhotos(table) && (await findLive(writer.db, table, id));
   if (!parent) return;
   await writer.removeAll(
     await writer.db
