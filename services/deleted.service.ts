@@ -9,11 +9,11 @@ import { wasMerged } from '@/db/mergedCards';
 import { photosOf, takesPhotos, wentWithParent } from '@/db/photoRows';
 import { contentOf, hasLiveRecords, keyedBy, type Page, type RecordKey, type RecordRow } from '@/db/rows';
 import { among } from '@/db/sqlLists';
+import { erasureOf } from '@/db/sync/erasures';
 import { contactLinks, drafts, records, unreadable } from '@/db/tables';
 import { daysAfter } from '@/helpers/calendarDay';
 import { countBy } from '@/helpers/countBy';
 import { withClientNames, type NamedRecord } from './namedRecords';
-import { erasureOf } from './sync/erasures';
 
 export interface DeletedRecord extends NamedRecord {
   keptUntil: string;

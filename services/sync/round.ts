@@ -7,10 +7,9 @@ import { batchAfter, countQueued, reject, setPending, stillAsSent, type Queued }
 import { receive, setAsideWhole } from '@/db/sync/receive';
 import type { Writer } from '@/db/writer';
 import { pause } from '@/helpers/pause';
-import type { PullReply, PushReply, SyncRecord } from '@/schemas/api/sync';
+import type { PullReply, PushReply } from '@/schemas/api/sync';
 import type { Membership } from '../membership';
 import { BackendError, type BackendApi } from '../ports/backendApi';
-import { upholdErasures } from './erasures';
 
 export interface Progress {
   direction: 'down' | 'up';
@@ -46,11 +45,6 @@ export class RoundOutdated extends Error {}
 function early<Reply>(request: Promise<Reply>): Promise<Reply> {
   request.catch(() => undefined);
   return request;
-}
-
-async function takeIn(writer: Writer, records: SyncRecord[]): Promise<void> {
-  await upholdErasures(writer, records);
-  await receive(writer, records);
 }
 
 /**
@@ -113,7 +107,7 @@ export class Round {
     onProgress({ direction: 'down', done: download.done, total });
     // The request leaves, and the screen gets a turn, before the page is written.
     if (more) await pause(0);
-    await takeIn(writer, records);
+    await receive(writer, records);
     await setAsideWhole(writer, unreadable);
     if (!more) await followMerges(writer);
     await this.note(writer, { cursor });
@@ -161,7 +155,7 @@ export class Round {
         if (result?.status === 'deferred') this.wasDeferred = true;
         if (result?.status === 'rejected') await reject(writer, record, result.reason);
       }
-      await takeIn(
+      await receive(
         writer,
         results.flatMap((result) => (result.status === 'superseded' && result.winner) || [])
       );

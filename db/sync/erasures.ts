@@ -1,10 +1,10 @@
 import { ERASURE_MARK } from '@/constants/sync';
-import { columnsOf, keyOf, rowsAt, type NewRow } from '@/db/rows';
-import { rowOf } from '@/db/sync/merge';
-import { stampAfter } from '@/db/versions';
-import type { Change, Writer } from '@/db/writer';
 import { beats } from '@/helpers/lastWriter';
 import type { SyncRecord } from '@/schemas/api/sync';
+import { columnsOf, keyOf, rowsAt, type NewRow } from '../rows';
+import { stampAfter } from '../versions';
+import type { Change, Writer } from '../writer';
+import { rowOf } from './merge';
 
 /** A stub that the colorist asked for, unlike one that the purge left. */
 const isErasure = ({ data, replaces }: NewRow): boolean => !data && replaces.includes(ERASURE_MARK);
