@@ -4,7 +4,7 @@ import type { Entitlement, StoreReceipt } from '@/schemas/api/entitlements';
 import type { Db } from './connection';
 import { deviceValues } from './tables';
 
-export interface KeptMembership {
+export interface MembershipState {
   account?: Account;
   entitlements: Entitlement[];
   /** Those that were obtained on this install, and so stay with it at sign-out. */
@@ -16,6 +16,12 @@ export interface KeptMembership {
   owesCheck?: boolean;
   /** Sync is on until it is turned off. */
   syncEnabled?: boolean;
+  /** The server ended the sign-in, and the user has not been told yet. */
+  wasSignedOut?: boolean;
+  /** The server was asked to delete the account, and has not been heard from since. */
+  mayBeDeleted?: boolean;
+  /** The system may hold export reminders that have yet to show. */
+  hasReminders?: boolean;
 }
 
 /** The account that the book belongs to, and how far sync with it has come. It outlasts signing out. */
@@ -47,7 +53,7 @@ interface DeviceValues {
   cameraFor: string;
   lastImport: LastImport;
   backup: BackupMarks;
-  membership: KeptMembership;
+  membership: MembershipState;
   binding: Binding;
   /** The alphabet that the client index is sorted in. */
   alphabet: string;

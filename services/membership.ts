@@ -1,18 +1,9 @@
 import type { Book } from '@/db/book';
-import { readDeviceValue, writeDeviceValue, type KeptMembership } from '@/db/deviceValues';
+import { readDeviceValue, writeDeviceValue, type MembershipState } from '@/db/deviceValues';
 import { unbind } from '@/db/sync/binding';
 import type { Account } from '@/schemas/api/accounts';
 import { BackendError, type BackendApi, type Credentials } from './ports/backendApi';
 import type { Online } from './ports/online';
-
-export interface MembershipState extends KeptMembership {
-  /** The server ended the sign-in, and the user has not been told yet. */
-  wasSignedOut?: boolean;
-  /** The server was asked to delete the account, and has not been heard from since. */
-  mayBeDeleted?: boolean;
-  /** The system may hold export reminders that have yet to show. */
-  hasReminders?: boolean;
-}
 
 /** Who is signed in and what Pro they hold, as last heard, and the one way to the server. */
 export interface Membership {

@@ -1,3 +1,4 @@
+import { createStore } from 'zustand/vanilla';
 import type { Book } from '@/db/book';
 import { readDeviceValue, type Binding } from '@/db/deviceValues';
 import { readBacklog } from '@/db/sync/backlog';
@@ -36,26 +37,24 @@ export function createSyncService(
   photos: PhotoSync
 ): SyncService {
   const inTurn = inTurns();
-  const listeners = new Set<() => void>();
   const mayGoOn = (): boolean => !holdOf(membership.state());
-  let activity: SyncActivity = { hold: holdOf(membership.state()) };
+  const {
+    getState: activity,
+    setState: show,
+    subscribe,
+  } = createStore<SyncActivity>(() => ({ hold: holdOf(membership.state()) }));
   let loop: Loop | undefined;
   let current: AbortController | undefined;
   let hasRetried = false;
 
-  function show(change: SyncActivity): void {
-    activity = { ...activity, ...change };
-    listeners.forEach((listener) => listener());
-  }
-
   membership.subscribe(() => {
     const hold = holdOf(membership.state());
-    if (hold === activity.hold) return;
+    if (hold === activity().hold) return;
     show({ hold, trouble: undefined });
     loop?.wake();
   });
   book.onCommit((topics) => topics.has('queue') && loop?.wake());
-  photos.onPass((photosFailed) => photosFailed !== !!activity.photosFailed && show({ photosFailed }));
+  photos.onPass((photosFailed) => photosFailed !== !!activity().photosFailed && show({ photosFailed }));
 
   /** A book that was wiped has no account, and takes the one that is signed in. */
   async function readBinding(userId: string): Promise<Binding> {
@@ -94,11 +93,8 @@ export function createSyncService(
   }
 
   return {
-    activity: () => activity,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    activity,
+    subscribe,
 
     ledger: () =>
       book.read(async (db) => ({
@@ -110,8 +106,9 @@ export function createSyncService(
       loop?.wake();
       current?.abort();
       return inTurn(async () => {
+        const { hold } = activity();
         // Pro may have been renewed, or the address confirmed, on another device.
-        if (activity.hold && activity.hold !== 'signedOut' && activity.hold !== 'off') await pro.check().catch(ignore);
+        if (hold && hold !== 'signedOut' && hold !== 'off') await pro.check().catch(ignore);
         return round(undefined, true);
       });
     },

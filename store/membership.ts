@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
+import type { MembershipState } from '@/db/deviceValues';
 import { proStanding, reminderTimes, type ProStanding } from '@/helpers/proStanding';
 import type { Services } from '@/services';
-import type { MembershipState } from '@/services/membership';
 
 interface MembershipView extends MembershipState, ProStanding {
   /** The time of the latest export reminder that has come due. */

@@ -1,6 +1,6 @@
+import type { MembershipState } from '@/db/deviceValues';
 import type { Backlog } from '@/db/sync/backlog';
 import { isPro } from '@/helpers/entitlements';
-import type { MembershipState } from '../membership';
 import { BackendError } from '../ports/backendApi';
 import type { Progress } from './round';
 
