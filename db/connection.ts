@@ -5,7 +5,7 @@ import type { SqlDriver } from './driver';
 export type Db = Pick<SqliteRemoteDatabase, 'select' | 'insert' | 'update' | 'delete' | '$count'>;
 export type Work<Result> = (db: Db) => Promise<Result>;
 
-export interface Connection {
+interface Connection {
   /** Runs work with the connection to itself, so it sees no write half done. */
   alone<Result>(work: Work<Result>): Promise<Result>;
   transaction<Result>(work: Work<Result>): Promise<Result>;

@@ -5,7 +5,7 @@ import type { Bowl, FormulaLine } from '@/schemas/records';
 export type MeasuredLine = Pick<FormulaLine, 'amount' | 'unit' | 'developerPct' | 'ratio' | 'additive'>;
 
 /** The developer that goes with the lines of one unit, strength and ratio. Without a ratio its amount is unknown. */
-export interface DeveloperPortion<Line> {
+interface DeveloperPortion<Line> {
   lines: Line[];
   unit: Unit;
   developerPct?: number;
@@ -13,7 +13,7 @@ export interface DeveloperPortion<Line> {
   amount?: number;
 }
 
-export interface MixtureTotal {
+interface MixtureTotal {
   unit: Unit;
   color: number;
   developer?: number;

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
-import { printBowl, printFormula } from './printFormula';
+import { printBowl } from './printFormula';
 import { toStoredBowl } from './readBowls';
 import { readFormula, readInDetail } from './readFormula';
 
@@ -100,7 +100,7 @@ test('a printed formula reads back the same', () => {
     }));
   fc.assert(
     fc.property(fc.array(bowl, { maxLength: 3 }), fc.constantFrom(...languages), (bowls, words) => {
-      const text = printFormula(bowls, words);
+      const text = bowls.map((one) => printBowl(one, words)).join('\n\n');
       expect({ text, bowls: stored(text) }).toEqual({ text, bowls });
     }),
     { seed: 1, numRuns: 1500 }

@@ -17,7 +17,7 @@ export interface PrintWords {
 }
 
 type Line = Omit<FormulaLine, 'id'>;
-export interface PrintedBowl {
+interface PrintedBowl {
   label?: string;
   minutes?: number;
   lines: readonly Line[];
@@ -84,12 +84,4 @@ export function printBowl({ label, minutes, lines }: PrintedBowl, words: PrintWo
   const mixtures = byDeveloper(lines, words).map(([developer, served]) => printMixture(served, developer, words));
   const time = minutes !== undefined && `${minutes} ${words.minutes}`;
   return spaced(label && printLabel(label), [mixtures.filter(Boolean).join('; '), time].filter(Boolean).join(', '));
-}
-
-/** An empty line stands between bowls, since a bowl with no developer would run on into the next line. */
-export function printFormula(bowls: readonly PrintedBowl[], words: PrintWords): string {
-  return bowls
-    .map((bowl) => printBowl(bowl, words))
-    .filter(Boolean)
-    .join('\n\n');
 }

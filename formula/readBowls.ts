@@ -1,10 +1,10 @@
 import { LIMITS } from '@/constants/limits';
 import type { Unit } from '@/constants/trade';
 import type { Bowl, FormulaLine } from '@/schemas/records';
-import type { BowlReading, ReadLine } from './readFormula';
+import type { BowlReading, ReadLine } from './reading/types';
 import { splitAmount, type SplitProblem } from './rescale';
 
-export interface BowlOptions {
+interface BowlOptions {
   newId: () => string;
   /** The unit of `colorAmount`. A typed amount always has its own. */
   defaultUnit: Unit;

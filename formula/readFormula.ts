@@ -7,8 +7,6 @@ import { spanOf, textAt } from './reading/spelling';
 import { tokenize } from './reading/tokenize';
 import type { Answer, BowlReading, ReadBowl, UnreadPiece } from './reading/types';
 
-export type { Answer, BowlReading, Question, ReadBowl, ReadLine, UnreadPiece, UnreadReason } from './reading/types';
-
 function pastTheLimit(text: string, start: number): UnreadPiece {
   return { text: text.slice(start), reason: 'outOfRange', start, end: text.length };
 }

@@ -4,7 +4,8 @@ import type { TypedFormula } from '@/schemas/forms/mixtureForm';
 import { readDecimal } from '@/schemas/forms/typedText';
 import type { Bowl } from '@/schemas/records';
 import { toStoredBowl, type Converted } from './readBowls';
-import { readInDetail, type BowlReading } from './readFormula';
+import { readInDetail } from './readFormula';
+import type { BowlReading } from './reading/types';
 import { ZONE_WORDS } from './reading/vocabulary';
 
 /** One bowl of a typed formula, as its preview shows it. */

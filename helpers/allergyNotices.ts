@@ -5,12 +5,12 @@ import type { AllergyTest, Caution, Client } from '@/schemas/records';
 import { dayOf, momentOf } from './calendarDay';
 
 /** Where the latest allergy alert test stands. None of these says that coloring is safe. */
-export type TestStanding =
+type TestStanding =
   | { state: 'missing' }
   | { state: 'tooRecent'; test: AllergyTest; readyAt: Date }
   | { state: 'due' | 'pending' | 'noReaction' | 'reaction'; test: AllergyTest };
 
-export interface AllergyNotices {
+interface AllergyNotices {
   /** All of them, however old, and whatever later tests showed. */
   reactions: AllergyTest[];
   /** Tests whose 48 hours have passed with no result recorded. */
@@ -21,7 +21,7 @@ export interface AllergyNotices {
   standing: TestStanding;
 }
 
-export interface AllergyFacts {
+interface AllergyFacts {
   client: Pick<Client, 'birthDate'>;
   /** The newest first. */
   allergyTests: AllergyTest[];

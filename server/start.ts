@@ -15,7 +15,7 @@ import { followChanges } from './sync/changeFeed';
 import { keepPurging } from './sync/purge';
 import { createWaitingRoom } from './sync/waitingRoom';
 
-export interface StartOptions {
+interface StartOptions {
   settings: ServerSettings;
   adapters: Adapters;
   log: Logger;

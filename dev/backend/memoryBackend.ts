@@ -14,7 +14,7 @@ import * as signIn from './signIn';
 import { type MemoryState, newPromo, randomText, seededState } from './state';
 import * as sync from './sync';
 
-export interface MemoryBackendOptions {
+interface MemoryBackendOptions {
   now: () => Date;
   /** What `onChange` was last given. Without it the backend starts with the test logins and promo codes. */
   state?: MemoryState;
@@ -26,7 +26,7 @@ export interface MemoryBackendOptions {
   recordQuotaBytes?: number;
 }
 
-export interface MemoryBackend {
+interface MemoryBackend {
   connect: ConnectBackend;
   /** Newest first. */
   mailbox(): DevMail[];

@@ -3,7 +3,7 @@ import { daysAfter } from '@/helpers/calendarDay';
 import { entitlement, type Entitlement, type StoreName, type StoreReceipt } from '@/schemas/api/entitlements';
 import { pack, unpack } from './packing';
 
-export const STAND_IN_PRODUCT_ID = 'tintkeep.pro.monthly';
+const STAND_IN_PRODUCT_ID = 'tintkeep.pro.monthly';
 const TERM_DAYS = 30;
 
 const purchase = z.object({

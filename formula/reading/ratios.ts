@@ -7,7 +7,7 @@ import type { Fact, Quantity, Question, ReadLine, Span, Token } from './types';
 
 export type Stated<Value> = Span & { value: Value };
 
-export interface Ratios {
+interface Ratios {
   /** The proportion of the colors, in their order. */
   parts?: number[];
   /** The fact that states it. */

@@ -13,7 +13,7 @@ export interface Clause {
   tokens: Token[];
 }
 
-export interface Section {
+interface Section {
   label: Token[];
   tokens: Token[];
 }

@@ -41,7 +41,7 @@ export const SHEETS = {
 export type Sheet = keyof typeof SHEETS;
 
 /** A row of a file. Each cell comes from the first of the sources that has the column. */
-export type AddRow = (sheet: Sheet, ...sources: object[]) => void;
+type AddRow = (sheet: Sheet, ...sources: object[]) => void;
 
 function addLines(add: AddRow, { lines }: Bowl, parent: object): void {
   lines.forEach((line, order) => add('formulaLines', line, { order }, parent));

@@ -3,7 +3,7 @@ import type { Db } from '@/db/connection';
 import { isRecovered } from '@/db/rows';
 import { records } from '@/db/tables';
 
-export interface ExportPage {
+interface ExportPage {
   /** Each record as JSON on a line of its own, with commas between them. */
   text: string;
   size: number;

@@ -27,7 +27,7 @@ export function photosToBackUp(db: Db): Promise<{ id: string; bytes: number }[]>
     .where(liveIn('photos'));
 }
 
-export interface BackupZip {
+interface BackupZip {
   writeRecords(bytes: Uint8Array): void;
   /** Ends the records, and adds each picture, which is read only when the last one has been written. */
   finish(pictures: { name: string; read(): Promise<Uint8Array> }[], onProgress: (share: number) => void): Promise<void>;

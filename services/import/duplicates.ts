@@ -2,7 +2,7 @@ import { digitsOf, fold } from '@/helpers/fold';
 import type { ClientDetails } from '@/schemas/forms/clientForm';
 import { WHOLE_PHONE_DIGITS } from './contactValues';
 
-export type Verdict<Existing> =
+type Verdict<Existing> =
   /** `client` also holds the details that only its later duplicates have. */
   | { kind: 'new'; client: ClientDetails }
   /** `of` is the index of the earlier client in the list. */

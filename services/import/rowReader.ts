@@ -9,7 +9,7 @@ import { meaningOf, saysNo, type Meaning } from './headerMeaning';
 import type { Column } from './matchColumns';
 import { isEastAsian, isHangul, kindOf } from './valueKinds';
 
-export interface RowReading {
+interface RowReading {
   /** Its name is empty where the row has none. */
   client: ClientDetails;
   /** The end of notes that are longer than a card holds. */

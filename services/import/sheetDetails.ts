@@ -4,7 +4,7 @@ import { BUILT_IN_FORMATS, lookOf, type Look } from './cellText';
 import { checkGridSize } from './grid';
 
 /** What the workbook parser leaves out of a sheet. */
-export interface SheetDetails {
+interface SheetDetails {
   isHidden: boolean;
   /** By row number, then by column from 0. */
   looks: Map<number, Look[]>;
