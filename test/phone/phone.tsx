@@ -1,4 +1,4 @@
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { configure, fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -15,6 +15,7 @@ export async function launch({ again = false, until = 'From contacts' } = {}) {
   await screen.findByText(until, {}, { timeout: 60_000 });
 }
 
-export const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+/** A mutation tells of its start in a microtask, after the `act` of a plain `fireEvent` has ended. */
+export const press = async (name, role = 'button') => fireEventAsync.press(await screen.findByRole(role, { name }));
 export const type = async (label, text) => fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
 export const see = (text) => screen.findByText(text);
