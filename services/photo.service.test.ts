@@ -128,17 +128,26 @@ test('an unreadable picture spares the others, and a full disk leaves half of no
   expect(await fileCount()).toBe(4);
 });
 
-test('a picture that was being taken when the app was ended lands on its card at the next start', async () => {
-  const camera = {
-    ...memoryPhotos(),
-    pick: () => new Promise(() => {}),
-    takeInterrupted: async () => Uint8Array.of(0xff, 0xd8, 0xff, 1),
-  };
-  const before = await openSalon({ photos: camera });
-  const { id } = await before.addClient('Noor');
-  void before.clientPhotos.pick('camera', id);
-  await before.book.idle();
-  const after = await openSalon({ driver: before.driver, photos: camera });
-  await after.clientPhotos.recoverShot();
-  expect((await after.clients.overview(id)).photos).toHaveLength(1);
+describe('when the app was ended behind the camera', () => {
+  const picture = Uint8Array.of(0xff, 0xd8, 0xff, 1);
+
+  test.each([
+    ['a picture that was taken lands on its card', picture, 1],
+    ['a cancelled shot adds nothing', undefined, 0],
+  ])('%s, and a later pick for someone else stays off it', async (_, taken, count) => {
+    const takeInterrupted = jest.fn().mockResolvedValueOnce(taken).mockResolvedValue(picture);
+    const camera = { ...memoryPhotos(), pick: () => new Promise(() => {}), takeInterrupted };
+    let app = await openSalon({ photos: camera });
+    const [noor, ada] = [await app.addClient('Noor'), await app.addClient('Ada')];
+    for (const [source, { id }] of [
+      ['camera', noor],
+      ['library', ada],
+    ]) {
+      void app.clientPhotos.pick(source, id);
+      await app.book.idle();
+      app = await openSalon({ driver: app.driver, photos: camera });
+      await app.clientPhotos.recoverShot();
+      expect([source, (await app.clients.overview(noor.id)).photos.length]).toEqual([source, count]);
+    }
+  });
 });

@@ -22,15 +22,17 @@ export interface PhotoService extends Pick<PhotoStore, 'hold' | 'sweep' | 'tidy'
 
 export function createPhotoService(book: Book, store: PhotoStore, photos: Photos): PhotoService {
   const { keep, ...upkeep } = store;
+  const setCameraFor = (clientId: string | undefined): Promise<void> =>
+    book.write(({ db }) => writeDeviceValue(db, 'cameraFor', clientId));
   const addToCard: PhotoService['addToCard'] = (clientId, ids) =>
     book.write((writer) => savePhotos(writer, { added: ids.map((id) => ({ id })), removed: [] }, { clientId }));
   return {
     ...upkeep,
 
     async pick(source, clientId) {
-      if (source === 'camera') await book.write(({ db }) => writeDeviceValue(db, 'cameraFor', clientId));
+      if (source === 'camera') await setCameraFor(clientId);
       const pictures = await photos.pick(source, PHOTO_SIZES.full, PHOTOS_IN_A_PICK).catch(() => undefined);
-      if (source === 'camera') await book.write(({ db }) => writeDeviceValue(db, 'cameraFor', undefined));
+      if (source === 'camera') await setCameraFor(undefined);
       if (!pictures) return { ids: [], problem: source === 'camera' ? 'noCamera' : 'unreadable' };
       if (pictures === 'denied') return { ids: [], problem: 'denied' };
       const picked: Picked = { ids: [] };
@@ -50,8 +52,11 @@ export function createPhotoService(book: Book, store: PhotoStore, photos: Photos
 
     async recoverShot() {
       const clientId = await book.read((db) => readDeviceValue(db, 'cameraFor'));
-      const bytes = clientId && (await photos.takeInterrupted(PHOTO_SIZES.full));
-      if (!clientId || !bytes) return;
+      if (!clientId) return;
+      // Android keeps an interrupted pick from the library too, and the next one may be of someone else.
+      await setCameraFor(undefined);
+      const bytes = await photos.takeInterrupted(PHOTO_SIZES.full);
+      if (!bytes) return;
       const [id, release] = [book.newId(), store.hold()];
       await keep(id, bytes)
         .then(() => addToCard(clientId, [id]))
