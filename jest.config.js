@@ -14,6 +14,8 @@ const phone = (platform) => ({
 
 module.exports = {
   testTimeout: 300_000,
+  // Over the phone tests a worker grows to a gigabyte, and on a busy machine is then too slow to exit.
+  workerIdleMemoryLimit: '200MB',
   projects: [
     {
       displayName: 'logic',
