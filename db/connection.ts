@@ -2,10 +2,10 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { inTurns } from '@/helpers/inTurns';
 import type { SqlDriver } from './driver';
 
-export type Db = Pick<SqliteRemoteDatabase, 'select' | 'insert' | 'update' | 'delete'>;
+export type Db = Pick<SqliteRemoteDatabase, 'select' | 'insert' | 'update' | 'delete' | '$count'>;
 export type Work<Result> = (db: Db) => Promise<Result>;
 
-export interface Connection {
+interface Connection {
   /** Runs work with the connection to itself, so it sees no write half done. */
   alone<Result>(work: Work<Result>): Promise<Result>;
   transaction<Result>(work: Work<Result>): Promise<Result>;

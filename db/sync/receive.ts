@@ -1,11 +1,12 @@
 import { beats } from '@/helpers/lastWriter';
 import { syncRecord, type SyncRecord } from '@/schemas/api/sync';
 import { isReadable } from '@/schemas/records';
-import { keyedBy, keyOf, rowsAt } from '../rows';
+import { hasAny, keyedBy, keyOf, rowsAt } from '../rows';
 import { putAll } from '../sqlLists';
 import { unreadable } from '../tables';
 import { isLostTo } from '../versions';
 import type { Writer } from '../writer';
+import { upholdErasures } from './erasures';
 import { merge, rowOf } from './merge';
 import { setPending } from './queue';
 
@@ -28,6 +29,7 @@ async function setAside(writer: Writer, incoming: SyncRecord[]): Promise<void> {
 /** Takes in records from the server. One that this release cannot read is set aside, and holds up no other. */
 export async function receive(writer: Writer, incoming: readonly SyncRecord[]): Promise<void> {
   if (incoming.length === 0) return;
+  await upholdErasures(writer, incoming);
   const readable: SyncRecord[] = [];
   const others: SyncRecord[] = [];
   for (const record of incoming) {
@@ -35,8 +37,7 @@ export async function receive(writer: Writer, incoming: readonly SyncRecord[]): 
     else if (record.deletedAt) readable.push({ ...record, data: null });
     else others.push(record);
   }
-  const hasAny = await writer.db.select({ id: unreadable.id }).from(unreadable).limit(1).get();
-  if (hasAny) await writer.db.delete(unreadable).where(keyedBy(readable, unreadable));
+  if (await hasAny(writer.db, unreadable)) await writer.db.delete(unreadable).where(keyedBy(readable, unreadable));
   await merge(writer, readable.map(rowOf));
   await setAside(writer, others);
   writer.topics.add('sync');
