@@ -4,6 +4,7 @@ import samples from '@/test/fixtures/imports/expected.json';
 import { clientsOf, read } from '@/test/fixtures/imports/read';
 import { SHEETS } from '../export/csvSheets';
 import { csvText } from '../export/csvText';
+import { readClients } from './readClients';
 
 const reasons = ({ skipped }) => skipped.map(({ row, reason }) => `${row} ${reason}`);
 
@@ -158,8 +159,10 @@ test.each([
   ['a remark after the last name', 'Name,Phone\nBo (ref: Ada),', [{ name: 'Bo (ref: Ada)' }]],
 ])('a sheet with %s', async (_, file, clients) => expect(await clientsOf(file)).toEqual(clients));
 
-test.each(['Name,Phone', 'Name,Phone\n,\n'])('a header alone previews as nobody: %j', async (file) => {
-  expect(await read(file)).toMatchObject({ clients: [], skipped: [] });
+test('a header alone is an empty file, and previews as nobody', async () => {
+  await expect(read('Name,Phone')).rejects.toMatchObject({ code: 'empty' });
+  const { sheet, match } = await read('Name,Phone\nAda');
+  expect(readClients({ ...sheet, rows: sheet.rows.slice(0, 1) }, match).clients).toEqual([]);
 });
 
 test('text too long for a card is cut, and the rest is kept or reported', async () => {

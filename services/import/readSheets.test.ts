@@ -29,6 +29,7 @@ test.each([
   ['otherFormat', 'a.jpg', () => Buffer.from('ffd8ffe0', 'hex')],
   ['damaged', 'a.xlsx', () => workbook({ A: [['Name'], ['Ada']] }).slice(0, 500)],
   ['empty', 'a.csv', () => ''],
+  ['empty', 'a.csv', () => 'Name,Phone\n,\n'],
   ['empty', 'a.xlsx', () => workbook({ A: [] })],
   ['noNameColumn', 'a.csv', () => 'Phone,Email\n555-010-0001,ada@example.com'],
   ['noNameColumn', 'a.csv', () => 'Product,Price\nShampoo,12'],
