@@ -58,7 +58,7 @@ async function indexNames(db: Db, clients: Client[]): Promise<void> {
     label: { name, phone },
     sortKey: nameSortKey(name, alphabet),
     phoneDigits: digitsOf(phone ?? ''),
-    searchText: fold(`${name} ${notes}`),
+    searchText: `${fold(name)}\n${fold(notes)}`,
   }));
   const { addedAt, label, sortKey, phoneDigits, searchText } = clientIndex;
   await putAll(

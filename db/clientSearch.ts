@@ -23,11 +23,13 @@ const MOST_WORDS = 50;
 
 const { id, label, sortKey, lastVisit, searchText, phoneDigits, dyeText } = clientIndex;
 
-const inDetails = (term: SearchTerm): SQL | undefined =>
-  or(
-    sql`instr(${searchText}, ${term.text})`,
-    term.phoneDigits === undefined ? undefined : sql`instr(${phoneDigits}, ${term.phoneDigits})`
-  );
+const inPhone = ({ phoneDigits: digits }: SearchTerm): SQL | undefined =>
+  digits === undefined ? undefined : sql`instr(${phoneDigits}, ${digits})`;
+
+const inLabel = (term: SearchTerm): SQL | undefined =>
+  or(sql`instr(${searchText}, ${term.text}) between 1 and instr(${searchText}, char(10))`, inPhone(term));
+
+const inDetails = (term: SearchTerm): SQL | undefined => or(sql`instr(${searchText}, ${term.text})`, inPhone(term));
 
 const inDyes = ({ dye }: SearchTerm): SQL | undefined => (dye ? sql`instr(${dyeText}, ${dye})` : undefined);
 
@@ -41,41 +43,56 @@ function closestDye(terms: SearchTerm[]): SQL {
     order by ${sql.join(hits, sql`+`)} desc, ${uses} desc limit 1)`;
 }
 
-/** A page of the client list. Those found by name, phone or notes come first, then those found only by a dye. */
-export async function searchClients(db: Db, { search, sort, offset, limit }: SearchRequest): Promise<ListedClient[]> {
-  const terms = searchTerms(search).slice(0, MOST_WORDS);
+/** The clients that a search finds in one way. */
+interface Tier {
+  which: SQL | undefined;
+  /** The text that `explain` is given for each. */
+  source?: SQL;
+  explain?(text: string, name: string): ListedClient['found'];
+}
 
-  async function list(
-    which: SQL | undefined,
-    page: Page,
-    source: SQL,
-    explain: (text: string, name: string) => ListedClient['found']
-  ): Promise<ListedClient[]> {
+/** Those found by name or phone come first, then by a note, then by a dye. */
+function tiersOf(terms: SearchTerm[]): Tier[] {
+  const byLabel = and(...terms.map(inLabel));
+  const byDetails = and(...terms.map(inDetails));
+  const hasDye = or(...terms.map(inDyes));
+  const tiers: Tier[] = [{ which: byLabel }];
+  if (byDetails) {
+    tiers.push({
+      which: and(byDetails, sql`not (${byLabel})`),
+      source: notesOfClient,
+      explain(notes, name) {
+        const term = terms.find(({ text }) => !fold(name).includes(text) && fold(notes).includes(text));
+        return term && { in: 'notes', text: excerptOf(notes, term) };
+      },
+    });
+  }
+  if (hasDye) {
+    tiers.push({
+      which: and(hasDye, ...terms.map((term) => or(inDyes(term), inDetails(term))), sql`not (${byDetails})`),
+      source: closestDye(terms),
+      explain: (text) => ({ in: 'formula', text }),
+    });
+  }
+  return tiers;
+}
+
+/** A page of the client list. */
+export async function searchClients(db: Db, { search, sort, offset, limit }: SearchRequest): Promise<ListedClient[]> {
+  const page: ListedClient[] = [];
+  let toSkip = offset;
+  for (const { which, source = sql`null`, explain } of tiersOf(searchTerms(search).slice(0, MOST_WORDS))) {
     const rows = await db
       .select({ id, label, ...summaryColumns, text: sql<string | null>`${source}` })
       .from(clientIndex)
       .where(which)
       .orderBy(...(sort === 'lastVisit' ? [desc(lastVisit)] : []), sortKey, id)
-      .limit(page.limit)
-      .offset(page.offset);
-    return rows.map(({ label: named, text, ...row }) => ({
-      ...row,
-      ...named,
-      found: text ? explain(text, named.name) : undefined,
-    }));
+      .limit(limit - page.length)
+      .offset(toSkip);
+    for (const { label: named, text, ...row } of rows)
+      page.push({ ...row, ...named, found: text ? explain?.(text, named.name) : undefined });
+    if (page.length === limit) break;
+    toSkip = rows.length === 0 && toSkip > 0 ? toSkip - (await db.$count(clientIndex, which)) : 0;
   }
-
-  const byDetails = and(...terms.map(inDetails));
-  const first = await list(byDetails, { offset, limit }, byDetails ? notesOfClient : sql`null`, (notes, name) => {
-    const term = terms.find(({ text }) => !fold(name).includes(text) && fold(notes).includes(text));
-    return term && { in: 'notes', text: excerptOf(notes, term) };
-  });
-  const hasDye = or(...terms.map(inDyes));
-  if (first.length === limit || !hasDye) return first;
-
-  const isPastThem = first.length === 0 && offset > 0;
-  const passed = isPastThem ? offset - (await db.$count(clientIndex, byDetails)) : 0;
-  const byDye = and(hasDye, ...terms.map((term) => or(inDyes(term), inDetails(term))), sql`not (${byDetails})`);
-  const rest = { offset: passed, limit: limit - first.length };
-  return [...first, ...(await list(byDye, rest, closestDye(terms), (text) => ({ in: 'formula', text })))];
+  return page;
 }

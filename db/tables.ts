@@ -69,6 +69,7 @@ export const clientIndex = sqliteTable(
     label: text('label', { mode: 'json' }).$type<Pick<Client, 'name' | 'phone'>>().notNull(),
     sortKey: text('sort_key').notNull(),
     phoneDigits: text('phone_digits').notNull(),
+    /** The name and, on a second line, the notes, both folded. */
     searchText: text('search_text').notNull(),
     addedAt: text('added_at'),
     visitCount: integer('visit_count').notNull().default(0),

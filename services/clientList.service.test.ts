@@ -35,6 +35,17 @@ describe('search', () => {
   ])('case %#', async (search, names) => expect(await salon.names({ search })).toEqual(names));
 });
 
+test('names come before notes and notes before dyes, on pages of any size', async () => {
+  const lines = [{ id: salon.book.newId(), brand: 'Marrakesh', shade: '5', amount: 30, unit: 'g' }];
+  await salon.addVisit(await salon.addClient('Ada'), '2026-12-01', { bowls: [{ id: salon.book.newId(), lines }] });
+  for (const name of ['Bea', 'Cleo', 'Marta', 'Tamar']) await salon.addClient(name, { notes: 'Sent by Amara' });
+  const found = ['Marta', 'Tamar', 'Bea', 'Cleo', 'Ada'];
+  for (const limit of [1, 2, 3, 9]) {
+    for (let offset = 0; offset <= found.length; offset++)
+      expect(await salon.names({ search: 'mar', offset, limit })).toEqual(found.slice(offset, offset + limit));
+  }
+});
+
 test('names sort in the alphabet of the language, and page without a gap or a repeat', async () => {
   for (const name of ['zoe', 'Яна', 'Émile', 'Ёлка', 'Adam', 'Жанна', 'Fay']) await salon.addClient(name);
   expect(await salon.names()).toEqual(['Adam', 'Émile', 'Fay', 'zoe', 'Ёлка', 'Жанна', 'Яна']);
