@@ -45,3 +45,7 @@ test('sums are exact', () => {
     { seed: 1 }
   );
 });
+
+test('an oxidant without a ratio leaves the weight on the scale unknown', () => {
+  expect(mixtureTotals([{ amount: 50, unit: 'g', developerPct: 6 }])).toEqual([{ unit: 'g', color: 50 }]);
+});

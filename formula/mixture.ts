@@ -17,7 +17,8 @@ interface MixtureTotal {
   unit: Unit;
   color: number;
   developer?: number;
-  onScale: number;
+  /** Unknown while an oxidant has no ratio. */
+  onScale?: number;
 }
 
 // Sums are taken in whole thousandths, so 0.1 + 0.2 is 0.3.
@@ -80,7 +81,9 @@ export function mixtureTotals(lines: readonly MeasuredLine[]): MixtureTotal[] {
       unit,
       color: sum(color),
       developer: developer.length > 0 ? sum(developer) : undefined,
-      onScale: sum([...color, ...developer]),
+      onScale: portions.some((portion) => portion.unit === unit && !portion.ratio)
+        ? undefined
+        : sum([...color, ...developer]),
     };
   });
 }

@@ -34,3 +34,15 @@ test.each([
 ])('born %s, under 16 is %s', (birthDate, isUnder16) =>
   expect(at('2027-01-07T12:00', { client: { birthDate } })).toMatchObject({ isUnder16, standing: { state: 'missing' } })
 );
+
+test('lines of the notes that speak of an allergy are quoted, unless they only say that there is none', () => {
+  const quoted = [
+    'Allergies: PPD - severe',
+    'Alérgica al amoníaco',
+    'アレルギー：ジアミン',
+    '염색약 알레르기',
+    'Allergic to PPD. Henna: no',
+  ];
+  const notes = ['Likes tea', 'Allergies: None', 'Аллергия: нет', ...quoted].join('\n');
+  expect(at('2027-01-07T10:00', { client: { notes } }).mentions).toEqual(quoted);
+});

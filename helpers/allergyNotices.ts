@@ -3,6 +3,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { ALLERGY_TEST } from '@/constants/trade';
 import type { AllergyTest, Caution, Client } from '@/schemas/records';
 import { dayOf, momentOf } from './calendarDay';
+import { fold } from './fold';
 
 /** Where the latest allergy alert test stands. None of these says that coloring is safe. */
 type TestStanding =
@@ -16,17 +17,28 @@ interface AllergyNotices {
   /** Tests whose 48 hours have passed with no result recorded. */
   unread: AllergyTest[];
   allergies: Caution[];
+  /** The lines of the client's notes that speak of an allergy, which is where an import puts it. */
+  mentions: string[];
   chemicalHistory: Caution[];
   isUnder16: boolean;
   standing: TestStanding;
 }
 
 interface AllergyFacts {
-  client: Pick<Client, 'birthDate'>;
+  client: Pick<Client, 'birthDate' | 'notes'>;
   /** The newest first. */
   allergyTests: AllergyTest[];
   cautions: Caution[];
 }
+
+const ALLERGY = new RegExp(fold('al+er[gj]|uczul|ал+ерг|アレルギ|알레르기|알러지|ppd'));
+const LABELLED_NONE = new RegExp(
+  fold(
+    '^[^:.,;]+: ?(-|n/a|no|none|none known|nein|keine|ninguna|non|aucune|nessuna|nie|brak|não|nenhuma|yok|нет|ні|немає|なし|없음)[. ]*$'
+  )
+);
+
+const speaksOfAllergy = (line: string): boolean => ALLERGY.test(fold(line)) && !LABELLED_NONE.test(fold(line));
 
 function standingOf(test: AllergyTest | undefined, now: Date, months: number): TestStanding {
   if (!test) return { state: 'missing' };
@@ -49,6 +61,7 @@ export function allergyNotices(
     reactions: allergyTests.filter(({ result }) => result === 'reaction'),
     unread: allergyTests.filter((test) => standingOf(test, now, months).state === 'pending'),
     allergies: cautions.filter(({ kind }) => kind === 'allergy'),
+    mentions: client.notes?.split('\n').filter(speaksOfAllergy) ?? [],
     chemicalHistory: cautions.filter(({ kind }) => kind !== 'allergy'),
     isUnder16: (client.birthDate ?? '') > bornBy,
     standing: standingOf(allergyTests[0], now, months),

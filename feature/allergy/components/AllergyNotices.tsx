@@ -24,12 +24,20 @@ export function AllergyNotices({ clientId }: { clientId: string }): ReactNode {
   useEffect(() => asTimePasses(() => setNow(book.now())), [book]);
   if (!facts) return null;
 
-  const { reactions, unread, allergies, chemicalHistory, isUnder16, standing } = allergyNotices(facts, now, months);
+  const { reactions, unread, allergies, mentions, chemicalHistory, isUnder16, standing } = allergyNotices(
+    facts,
+    now,
+    months
+  );
   const alerts = [
     ...reactions.map(({ product, date }) => t('allergy.reactionTo', { product, day: format.day(date) })),
     ...allergies.map(({ text }) => t('allergy.allergyIs', { text })),
   ];
-  const lines: Line[] = [];
+  const lines = mentions.map((text): Line => ({
+    icon: 'warning-outline',
+    tone: 'amber',
+    text: t('clients.found.notes', { text }),
+  }));
   if (isUnder16) lines.push({ icon: 'alert-circle-outline', tone: 'amber', text: t('allergy.under16') });
   for (const { product, date } of unread) {
     lines.push({
