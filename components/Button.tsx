@@ -71,6 +71,11 @@ export function IconButton({ label, icon, tone = 'ink', className = '', ...rest 
   );
 }
 
+/** The pencil in the corner of a card. */
+export function EditButton(props: Pick<ButtonProps, 'label' | 'onPress'>): ReactNode {
+  return <IconButton icon="create-outline" tone="accent" className="-m-2.5" {...props} />;
+}
+
 /** Buttons side by side, which wrap when their labels are long. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
   return <View className="flex-row flex-wrap gap-2">{children}</View>;

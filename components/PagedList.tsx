@@ -6,7 +6,7 @@ import { useBottomClearance } from './layout/FloatingBar';
 import { Loaded, type Loadable } from './states/Loaded';
 
 interface Props<Item> {
-  query: Loadable<Item[]> & Partial<Pick<UseInfiniteQueryResult<Item[]>, 'hasNextPage' | 'fetchNextPage'>>;
+  query: Loadable<Item[]> & Partial<Pick<UseInfiniteQueryResult, 'hasNextPage' | 'fetchNextPage'>>;
   Row: ComponentType<{ item: Item }>;
   empty: ReactNode;
   header?: ReactNode;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Button, type ButtonProps } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { useRequest } from '../useRequest';
+import { Button, type ButtonProps } from './Button';
+import { Notice } from './Notice';
+import { useRequest } from '@/hooks/useRequest';
 
 /** A button that is busy while its request runs, and says above itself why one failed. */
 export function RequestButton({

@@ -1,31 +1,18 @@
-import { useMutation } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import { useOneAtATime } from './useOneAtATime';
 
-export interface LongJob {
-  /** Does nothing while the job is running. */
-  start(): void;
+export type LongJob<Input = void> = ReturnType<typeof useOneAtATime<Input>> & {
   /** How much of it is done, from 0 to 1, while it runs. */
   share?: number;
-  error: Error | null;
-}
+};
 
-export function useLongJob(work: (onProgress: (share: number) => void) => Promise<unknown>): LongJob {
+export function useLongJob<Input = void>(
+  work: (onProgress: (share: number) => void, input: Input) => Promise<unknown>
+): LongJob<Input> {
   const [share, setShare] = useState(0);
-  const isBusy = useRef(false);
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: () => work(setShare),
-    onSettled: () => void (isBusy.current = false),
-    // The work may hold a whole file.
-    gcTime: 0,
+  const job = useOneAtATime((input: Input) => {
+    setShare(0);
+    return work(setShare, input);
   });
-  return {
-    start() {
-      if (isBusy.current) return;
-      isBusy.current = true;
-      setShare(0);
-      mutate();
-    },
-    share: isPending ? share : undefined,
-    error,
-  };
+  return { ...job, share: job.isRunning ? share : undefined };
 }

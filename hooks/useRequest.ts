@@ -1,7 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
-import { useWords } from '@/hooks/useWords';
 import { BackendError } from '@/services/ports/backendApi';
+import { useOneAtATime } from './useOneAtATime';
+import { useWords } from './useWords';
 
 export interface Request {
   /** Runs one action at a time. A press while one is under way does nothing. */
@@ -13,13 +12,9 @@ export interface Request {
 
 export function useRequest(): Request {
   const t = useWords();
-  const isBusy = useRef(false);
-  const { mutate, isPending, variables, error } = useMutation({
-    mutationFn: ({ action }: { action(): Promise<unknown>; name?: string }) => action(),
-    onSettled: () => void (isBusy.current = false),
-    // An action may hold a password.
-    gcTime: 0,
-  });
+  const { start, isRunning, input, error } = useOneAtATime(
+    ({ action }: { action(): Promise<unknown>; name?: string }) => action()
+  );
 
   function describe(failure: Error): string {
     if (!(failure instanceof BackendError)) return t('errors.unknown');
@@ -28,12 +23,8 @@ export function useRequest(): Request {
   }
 
   return {
-    run(action, name) {
-      if (isBusy.current) return;
-      isBusy.current = true;
-      mutate({ action, name });
-    },
-    isRunning: (name) => isPending && variables.name === name,
+    run: (action, name) => start({ action, name }),
+    isRunning: (name) => isRunning && input?.name === name,
     failure: error ? describe(error) : undefined,
   };
 }

@@ -1,6 +1,6 @@
-import { readClientFile } from '@/test/fixtures/imports/readClientFile';
 import { fileOf, openSalon } from '@/test/support/salon';
 import { gainsOf } from './import/gains';
+import { readClientFile } from './import/readClientFile';
 
 let salon, mira, earlier, visit;
 const listed = () => salon.deleted.page({ offset: 0, limit: 99 });

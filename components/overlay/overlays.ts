@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { i18n } from '@/store/i18n';
+import type { IconName } from '../Icon';
 import type { MessageProps } from '../states/Message';
 
 export interface Question extends MessageProps {
@@ -53,6 +54,11 @@ export function askWhich(question: Question): Promise<Answer> {
 
 export async function ask(question: Question): Promise<boolean> {
   return (await askWhich(question)) === 'yes';
+}
+
+/** Explains a permission that was denied, and asks whether to go and allow it. */
+export function askToOpenSettings(icon: IconName, title: string, hint: string): Promise<boolean> {
+  return ask({ icon, tint: 'amber', title, hint, yes: i18n.t('contacts.openSettings'), no: i18n.t('common.notNow') });
 }
 
 export function askToDiscard(): Promise<boolean> {

@@ -6,11 +6,11 @@ import { attempt } from '@/components/overlay/attempt';
 import { askToDelete } from '@/components/overlay/overlays';
 import { MessageCard } from '@/components/states/Message';
 import { ManageButton } from '@/feature/pro/components/ManageButton';
+import { useRequest } from '@/hooks/useRequest';
 import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
 import { useMembership } from '@/store/membership';
 import { AccountFrame, SignedInFrame } from './components/AccountFrame';
-import { useRequest } from './useRequest';
 
 function KeepOrWipe(): ReactNode {
   const t = useWords();

@@ -5,13 +5,13 @@ import { Section } from '@/components/Card';
 import { IconLine } from '@/components/IconLine';
 import { Notice } from '@/components/Notice';
 import { ask } from '@/components/overlay/overlays';
+import { RequestButton } from '@/components/RequestButton';
 import { PROVIDERS } from '@/constants/api';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
 import { addressToConfirm, canUnlink, type Account, type Provider } from '@/schemas/api/accounts';
 import { SignedInFrame } from './components/AccountFrame';
-import { RequestButton } from './components/RequestButton';
 
 const ACTION = { kind: 'tinted', compact: true } as const;
 

@@ -11,6 +11,7 @@ import { Text } from '@/components/Text';
 import { PROVIDERS } from '@/constants/api';
 import { goBack } from '@/hooks/goBack';
 import { useAdapters } from '@/hooks/useAdapters';
+import { useRequest } from '@/hooks/useRequest';
 import { useServices } from '@/hooks/useServices';
 import { useWhileInFront } from '@/hooks/useWhileInFront';
 import { useWords } from '@/hooks/useWords';
@@ -18,7 +19,6 @@ import { AccountFrame } from './components/AccountFrame';
 import { CodeSignIn } from './components/CodeSignIn';
 import { PasswordSignIn, type Way } from './components/PasswordSignIn';
 import { useMayTakeBook } from './useMayTakeBook';
-import { useRequest } from './useRequest';
 
 export function SignInScreen(): ReactNode {
   const t = useWords();

@@ -1,15 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, ButtonRow, IconButton } from '@/components/Button';
+import { Button, ButtonRow, EditButton } from '@/components/Button';
 import { Section } from '@/components/Card';
 import { CardColumn, Screen } from '@/components/layout/Screen';
 import { BackBar } from '@/components/layout/TitleBar';
 import { attempt } from '@/components/overlay/attempt';
-import { Found } from '@/components/states/Found';
 import { Text } from '@/components/Text';
+import { FoundClient } from '@/feature/card/FoundClient';
 import { openEditor } from '@/feature/card/routes';
-import { useOverviewQuery } from '@/feature/card/useOverview';
 import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
 import type { AllergyTest } from '@/schemas/records';
@@ -44,13 +43,7 @@ function Entry({ table, clientId, id, children }: PropsWithChildren<Place & { id
   return (
     <View className="flex-row gap-3 border-t border-divider pt-3">
       <View className="flex-1 gap-2">{children}</View>
-      <IconButton
-        icon="create-outline"
-        tone="accent"
-        label={t(`records.${table}.edit`)}
-        onPress={() => openEditor(table, { clientId, id })}
-        className="-m-2.5"
-      />
+      <EditButton label={t(`records.${table}.edit`)} onPress={() => openEditor(table, { clientId, id })} />
     </View>
   );
 }
@@ -78,7 +71,7 @@ export function AllergiesScreen(): ReactNode {
   const t = useWords();
   const { id: clientId } = useLocalSearchParams<{ id: string }>();
   return (
-    <Found query={useOverviewQuery(clientId)} missingTitle={t('faults.missing.client')}>
+    <FoundClient>
       {({ client, allergyTests, cautions }) => (
         <Screen header={<BackBar title={t('allergy.title')} />}>
           <CardColumn>
@@ -103,6 +96,6 @@ export function AllergiesScreen(): ReactNode {
           </CardColumn>
         </Screen>
       )}
-    </Found>
+    </FoundClient>
   );
 }

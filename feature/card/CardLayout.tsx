@@ -1,13 +1,12 @@
-import { useLocalSearchParams } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { onlyWhenFocused } from '@/components/layout/onlyWhenFocused';
 import { Screen } from '@/components/layout/Screen';
-import { Found } from '@/components/states/Found';
 import { useWords } from '@/hooks/useWords';
 import { CardHeader } from './components/CardHeader';
 import { CardTabBar } from './components/CardTabBar';
-import { OverviewContext, useOverviewQuery } from './useOverview';
+import { FoundClient } from './FoundClient';
+import { OverviewContext } from './useOverview';
 
 const TAB_OPTIONS = {
   headerShown: false,
@@ -17,11 +16,8 @@ const TAB_OPTIONS = {
 
 export function CardLayout(): ReactNode {
   const t = useWords();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useOverviewQuery(id);
-
   return (
-    <Found query={query} missingTitle={t('faults.missing.client')}>
+    <FoundClient>
       {(overview) => (
         <OverviewContext value={overview}>
           <Screen header={<CardHeader />}>
@@ -39,6 +35,6 @@ export function CardLayout(): ReactNode {
           </Screen>
         </OverviewContext>
       )}
-    </Found>
+    </FoundClient>
   );
 }

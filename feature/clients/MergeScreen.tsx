@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
@@ -7,11 +6,10 @@ import { attempt } from '@/components/overlay/attempt';
 import { ask, toast } from '@/components/overlay/overlays';
 import { PagedList } from '@/components/PagedList';
 import { SearchField } from '@/components/SearchField';
-import { Found } from '@/components/states/Found';
 import { Message } from '@/components/states/Message';
 import { Text } from '@/components/Text';
 import type { ListedClient } from '@/db/clientSearch';
-import { useOverviewQuery } from '@/feature/card/useOverview';
+import { FoundClient } from '@/feature/card/FoundClient';
 import { goBack } from '@/hooks/goBack';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
@@ -26,6 +24,10 @@ const LABELS = {
   email: 'form.email',
   birthDate: 'clientForm.birthDate',
 } as const;
+
+function OtherCard({ item }: { item: ListedClient & { choose(): unknown } }): ReactNode {
+  return <ClientRow item={item} onPress={item.choose} />;
+}
 
 function OtherCards({ id, name }: Client): ReactNode {
   const t = useWords();
@@ -46,6 +48,9 @@ function OtherCards({ id, name }: Client): ReactNode {
     if (outcome === 'merged') goBack();
   }
 
+  const others = query.data?.flatMap((other) =>
+    other.id === id ? [] : { ...other, choose: () => attempt(() => mergeWith(other)) }
+  );
   const header = (
     <>
       <BackBar title={t('merge.title')} />
@@ -60,8 +65,8 @@ function OtherCards({ id, name }: Client): ReactNode {
   return (
     <Screen header={header}>
       <PagedList
-        query={{ ...query, data: query.data?.filter((other) => other.id !== id) }}
-        Row={({ item }) => <ClientRow item={item} onPress={() => attempt(() => mergeWith(item))} />}
+        query={{ ...query, data: others }}
+        Row={OtherCard}
         empty={<Message icon="search-outline" title={t('clients.noMatch')} />}
       />
     </Screen>
@@ -69,11 +74,5 @@ function OtherCards({ id, name }: Client): ReactNode {
 }
 
 export function MergeScreen(): ReactNode {
-  const t = useWords();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return (
-    <Found query={useOverviewQuery(id)} missingTitle={t('faults.missing.client')}>
-      {({ client }) => <OtherCards {...client} />}
-    </Found>
-  );
+  return <FoundClient>{({ client }) => <OtherCards {...client} />}</FoundClient>;
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useRef } from 'react';
 import { attempt } from '@/components/overlay/attempt';
 import { offerChoices } from '@/components/overlay/choices';
-import { ask, toast } from '@/components/overlay/overlays';
+import { ask, askToOpenSettings, toast } from '@/components/overlay/overlays';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
@@ -32,15 +32,8 @@ export function useContacts(): ContactFlows {
   const isPicking = useRef(false);
 
   async function explainDenial(): Promise<void> {
-    const wantsSettings = await ask({
-      icon: 'lock-closed-outline',
-      tint: 'amber',
-      title: t('contacts.denied'),
-      hint: t('contacts.deniedHint'),
-      yes: t('contacts.openSettings'),
-      no: t('common.notNow'),
-    });
-    if (wantsSettings) await links.openAppSettings();
+    if (await askToOpenSettings('lock-closed-outline', t('contacts.denied'), t('contacts.deniedHint')))
+      await links.openAppSettings();
   }
 
   async function pick(): Promise<void> {

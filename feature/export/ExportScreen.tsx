@@ -1,11 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { CardColumn, Screen } from '@/components/layout/Screen';
 import { BackBar } from '@/components/layout/TitleBar';
 import { Notice } from '@/components/Notice';
 import { MessageCard } from '@/components/states/Message';
 import { Text } from '@/components/Text';
+import { useLongJob } from '@/hooks/useLongJob';
 import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
 import type { ExportFormat } from '@/services/export.service';
@@ -22,11 +22,8 @@ export function ExportScreen(): ReactNode {
   const t = useWords();
   const { exports } = useServices();
   const photoLimits = usePhotoBackupLimits();
-  const [percent, setPercent] = useState(0);
-  const run = useMutation({
-    onMutate: () => setPercent(0),
-    mutationFn: (format: ExportFormat) => exports.share(format, (progress) => setPercent(Math.round(progress * 100))),
-  });
+  const run = useLongJob((onProgress, format: ExportFormat) => exports.share(format, onProgress));
+  const percent = Math.round((run.share ?? 0) * 100);
 
   const failure =
     run.error instanceof BackupTooLargeError ? t('export.tooManyPhotos', photoLimits) : t('export.failed');
@@ -35,8 +32,8 @@ export function ExportScreen(): ReactNode {
     <Screen header={<BackBar title={t('export.title')} />}>
       <CardColumn>
         {FORMATS.map(({ format, ...look }) => {
-          const isThis = run.variables === format;
-          const isRunning = isThis && run.isPending;
+          const isThis = run.input === format;
+          const isRunning = isThis && run.isRunning;
           return (
             <MessageCard key={format} {...look} title={t(`export.${format}.title`)} hint={t(`export.${format}.hint`)}>
               {format === 'json' && (
@@ -44,13 +41,13 @@ export function ExportScreen(): ReactNode {
                   {t('export.withoutPhotos')}
                 </Text>
               )}
-              {isThis && run.isError && <Notice text={failure} />}
+              {isThis && run.error && <Notice text={failure} />}
               <Button
                 icon="share-outline"
                 label={isRunning ? t('export.progress', { percent }) : t(`export.${format}.button`)}
                 busy={isRunning}
-                disabled={run.isPending && !isThis}
-                onPress={() => run.mutate(format)}
+                disabled={run.isRunning && !isThis}
+                onPress={() => run.start(format)}
               />
             </MessageCard>
           );

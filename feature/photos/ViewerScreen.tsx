@@ -8,12 +8,12 @@ import { Screen } from '@/components/layout/Screen';
 import { BackBar } from '@/components/layout/TitleBar';
 import { attempt } from '@/components/overlay/attempt';
 import { askToDelete } from '@/components/overlay/overlays';
-import { Found, MissingScreen } from '@/components/states/Found';
+import { MissingScreen } from '@/components/states/Found';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Zoom } from '@/components/Zoomable';
 import type { ShownPhoto } from '@/db/photoRows';
-import { useOverviewQuery } from '@/feature/card/useOverview';
+import { FoundClient } from '@/feature/card/FoundClient';
 import { useOfferUndo } from '@/feature/deleted/useOfferUndo';
 import { pairOf } from '@/helpers/photoChoice';
 import { goBack } from '@/hooks/goBack';
@@ -136,11 +136,6 @@ function Viewer({ overview: { client, photos }, firstId }: { overview: ClientOve
 }
 
 export function ViewerScreen(): ReactNode {
-  const t = useWords();
-  const { id, photoId } = useLocalSearchParams<{ id: string; photoId: string }>();
-  return (
-    <Found query={useOverviewQuery(id)} missingTitle={t('faults.missing.client')}>
-      {(overview) => <Viewer key={photoId} overview={overview} firstId={photoId} />}
-    </Found>
-  );
+  const { photoId } = useLocalSearchParams<{ photoId: string }>();
+  return <FoundClient>{(overview) => <Viewer key={photoId} overview={overview} firstId={photoId} />}</FoundClient>;
 }

@@ -1,7 +1,7 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { attempt } from '@/components/overlay/attempt';
-import { ask, toast } from '@/components/overlay/overlays';
+import { askToOpenSettings, toast } from '@/components/overlay/overlays';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
@@ -25,15 +25,8 @@ export function usePickPhotos(onPicked: (ids: string[]) => unknown): Picking {
   const { clientPhotos } = useServices();
 
   async function offerSettings(): Promise<void> {
-    const wantsTo = await ask({
-      icon: 'camera-outline',
-      tint: 'amber',
-      title: t('photos.denied'),
-      hint: t('photos.deniedHint'),
-      yes: t('contacts.openSettings'),
-      no: t('common.notNow'),
-    });
-    if (wantsTo) await links.openAppSettings();
+    if (await askToOpenSettings('camera-outline', t('photos.denied'), t('photos.deniedHint')))
+      await links.openAppSettings();
   }
 
   async function pick(source: PhotoSource): Promise<void> {

@@ -9,12 +9,13 @@ import { usePreferences } from '@/store/preferences';
 export function ProfileFacts({ profile }: { profile: Fields<'profile'> }): ReactNode {
   const t = useWords();
   const language = usePreferences((state) => state.locale);
-  const { name, email, city, country, locale, defaultUnit, oxidantScale, currency } = profile;
+  const { name, email, city, country, locale, defaultUnit, oxidantScale, currency, allergyTestMonths: count } = profile;
   const settings = [
     locale && LANGUAGES[closestLocale([locale])].name,
     defaultUnit && t(`settings.units.${defaultUnit}`),
     oxidantScale && t(`settings.scales.${oxidantScale}`),
     currency,
+    count && `${t('allergy.setting')}: ${t('allergy.every', { count })}`,
   ];
   const lines = [
     ['person-outline', [name]],

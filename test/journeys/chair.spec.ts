@@ -172,3 +172,21 @@ test('a formula and care advice are shared as text', async ({ app }) => {
   await app.see('New advice');
   expect(String((await app.download('Share')).bytes)).toMatch(/^Elena Koch · .+\n\nBond repair mask\nTen minutes/);
 });
+
+test('typed text can be discarded, and lines that replace a bowl’s leave its time', async ({ app }) => {
+  await app.loadSampleBook();
+  await app.press(/Elena/);
+  await app.press('Repeat');
+  await app.press('Type it');
+  await app.fill({ 'Formula as text': '7/0 + 7/3 1:2' });
+  await app.press('Close');
+  await app.press('Discard');
+  await app.press('Type it');
+  await expect(app.field('Formula as text')).toBeEmpty();
+  await app.fill({ 'Formula as text': 'Toner: 30g 10/6 + 1.9% 1:2' });
+  await app.press('Use formula');
+  await expectAccessible(app, 'Replace the lines in Toner?');
+  await app.press('Replace');
+  await app.press('Save');
+  await expect(app.group('Toner', app.group('Last formula'))).toHaveText(/15 min10\/630 g/);
+});

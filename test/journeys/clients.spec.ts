@@ -119,7 +119,7 @@ test('deleting a client shows what goes with them', async ({ app, page }) => {
   await app.see('Amara Bell');
 });
 
-test('the list keeps its place behind a card and behind another tab', async ({ app, page }) => {
+test('the list keeps its place behind a card and behind another tab', async ({ app }) => {
   await app.loadSampleBook();
   await app.press(/Мира/);
   await app.press('Back');

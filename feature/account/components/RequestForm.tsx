@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { Button, type ButtonProps } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { useRequest } from '@/hooks/useRequest';
 import { BackendError, type BackendErrorCode } from '@/services/ports/backendApi';
-import { useRequest } from '../useRequest';
 
 /** The field that each refusal is about. */
 const FIELD_OF: Partial<Record<BackendErrorCode, string>> = {

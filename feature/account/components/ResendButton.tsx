@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { toast } from '@/components/overlay/overlays';
+import { RequestButton } from '@/components/RequestButton';
 import { useWords } from '@/hooks/useWords';
-import { RequestButton } from './RequestButton';
 
 export function ResendButton({ send }: { send(): Promise<unknown> }): ReactNode {
   const t = useWords();

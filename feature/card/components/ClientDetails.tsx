@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, IconButton } from '@/components/Button';
+import { Button, ButtonRow, EditButton } from '@/components/Button';
 import { Section } from '@/components/Card';
 import { IconLine } from '@/components/IconLine';
 import { Text } from '@/components/Text';
@@ -19,15 +18,7 @@ export function ClientDetails(): ReactNode {
   const { id, phone, email } = client;
   const tinted = { kind: 'tinted', compact: true, className: 'grow' } as const;
 
-  const edit = (
-    <IconButton
-      icon="create-outline"
-      tone="accent"
-      label={t('card.editDetails')}
-      onPress={() => router.navigate(`/clients/${id}/edit`)}
-      className="-m-2.5"
-    />
-  );
+  const edit = <EditButton label={t('card.editDetails')} onPress={() => router.navigate(`/clients/${id}/edit`)} />;
   return (
     <Section title={t('card.details')} aside={edit}>
       {nextVisit && (
@@ -35,7 +26,7 @@ export function ClientDetails(): ReactNode {
       )}
       <ClientFacts client={client} />
       {phone || email ? (
-        <View className="flex-row flex-wrap gap-2">
+        <ButtonRow>
           {phone && (
             <Button {...tinted} icon="call-outline" label={t('card.call')} onPress={() => reach('tel', phone)} />
           )}
@@ -50,7 +41,7 @@ export function ClientDetails(): ReactNode {
           {email && (
             <Button {...tinted} icon="mail-outline" label={t('card.email')} onPress={() => reach('mailto', email)} />
           )}
-        </View>
+        </ButtonRow>
       ) : (
         <Text variant="small" tone="muted">
           {t('card.noContact')}

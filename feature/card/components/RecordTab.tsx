@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { memo, useMemo, type FunctionComponent, type ReactElement, type ReactNode } from 'react';
-import { Button, IconButton } from '@/components/Button';
+import { Button, EditButton } from '@/components/Button';
 import { Section } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
 import { FloatingBar } from '@/components/layout/FloatingBar';
@@ -51,15 +51,7 @@ interface DatedCardProps {
 /** A record under its date, with the button that edits it. */
 export function DatedCard({ table, record, children }: DatedCardProps): ReactNode {
   const t = useWords();
-  const edit = (
-    <IconButton
-      icon="create-outline"
-      tone="accent"
-      label={t(`records.${table}.edit`)}
-      onPress={() => openEditor(table, record)}
-      className="-m-2.5"
-    />
-  );
+  const edit = <EditButton label={t(`records.${table}.edit`)} onPress={() => openEditor(table, record)} />;
   return (
     <Section title={useFormat().day(record.date)} aside={edit}>
       {children}

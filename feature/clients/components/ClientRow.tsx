@@ -4,7 +4,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Swatch } from '@/components/Swatch';
 import { Text } from '@/components/Text';
-import { useOpenCard } from '@/feature/card/useOverview';
+import { useOpenCard } from '@/feature/card/useOpenCard';
 import { useFormat } from '@/hooks/useFormat';
 import type { ListedClient } from '@/db/clientSearch';
 import { useWords } from '@/hooks/useWords';

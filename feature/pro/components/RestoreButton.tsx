@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { toast } from '@/components/overlay/overlays';
-import { RequestButton } from '@/feature/account/components/RequestButton';
+import { RequestButton } from '@/components/RequestButton';
 import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
 import { useMembership } from '@/store/membership';

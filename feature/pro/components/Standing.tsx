@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/Notice';
-import { RequestButton } from '@/feature/account/components/RequestButton';
+import { RequestButton } from '@/components/RequestButton';
 import { TRUSTED_OFFLINE_DAYS } from '@/helpers/proStanding';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';

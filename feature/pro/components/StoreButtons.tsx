@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { toast } from '@/components/overlay/overlays';
 import { Text } from '@/components/Text';
-import { useRequest } from '@/feature/account/useRequest';
+import { useRequest } from '@/hooks/useRequest';
 import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
 import type { Billing } from '@/services/ports/billing';
