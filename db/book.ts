@@ -29,9 +29,9 @@ export async function openBook(driver: SqlDriver, { now, newId }: Stamper): Prom
   const connection = connect(driver);
   const today = (): string => dayOf(now());
   try {
-    // Without secure_delete, purged text would stay readable in the file's free pages. The cache is 16 MB,
-    // which holds the index that a search reads. Pages of 16 kB make a restore a quarter quicker.
-    await driver.execute('pragma page_size = 16384; pragma secure_delete = on; pragma cache_size = -16000');
+    // Without secure_delete, purged text would stay readable in the file's free pages. The cache is 32 MB,
+    // which holds the indexes of a large book. Pages of 16 kB make a restore a quarter quicker.
+    await driver.execute('pragma page_size = 16384; pragma secure_delete = on; pragma cache_size = -32000');
     await migrate(driver, () => connection.alone((db) => deriveAfresh(db, today())));
   } catch (error) {
     await driver.close().catch(() => undefined);

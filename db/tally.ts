@@ -11,12 +11,18 @@ export interface Counted<T extends 'visits' | 'strandTests'> {
 export function tally<Place extends unknown[]>(
   count: (add: (place: Place, amount: number) => void) => void
 ): [Place, number][] {
-  const sums = new Map<string, [Place, number]>();
+  type Branch = { next?: Map<unknown, Branch>; sum?: [Place, number] };
+  const root: Branch = {};
+  const sums: [Place, number][] = [];
   count((place, amount) => {
-    const key = place.join('\0');
-    const sum = sums.get(key);
-    if (sum) sum[1] += amount;
-    else sums.set(key, [place, amount]);
+    let branch = root;
+    for (const part of place) {
+      const next = (branch.next ??= new Map());
+      if (!next.has(part)) next.set(part, {});
+      branch = next.get(part);
+    }
+    if (branch.sum) branch.sum[1] += amount;
+    else sums.push((branch.sum = [place, amount]));
   });
-  return [...sums.values()].filter(([, amount]) => amount !== 0);
+  return sums.filter(([, amount]) => amount !== 0);
 }

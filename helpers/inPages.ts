@@ -1,6 +1,6 @@
 import { pause } from './pause';
 
-const PAGE_SIZE = 2500;
+const PAGE_SIZE = 4000;
 
 /** Works through a long list a page at a time. After each it tells the share that is done, and lets the screen draw. */
 export async function inPages<Item>(
