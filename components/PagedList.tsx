@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useCallback, type ComponentType, type ReactNode, type Ref } from 'react';
+import { useCallback, useRef, type ComponentType, type ReactNode, type Ref } from 'react';
 import { Column } from './layout/Column';
 import { useBottomClearance } from './layout/FloatingBar';
 import { Loaded, type Loadable } from './states/Loaded';
@@ -24,6 +24,8 @@ const FIRST_DRAW = { initialDrawBatchSize: 12 };
 /** A list of cards that reads more as it is scrolled, and ends clear of the floating buttons. */
 export function PagedList<Item extends { id: string }>({ query, Row, empty, header, ref }: Props<Item>): ReactNode {
   const paddingBottom = useBottomClearance();
+  // Behind the lock a list has no height, and so is always at its end.
+  const height = useRef(1);
   const renderItem = useCallback(
     ({ item }: { item: Item }) => (
       <Column className="px-4 pb-2">
@@ -45,7 +47,10 @@ export function PagedList<Item extends { id: string }>({ query, Row, empty, head
             ListHeaderComponent={header ? <Column className="px-4">{header}</Column> : undefined}
             keyExtractor={idOf}
             renderItem={renderItem}
-            onEndReached={() => query.hasNextPage && query.fetchNextPage?.({ cancelRefetch: false })}
+            onLayout={({ nativeEvent }) => (height.current = nativeEvent.layout.height)}
+            onEndReached={() =>
+              height.current > 0 && query.hasNextPage && query.fetchNextPage?.({ cancelRefetch: false })
+            }
             overrideProps={FIRST_DRAW}
             drawDistance={150}
             onEndReachedThreshold={0.5}

@@ -38,6 +38,7 @@ test.each([
 test('lines of the notes that speak of an allergy are quoted, unless they only say that there is none', () => {
   const quoted = [
     'Allergies: PPD - severe',
+    'Tolerates PPD: no',
     'Alérgica al amoníaco',
     'アレルギー：ジアミン',
     '염색약 알레르기',

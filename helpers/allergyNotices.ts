@@ -34,7 +34,7 @@ interface AllergyFacts {
 const ALLERGY = new RegExp(fold('al+er[gj]|uczul|ал+ерг|アレルギ|알레르기|알러지|ppd'));
 const LABELLED_NONE = new RegExp(
   fold(
-    '^[^:.,;]+: ?(-|n/a|no|none|none known|nein|keine|ninguna|non|aucune|nessuna|nie|brak|não|nenhuma|yok|нет|ні|немає|なし|없음)[. ]*$'
+    '^((known|any) )?[^ :]+: ?(-|n/a|no|none|none known|nein|keine|ninguna|non|aucune|nessuna|nie|brak|não|nenhuma|yok|нет|ні|немає|なし|없음)[. ]*$'
   )
 );
 

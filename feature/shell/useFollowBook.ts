@@ -26,11 +26,14 @@ export function useFollowBook({ book, profile, clientPhotos }: Services): void {
   );
 
   useEffect(() => {
-    return asTimePasses(() => {
+    function followDay(): void {
       if (useToday.getState() === book.today()) return;
       useToday.setState(book.today(), true);
       refreshBookQueries(queries, new Set(['visits']));
-    });
+    }
+    // A notification can launch the app long before it is shown.
+    followDay();
+    return asTimePasses(followDay);
   }, [book, queries]);
 
   useEffect(() => void clientPhotos.recoverShot().catch(ignore), [clientPhotos]);
