@@ -38,7 +38,7 @@ const LABELLED_NONE = new RegExp(
   )
 );
 
-const speaksOfAllergy = (line: string): boolean => ALLERGY.test(fold(line)) && !LABELLED_NONE.test(fold(line));
+export const speaksOfAllergy = (line: string): boolean => ALLERGY.test(fold(line)) && !LABELLED_NONE.test(fold(line));
 
 function standingOf(test: AllergyTest | undefined, now: Date, months: number): TestStanding {
   if (!test) return { state: 'missing' };

@@ -197,3 +197,8 @@ test('any cells give valid clients, and every row is accounted for', async () =>
   });
   await fc.assert(property, { seed: 1, numRuns: 300 });
 });
+
+test('a cell with several allergies becomes one line of the notes', async () => {
+  const { clients } = await read('Name,Allergies\nAda,"latex\nammonia"');
+  expect(clients).toEqual([{ name: 'Ada', notes: 'Allergies: latex; ammonia' }]);
+});

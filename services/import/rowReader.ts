@@ -1,5 +1,6 @@
 import type { ColumnRole } from '@/constants/import';
 import { LIMITS } from '@/constants/limits';
+import { speaksOfAllergy } from '@/helpers/allergyNotices';
 import { digitsOf, fold } from '@/helpers/fold';
 import type { ClientDetails } from '@/schemas/forms/clientForm';
 import { readBirthDate } from './birthDates';
@@ -25,7 +26,11 @@ interface Value {
 
 const DATE_PARTS: Meaning[] = ['birthDate', 'birthMonth', 'birthYear'];
 
-const labelled = ({ column, text }: Value): string => (column.label ? `${column.label}: ${text}` : text);
+/** Allergies go on one line, which the card's allergy notice then quotes whole. */
+function labelled({ column: { label }, text }: Value): string {
+  if (!label) return text;
+  return `${label}: ${text.includes('\n') && speaksOfAllergy(label) ? text.replaceAll('\n', '; ') : text}`;
+}
 
 const joined = (values: Value[]): string => values.map(({ text }) => text).join(' ');
 
