@@ -174,7 +174,6 @@ test('a formula and care advice are shared as text', async ({ app }) => {
 });
 
 test('typed text can be discarded, and lines that replace a bowl’s leave its time', async ({ app }) => {
-  await app.loadSampleBook();
   await app.press(/Elena/);
   await app.press('Repeat');
   await app.press('Type it');
