@@ -11,6 +11,7 @@ export interface Counted<T extends 'visits' | 'strandTests'> {
 export function tally<Place extends unknown[]>(
   count: (add: (place: Place, amount: number) => void) => void
 ): [Place, number][] {
+  // A tree of the places' parts, which in a restore takes half as long as joining each place into a key.
   type Branch = { next?: Map<unknown, Branch>; sum?: [Place, number] };
   const root: Branch = {};
   const sums: [Place, number][] = [];

@@ -1,4 +1,4 @@
-import { ask, askWhich } from '@/components/overlay/overlays';
+import { askToDelete, askWhich } from '@/components/overlay/overlays';
 import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
 
@@ -20,14 +20,11 @@ export function useMayTakeBook(): () => Promise<boolean> {
 
     await exports.shareEverything();
     // A share sheet does not tell whether it was cancelled.
-    const isSaved = await ask({
-      icon: 'trash-outline',
-      tint: 'danger',
-      title: t('sync.otherAccount.saved'),
-      hint: t('sync.otherAccount.savedHint'),
-      yes: t('deletion.wipe'),
-      no: t('common.cancel'),
-    });
+    const isSaved = await askToDelete(
+      t('sync.otherAccount.saved'),
+      t('sync.otherAccount.savedHint'),
+      t('deletion.wipe')
+    );
     if (isSaved) await wipe();
     return isSaved;
   };

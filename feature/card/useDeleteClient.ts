@@ -17,15 +17,9 @@ export function useDeleteClient(onDeleted?: () => void): (client: Pick<Client, '
     attempt(async () => {
       const seen = await clients.contents(id);
       const records = describe({ ...countBy(seen, 'table'), clients: undefined });
-      if (
-        !(await askToDelete(
-          t('card.deleteQuestion', { name }),
-          [records && t('card.deleteHint', { records }), t('deleted.keptHint', { place: t('deleted.title') })]
-            .join(' ')
-            .trim()
-        ))
-      )
-        return;
+      const kept = t('deleted.keptHint', { place: t('deleted.title') });
+      const hint = records ? `${t('card.deleteHint', { records })} ${kept}` : kept;
+      if (!(await askToDelete(t('card.deleteQuestion', { name }), hint))) return;
       await clients.remove(id, seen);
       onDeleted?.();
       offerUndo(seen, t('card.deleted', { name }));

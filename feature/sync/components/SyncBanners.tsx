@@ -8,13 +8,29 @@ import { usePreferences } from '@/store/preferences';
 import { useRecovered } from '../useRecovered';
 import { useSyncProgress } from '../useSyncStatus';
 
+function ProEndedBanner(): ReactNode {
+  const t = useWords();
+  const hold = useMembership(holdOf);
+  const entitlements = useMembership((state) => state.entitlements);
+  const dismissed = usePreferences((state) => state.dismissedReminder);
+  const endedAt = entitlements.map(({ expiresAt }) => expiresAt).join();
+  if (hold !== 'proEnded' || dismissed === endedAt) return null;
+  return (
+    <Banner
+      icon="pause-circle-outline"
+      tint="amber"
+      title={t('sync.states.proEnded')}
+      hint={t('sync.hints.proEnded')}
+      onPress={() => router.navigate('/sync')}
+      onDismiss={() => usePreferences.setState({ dismissedReminder: endedAt })}
+    />
+  );
+}
+
 /** Halfway through a transfer a client can be deleted and their records not yet, so nobody is called recovered then. */
 export function SyncBanners(): ReactNode {
   const t = useWords();
   const progress = useSyncProgress();
-  const hold = useMembership(holdOf);
-  const entitlements = useMembership((state) => state.entitlements);
-  const dismissed = usePreferences((state) => state.dismissedReminder);
   const count = useRecovered().data?.length;
   if (progress) {
     return (
@@ -27,20 +43,7 @@ export function SyncBanners(): ReactNode {
       />
     );
   }
-  if (!count) {
-    const endedAt = entitlements.map(({ expiresAt }) => expiresAt).join();
-    if (hold !== 'proEnded' || dismissed === endedAt) return null;
-    return (
-      <Banner
-        icon="pause-circle-outline"
-        tint="amber"
-        title={t('sync.states.proEnded')}
-        hint={t('sync.hints.proEnded')}
-        onPress={() => router.navigate('/sync')}
-        onDismiss={() => usePreferences.setState({ dismissedReminder: endedAt })}
-      />
-    );
-  }
+  if (!count) return <ProEndedBanner />;
   return (
     <Banner
       icon="person-add-outline"
