@@ -9,6 +9,7 @@ const DEFAULTS = {
   denyCamera: false,
   failWrites: false,
   failNextStart: false,
+  newerBook: false,
   crashDateFields: false,
   offline: false,
   daysAhead: 0,

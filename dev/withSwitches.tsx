@@ -26,6 +26,11 @@ export function withSwitches(adapters: DeviceAdapters): Adapters {
           if (script === 'commit' && switches().failWrites) throw new Error('database or disk is full');
           await driver.execute(script);
         },
+        async query(statement, params) {
+          if (statement !== 'pragma user_version' || !switches().newerBook) return driver.query(statement, params);
+          useSwitches.setState({ newerBook: false });
+          return [[Number.MAX_SAFE_INTEGER]];
+        },
       };
     },
 

@@ -42,6 +42,7 @@ function openPanel(): void {
           <Toggle name="denyCamera" label="Deny the camera" />
           <Toggle name="failWrites" label="Disk full" />
           <Toggle name="failNextStart" label="Fail the next start" />
+          <Toggle name="newerBook" label="Newer book at the next start" />
           <Toggle name="crashDateFields" label="Crash date fields" />
         </Group>
         <ClockControls />

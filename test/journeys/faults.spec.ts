@@ -3,13 +3,18 @@ import { expectAccessible } from '../support/axe';
 
 test.beforeEach(({ app }) => app.addClient('Mira Test'));
 
-test('a book that will not open says so, and opens whole on the next try', async ({ app, page }) => {
-  await app.flip('Fail the next start');
-  await page.reload();
-  await expectAccessible(app, 'Couldn’t open your records');
-  await app.press('Try again');
-  await expect(app.find('heading', 'Mira Test')).toBeVisible();
-});
+for (const [fault, title] of [
+  ['Fail the next start', 'Couldn’t open your records'],
+  ['Newer book at the next start', 'Update Tintkeep'],
+]) {
+  test(`a book that will not open says “${title}”, and opens whole on the next try`, async ({ app, page }) => {
+    await app.flip(fault);
+    await page.reload();
+    await expectAccessible(app, title);
+    await app.press('Try again');
+    await expect(app.find('heading', 'Mira Test')).toBeVisible();
+  });
+}
 
 test('a second tab waits for the first to close', async ({ page, context }) => {
   const tab = await context.newPage();
