@@ -38,12 +38,13 @@ function SystemPicker({ label, value, choices, onChange }: PickerProps): ReactNo
 }
 
 export function PickerField<Values extends FieldValues>(
-  props: FieldProps<Values> & Pick<PickerProps, 'choices'>
+  props: FieldProps<Values> & Pick<PickerProps, 'choices'> & { invalid?: boolean }
 ): ReactNode {
   const { control, name, label, className, choices } = props;
   const { field, fieldState } = useController({ control, name });
   const text = choices.find((choice) => choice.value === field.value)?.label ?? '';
-  const face = <FieldFace text={text} invalid={fieldState.invalid} />;
+  const invalid = props.invalid ?? fieldState.invalid;
+  const face = <FieldFace text={text} invalid={invalid} />;
 
   const openWheel = (): void =>
     showNativeControl<string>({
@@ -54,7 +55,7 @@ export function PickerField<Values extends FieldValues>(
     });
 
   return (
-    <FieldFrame label={label} invalid={fieldState.invalid} error={fieldState.error?.message} className={className}>
+    <FieldFrame label={label} invalid={invalid} error={fieldState.error?.message} className={className}>
       {IS_WHEEL ? (
         <Touchable aria-label={label} aria-valuetext={text} onPress={openWheel}>
           {face}

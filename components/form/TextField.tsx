@@ -9,6 +9,8 @@ interface Options extends Omit<TextInputProps, 'label' | 'value' | 'error' | 'on
   label: string;
   /** The row shows this field's error with `RowErrors`. */
   narrow?: boolean;
+  /** Marks the field for an error that it shares with others. */
+  invalid?: boolean;
   /** Rewrites the text when the field is left, such as to add its unit. */
   tidy?(typed: string): string;
 }
@@ -25,7 +27,7 @@ const NOTE_PADDING = { ...PADDING, paddingTop: 12, paddingBottom: 12, minHeight:
 
 /** A change in a form's state reaches every field. Only those whose text or error changed are drawn again. */
 const Input = memo(function Input(props: InputProps): ReactNode {
-  const { label, className, narrow, tidy, inputRef, error, ...input } = props;
+  const { label, className, narrow, tidy, inputRef, error, invalid = !!error, ...input } = props;
   const { fontScale } = useWindowDimensions();
 
   function leave(): void {
@@ -34,14 +36,14 @@ const Input = memo(function Input(props: InputProps): ReactNode {
   }
 
   return (
-    <FieldFrame label={label} invalid={!!error} error={narrow ? undefined : error} className={className}>
+    <FieldFrame label={label} invalid={invalid} error={narrow ? undefined : error} className={className}>
       <TextInput
         ref={inputRef}
         mode="outlined"
         dense
         aria-label={label}
-        aria-invalid={!!error}
-        error={!!error}
+        aria-invalid={invalid}
+        error={invalid}
         onBlur={leave}
         style={input.multiline ? undefined : { height: 24 + 24 * Math.max(1, fontScale) }}
         contentStyle={input.multiline ? NOTE_PADDING : PADDING}

@@ -73,8 +73,10 @@ test('each mistake shows beside its field, and a likely duplicate blocks nothing
     /day and the month/,
   ]);
   await expect(app.field('Phone')).toHaveValue('12-34');
+  await expect(app.field('Day')).toHaveAttribute('aria-invalid', 'true');
   await app.fill({ Name: 'Tom Carter', Phone: '415 555 0139', Email: '', Day: '' });
   await expect(page.getByRole('alert')).toHaveText([/already have this client: Zoë Carter/]);
+  await expect(app.field('Day')).toHaveAttribute('aria-invalid', 'false');
   await app.press('Save');
   await app.see('Add to device contacts?');
 });

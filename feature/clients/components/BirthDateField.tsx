@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Section } from '@/components/Card';
 import { RowErrors } from '@/components/form/FieldError';
@@ -14,6 +14,8 @@ const MONTHS = Array.from({ length: 12 }, (_, index) => String(index + 1).padSta
 
 /** Three fields and no calendar, because many clients give the day and keep the year to themselves. */
 export function BirthDateField(): ReactNode {
+  // react-hook-form changes its errors in place.
+  'use no memo';
   const t = useWords();
   const format = useFormat();
   const { control, getFieldState, trigger } = useFormContext<ClientFormValues>();
@@ -24,7 +26,8 @@ export function BirthDateField(): ReactNode {
     if (getFieldState('birthDate').invalid) void trigger('birthDate');
   }, [typed, getFieldState, trigger]);
 
-  const digits = { control, narrow: true, inputMode: 'numeric' } as const;
+  const invalid = !!useFormState({ control, name: 'birthDate' }).errors.birthDate;
+  const digits = { control, invalid, narrow: true, inputMode: 'numeric' } as const;
   const fields = {
     day: <TextField key="day" {...digits} name="birthDate.day" label={t('clientForm.day')} className="flex-1" />,
     month: (
@@ -32,6 +35,7 @@ export function BirthDateField(): ReactNode {
         key="month"
         control={control}
         name="birthDate.month"
+        invalid={invalid}
         label={t('clientForm.month')}
         choices={[{ value: '', label: NOTHING }, ...MONTHS.map((value) => ({ value, label: format.monthName(value) }))]}
         className="flex-[2]"
