@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card, Section } from '@/components/Card';
 import { DayField } from '@/components/form/DayField';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -27,6 +27,7 @@ import { useTypingIntoBowls } from './useTypingIntoBowls';
 function VisitEditor({ record, editOf, clientId, source, ...frame }: EditorProps<'visits'>): ReactNode {
   const t = useWords();
   const format = useFormat();
+  const { fontScale } = useWindowDimensions();
   const { card } = useServices();
   const context = useEditorContext();
   const isPicking = useIsPickingPhotos();
@@ -49,14 +50,17 @@ function VisitEditor({ record, editOf, clientId, source, ...frame }: EditorProps
       {!record && <NextTimeNotes clientId={clientId} source={source} />}
       <Card>
         <View className="flex-row flex-wrap gap-2">
-          <DayField control={control} name="date" label={t('form.date')} className="grow basis-48" />
-          <TextField
-            control={control}
-            name="price"
-            label={t('visit.price', { currency: currencyOf(record, context) })}
-            inputMode="decimal"
-            className="grow basis-24"
-          />
+          <View className="max-w-full grow" style={{ flexBasis: 192 * fontScale }}>
+            <DayField control={control} name="date" label={t('form.date')} />
+          </View>
+          <View className="max-w-full grow" style={{ flexBasis: 96 * fontScale }}>
+            <TextField
+              control={control}
+              name="price"
+              label={t('visit.price', { currency: currencyOf(record, context) })}
+              inputMode="decimal"
+            />
+          </View>
         </View>
         <ProceduresField />
       </Card>
