@@ -4,16 +4,14 @@ import { openSqlite } from '@/platform/sqlite';
 /** Long enough for the page that a reload replaces to let go. */
 const WAIT_MS = 1500;
 
-function request(options: LockOptions): Promise<boolean> {
+function lockForLifeOfTab(): Promise<boolean> {
+  const wait = new AbortController();
+  // On a busy machine the time can run out as the lock is being granted, so only a request that is queued gives up.
+  setTimeout(async () => (await navigator.locks.query()).pending?.length && wait.abort(), WAIT_MS);
   return new Promise((resolve) => {
-    const hold = (lock: Lock | null): unknown => (lock ? new Promise(() => resolve(true)) : resolve(false));
-    navigator.locks.request('tintkeep.db', options, hold).catch(() => resolve(false));
+    const hold = (): Promise<never> => new Promise(() => resolve(true));
+    navigator.locks.request('tintkeep.db', { signal: wait.signal }, hold).catch(() => resolve(false));
   });
-}
-
-/** On a busy machine the wait can run out with the lock free, so the last word is had without a clock. */
-async function lockForLifeOfTab(): Promise<boolean> {
-  return (await request({ signal: AbortSignal.timeout(WAIT_MS) })) || request({ ifAvailable: true });
 }
 
 let locking: Promise<boolean> | undefined = lockForLifeOfTab();
