@@ -3,11 +3,12 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Outbox } from '@/services/ports/device';
 import { append, remove } from './files';
+import { PICKED_PICTURES } from './photos';
 import { INBOX } from './pickFile';
 
 const OUTBOX = 'outbox';
 /** A pick that is cut short leaves its copy in one of these, and on iOS each picked contact leaves their picture. */
-const PICKED = [INBOX, 'Contacts', 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+const PICKED = [INBOX, 'Contacts', 'DocumentPicker', PICKED_PICTURES, 'ImageManipulator'];
 
 const empty = (folder: string): void => remove(new Directory(Paths.cache, folder));
 

@@ -7,9 +7,22 @@ import { pictureTools } from './pickPhoto';
 const fileAt = (path: string): File => new File(Paths.document, path);
 const uriOf = async (path: string): Promise<string> => fileAt(path).uri;
 
+/** Where in the cache Android's camera writes its shot, and the picker its copies. */
+export const PICKED_PICTURES = 'ImagePicker';
+
+/** A camera that was closed without a shot leaves an empty file. */
+function leftovers(): string[] {
+  const folder = new Directory(Paths.cache, PICKED_PICTURES);
+  return (folder.exists ? folder.list() : [])
+    .flatMap(({ uri, size }) => (size ? { uri, size } : []))
+    .sort((one, other) => other.size - one.size)
+    .map(({ uri }) => uri);
+}
+
 export const photos: Photos = {
   ...pictureTools({
     uriOf,
+    leftovers,
     bytesAt: (uri) => new File(uri).bytes(),
     // A `content:` address would be the colorist's own original.
     discard: (uri) => uri.startsWith('file:') && remove(new File(uri)),

@@ -1,16 +1,13 @@
 import { ImageManipulator, SaveFormat, type ImageManipulatorContext, type ImageRef } from 'expo-image-manipulator';
-import {
-  getPendingResultAsync,
-  launchCameraAsync,
-  launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
-} from 'expo-image-picker';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import type { Photos } from '@/services/ports/device';
 
 /** How a host reaches the files that the image libraries make. */
 interface Files {
   bytesAt(uri: string): Promise<Uint8Array>;
   discard(uri: string): void;
+  /** The pictures of picks that have not finished, the largest first. */
+  leftovers?(): string[];
   uriOf: Photos['uriOf'];
 }
 
@@ -42,6 +39,7 @@ function whole(jpeg: Uint8Array): Uint8Array {
 export function pictureTools({
   bytesAt,
   discard,
+  leftovers = () => [],
   uriOf,
 }: Files): Pick<Photos, 'pick' | 'pickSquare' | 'takeInterrupted' | 'shrink'> {
   /** Loading turns a picture upright, and saving it anew drops its location and other metadata. */
@@ -64,27 +62,39 @@ export function pictureTools({
   /** The picker's copy still has the metadata. */
   const consume = (uri: string, shape: Shape): Promise<Uint8Array> => redraw(uri, shape).finally(() => discard(uri));
 
+  let picks = 0;
+
+  /** Clears what earlier picks left, which may show another client and must not be taken for this one's shot. */
+  async function picking<Result>(work: () => Promise<Result>): Promise<Result> {
+    if (picks === 0) leftovers().forEach(discard);
+    picks += 1;
+    return work().finally(() => (picks -= 1));
+  }
+
   return {
-    async pickSquare(size) {
-      // The system's photo picker needs no permission.
-      const { assets } = await launchImageLibraryAsync(AS_IT_IS);
-      return assets?.[0] && consume(assets[0].uri, square(size));
-    },
+    pickSquare: (size) =>
+      picking(async () => {
+        // The system's photo picker needs no permission.
+        const { assets } = await launchImageLibraryAsync(AS_IT_IS);
+        return assets?.[0] && consume(assets[0].uri, square(size));
+      }),
 
-    async pick(source, size, selectionLimit) {
-      if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
-      const { assets } = await (source === 'camera'
-        ? launchCameraAsync(AS_IT_IS)
-        : launchImageLibraryAsync({ ...AS_IT_IS, allowsMultipleSelection: true, selectionLimit }));
-      const pictures: (Uint8Array | undefined)[] = [];
-      for (const { uri } of assets ?? []) pictures.push(await consume(uri, within(size)).catch(() => undefined));
-      return pictures;
-    },
+    pick: (source, size, selectionLimit) =>
+      picking(async () => {
+        if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
+        const { assets } = await (source === 'camera'
+          ? launchCameraAsync(AS_IT_IS)
+          : launchImageLibraryAsync({ ...AS_IT_IS, allowsMultipleSelection: true, selectionLimit }));
+        const pictures: (Uint8Array | undefined)[] = [];
+        for (const { uri } of assets ?? []) pictures.push(await consume(uri, within(size)).catch(() => undefined));
+        return pictures;
+      }),
 
+    // `getPendingResultAsync` has nothing after a kill, as the picker notes its launch only on an orderly end.
     async takeInterrupted(size) {
-      const result = await getPendingResultAsync();
-      const uri = result && 'assets' in result ? result.assets?.[0]?.uri : undefined;
-      return uri ? consume(uri, within(size)) : undefined;
+      const [shot, ...copies] = leftovers();
+      copies.forEach(discard);
+      return shot ? consume(shot, within(size)) : undefined;
     },
 
     shrink: async (path, size) => redraw(await uriOf(path), within(size)),

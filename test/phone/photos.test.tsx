@@ -5,6 +5,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
+import { photos } from '@/platform/photos';
 import { jpegOf } from '../support/photos';
 import { launch, press, see, type } from './phone';
 
@@ -13,13 +14,15 @@ let temporary, unreleased, crop, resize, saveAsync;
 const kept = (name) => new Directory(Paths.document, name);
 const leftOver = () => [...temporary.filter((file) => file.exists), ...unreleased];
 
-function inCache(bytes = Uint8Array.of(...jpegOf(), 0xff, 0xd9)) {
-  const file = new File(Paths.cache, `${temporary.length}.tmp`);
-  file.create();
+function inCache(bytes = Uint8Array.of(...jpegOf(), 0xff, 0xd9), folder = 'other') {
+  const file = new File(Paths.cache, folder, `${temporary.length}.tmp`);
+  file.create({ intermediates: true, overwrite: true });
   file.write(bytes);
   temporary.push(file);
   return { uri: file.uri };
 }
+
+const byPicker = (bytes) => inCache(bytes, 'ImagePicker');
 
 function native(members) {
   const object = { ...members, release: () => unreleased.delete(object) };
@@ -31,9 +34,9 @@ beforeEach(async () => {
   [temporary, unreleased, crop, resize] = [[], new Set(), jest.fn().mockReturnThis(), jest.fn().mockReturnThis()];
   saveAsync = jest.fn(async () => inCache());
   const renderAsync = async () => native({ width: 4000, height: 3000, saveAsync });
-  ImageManipulator.manipulate.mockImplementation(() => native({ crop, resize, renderAsync }));
+  ImageManipulator.manipulate.mockReset().mockImplementation(() => native({ crop, resize, renderAsync }));
   for (const picker of [launchCameraAsync, launchImageLibraryAsync])
-    picker.mockReset().mockImplementation(async () => ({ assets: [inCache()] }));
+    picker.mockReset().mockImplementation(async () => ({ assets: [byPicker()] }));
   await launch();
 });
 
@@ -117,4 +120,51 @@ test('photos are taken, shrunk, compared, backed up and restored, and leave no c
   await see('The backup is restored');
   expect(kept('client-photos').list()).toHaveLength(4);
   await waitFor(() => expect(leftOver()).toEqual([]));
+});
+
+describe('when the app is ended behind the camera', () => {
+  async function neverAnswer(open, writeShot) {
+    requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+    let end;
+    launchCameraAsync.mockImplementation(() => new Promise((resolve) => (end = () => resolve({ assets: null }))));
+    const picking = open();
+    await waitFor(() => expect(launchCameraAsync).toHaveBeenCalled());
+    return { shot: writeShot(), end: () => (end(), picking) };
+  }
+
+  test('the shot is put on the client’s card, and its original is removed', async () => {
+    await startVisit();
+    const { shot, end } = await neverAnswer(() => press('Take a before photo'), byPicker);
+    byPicker(Uint8Array.of(0xff, 0xd8));
+    screen.unmount();
+    await launch({ again: true, until: 'Mira Test' });
+    await waitFor(() => expect(saveAsync).toHaveBeenCalledTimes(2));
+    expect(ImageManipulator.manipulate).toHaveBeenNthCalledWith(1, shot.uri);
+    await press(/Mira Test/);
+    await press(/^Photos/);
+    await see('Client card');
+    expect(leftOver()).toEqual([]);
+    await end();
+  });
+
+  test('a picture that an earlier pick left is not taken for the shot', async () => {
+    const stale = new File(byPicker().uri);
+    const { end } = await neverAnswer(
+      () => photos.pick('camera', 1600, 1),
+      () => byPicker(new Uint8Array())
+    );
+    expect([await photos.takeInterrupted(1600), stale.exists]).toEqual([undefined, false]);
+    await end();
+  });
+});
+
+test('a pick leaves alone the pictures of one that is still running', async () => {
+  let answer;
+  launchImageLibraryAsync.mockImplementationOnce(() => new Promise((resolve) => (answer = resolve)));
+  const slow = photos.pick('library', 1600, 10);
+  const copy = byPicker();
+  await photos.pickSquare(512);
+  expect(new File(copy.uri).exists).toBe(true);
+  answer({ assets: [copy] });
+  expect([await slow, leftOver()]).toEqual([[expect.any(Uint8Array)], []]);
 });
