@@ -16,10 +16,14 @@ type Shape = (context: ImageManipulatorContext, upright: ImageRef) => unknown;
 const AS_IT_IS = { mediaTypes: 'images', quality: 1 } as const;
 const END_OF_IMAGE = 0xd9;
 
+/** Given one side, iOS works out a fractional other, whose last row of pixels comes out as a pale line. */
 const within =
   (size: number): Shape =>
-  (context, { width, height }) =>
-    Math.max(width, height) > size && context.resize(width > height ? { width: size } : { height: size });
+  (context, { width, height }) => {
+    const scale = size / Math.max(width, height);
+    const scaled = (side: number): number => Math.max(1, Math.round(side * scale));
+    return scale < 1 && context.resize({ width: scaled(width), height: scaled(height) });
+  };
 
 const square =
   (size: number): Shape =>

@@ -168,3 +168,13 @@ test('a pick leaves alone the pictures of one that is still running', async () =
   answer({ assets: [copy] });
   expect([await slow, leftOver()]).toEqual([[expect.any(Uint8Array)], []]);
 });
+
+test.each([
+  [1170, 2532, { width: 739, height: 1600 }],
+  [8000, 2, { width: 1600, height: 1 }],
+])('a picture of %i by %i is shrunk to whole pixels', async (width, height, shrunk) => {
+  const renderAsync = async () => native({ width, height, saveAsync });
+  ImageManipulator.manipulate.mockImplementation(() => native({ resize, renderAsync }));
+  await photos.pick('library', 1600, 1);
+  expect(resize.mock.calls).toEqual([[shrunk]]);
+});
