@@ -1,5 +1,10 @@
 import { ImageManipulator, SaveFormat, type ImageManipulatorContext, type ImageRef } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerResult,
+} from 'expo-image-picker';
 import type { Photos } from '@/services/ports/device';
 
 /** How a host reaches the files that the image libraries make. */
@@ -38,6 +43,15 @@ function whole(jpeg: Uint8Array): Uint8Array {
   const lastMarker = jpeg.lastIndexOf(0xff);
   if (jpeg[lastMarker + 1] !== END_OF_IMAGE) throw new Error('The picture was cut off');
   return jpeg;
+}
+
+async function openCamera(): Promise<ImagePickerResult | 'denied'> {
+  if (!(await requestCameraPermissionsAsync()).granted) return 'denied';
+  return launchCameraAsync(AS_IT_IS).catch((error: { code?: string }) => {
+    // On Android 9 and earlier, the picker goes on to ask for storage.
+    if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return 'denied' as const;
+    throw error;
+  });
 }
 
 export function pictureTools({
@@ -85,12 +99,13 @@ export function pictureTools({
 
     pick: (source, size, selectionLimit) =>
       picking(async () => {
-        if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
-        const { assets } = await (source === 'camera'
-          ? launchCameraAsync(AS_IT_IS)
+        const result = await (source === 'camera'
+          ? openCamera()
           : launchImageLibraryAsync({ ...AS_IT_IS, allowsMultipleSelection: true, selectionLimit }));
+        if (result === 'denied') return result;
         const pictures: (Uint8Array | undefined)[] = [];
-        for (const { uri } of assets ?? []) pictures.push(await consume(uri, within(size)).catch(() => undefined));
+        for (const { uri } of result.assets ?? [])
+          pictures.push(await consume(uri, within(size)).catch(() => undefined));
         return pictures;
       }),
 

@@ -71,6 +71,14 @@ test('a denied camera leads to the system settings', async () => {
   expect(launchCameraAsync).not.toHaveBeenCalled();
 });
 
+test('a permission that the picker itself is refused counts as denied, and no other failure does', async () => {
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  launchCameraAsync.mockRejectedValueOnce({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  expect(await photos.pick('camera', 1600, 1)).toBe('denied');
+  launchCameraAsync.mockRejectedValueOnce(new Error('No camera app'));
+  await expect(photos.pick('camera', 1600, 1)).rejects.toThrow('No camera app');
+});
+
 test('a picture that a full disk cut off is told of and not kept', async () => {
   saveAsync.mockImplementation(async () => inCache(Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0, 16)));
   await startVisit();
