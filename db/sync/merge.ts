@@ -6,6 +6,7 @@ import { among } from '../sqlLists';
 import { records } from '../tables';
 import { isLostTo, stampAfter } from '../versions';
 import type { Change, Writer } from '../writer';
+import { erasureOf, isErasure } from './erasures';
 import { setPending } from './queue';
 
 export function rowOf({ table, id, updatedAt, deletedAt, rev, replaces, data }: SyncRecord): NewRow {
@@ -22,12 +23,21 @@ function unitedProfile(winner: NewRow, loser: NewRow, { newId }: Writer): NewRow
   return { ...winner, ...columnsOf(united), ...stampAfter({ ...winner, replaces }, newId()) };
 }
 
+/** A later delete that crossed an erasure must not bring the content back. */
+function renewedErasure(winner: NewRow, loser: NewRow, writer: Writer): NewRow | undefined {
+  if (!isErasure(loser) || !winner.deletedAt || isErasure(winner)) return undefined;
+  const haveCrossed = (winner.pending || loser.pending) && !winner.replaces.includes(loser.rev);
+  return haveCrossed ? erasureOf(writer, winner, [...loser.replaces, loser.rev]) : undefined;
+}
+
 /**
  * A client can be purged elsewhere while this device is adding to the card. The delete stands, but it gets the details
- * back, so that every device can say whose the recovered records are.
+ * back, so that every device can say whose the recovered records are. An erased client gets none back.
  */
 async function renamePurgedClients({ db, newId }: Writer, changes: Change[]): Promise<void> {
-  const purged = changes.filter(({ row, stored }) => row.table === 'clients' && !row.data && stored?.data);
+  const purged = changes.filter(
+    ({ row, stored }) => row.table === 'clients' && !row.data && !isErasure(row) && stored?.data
+  );
   if (purged.length === 0) return;
   const ids = purged.map(({ row }) => row.id);
   const unsent = await db
@@ -59,7 +69,7 @@ export async function merge(writer: Writer, incoming: readonly NewRow[]): Promis
       if (!theirs.pending) delivered.push(stored);
     } else {
       const [winner, loser] = beats(theirs, stored) ? [theirs, stored] : [stored, theirs];
-      const row = unitedProfile(winner, loser, writer) ?? winner;
+      const row = renewedErasure(winner, loser, writer) ?? unitedProfile(winner, loser, writer) ?? winner;
       if (row !== stored) changes.push({ row, stored });
       else if (!theirs.pending) ahead.push(stored);
       if (row !== theirs && isLostTo(theirs, row)) losers.push(theirs);

@@ -6,7 +6,6 @@ import { putAll } from '../sqlLists';
 import { unreadable } from '../tables';
 import { isLostTo } from '../versions';
 import type { Writer } from '../writer';
-import { upholdErasures } from './erasures';
 import { merge, rowOf } from './merge';
 import { setPending } from './queue';
 
@@ -29,7 +28,6 @@ async function setAside(writer: Writer, incoming: SyncRecord[]): Promise<void> {
 /** Takes in records from the server. One that this release cannot read is set aside, and holds up no other. */
 export async function receive(writer: Writer, incoming: readonly SyncRecord[]): Promise<void> {
   if (incoming.length === 0) return;
-  await upholdErasures(writer, incoming);
   const readable: SyncRecord[] = [];
   const others: SyncRecord[] = [];
   for (const record of incoming) {
