@@ -93,8 +93,6 @@ export function createAccountService(
 
     async deleteAccount() {
       try {
-        // The token is known to be good first, so that a refusal of it after this tells of the deletion.
-        await change((api) => api.getAccount());
         await membership.update({ mayBeDeleted: true });
         await membership.call((api) => api.deleteAccount());
         await membership.endAsDeleted();

@@ -20,6 +20,9 @@ export interface Membership {
   giveBack(token: string): void;
 }
 
+const isRefusal = (error: unknown): error is BackendError =>
+  error instanceof BackendError && (error.code === 'unauthorized' || error.code === 'account_deleted');
+
 export async function loadMembership(
   book: Book,
   { backend, secrets }: Online,
@@ -118,8 +121,13 @@ export async function loadMembership(
         if (signIn !== signIns) throw new BackendError('unreachable');
         return result;
       } catch (error) {
-        if (signIn === signIns && error instanceof BackendError && error.code === 'unauthorized')
-          await (state.mayBeDeleted ? endAsDeleted() : end({ wasSignedOut: true }));
+        // A refused token can delete nothing, so to ask again only tells whether the unanswered request got through.
+        const cause =
+          isRefusal(error) && state.mayBeDeleted && signIn === signIns
+            ? await api.deleteAccount().catch((again: unknown) => again)
+            : error;
+        if (signIn === signIns && isRefusal(cause))
+          await (cause.code === 'account_deleted' ? endAsDeleted() : end({ wasSignedOut: true }));
         throw error;
       }
     },

@@ -77,6 +77,8 @@ export function unlink(call: Call, provider: wire.Provider): wire.Account {
 }
 
 export function deleteAccount(call: Call): void {
+  const [namedId, secret] = call.token?.split('.') ?? [];
+  if (secret && !call.state.accounts.some((account) => account.id === namedId)) refuse('account_deleted');
   const { id } = signedIn(call);
   call.state.accounts = call.state.accounts.filter((account) => account.id !== id);
   for (const holding of holdings(call)) {

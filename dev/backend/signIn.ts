@@ -6,7 +6,7 @@ import { readStandInProof, type StandInIdentity } from './standInProviders';
 import { type MemoryAccount, newAccount, randomText } from './state';
 
 function openSession(call: Call, account: MemoryAccount): wire.Session {
-  const token = randomText(43, 36);
+  const token = `${account.id}.${randomText(43, 36)}`;
   account.tokens.push(token);
   for (const holding of holdings(call)) {
     if (holding.installs.includes(call.installSecret)) holding.accountId ??= account.id;

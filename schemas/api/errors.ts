@@ -2,13 +2,14 @@ import { z } from 'zod';
 
 /**
  * Every code that the server refuses with, and its HTTP status. The app translates the codes, so they never change.
- * Only `unauthorized` is a 401, because the app signs out on it.
+ * Only a token that is no longer good earns a 401, because the app signs out on it.
  */
 export const API_ERROR_STATUS = {
   invalid_request: 400,
   invalid_email: 400,
   invalid_password: 400,
   unauthorized: 401,
+  account_deleted: 401,
   wrong_credentials: 403,
   wrong_password: 403,
   wrong_code: 403,

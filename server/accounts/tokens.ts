@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { and, eq, ne } from 'drizzle-orm';
+import { z } from 'zod';
 import type { Account, Session } from '@/schemas/api/accounts';
 import { ApiError } from '../apiError';
 import { type Database, type Queries, transaction } from '../db/database';
@@ -22,8 +23,13 @@ export async function findBearer(db: Queries, tokenHash: string): Promise<Bearer
   return { ...found, tokenHash };
 }
 
+/** The account that the token in a header was issued for. It proves nothing, but can be read once all rows are gone. */
+export function accountNamedIn(authorization = ''): string | undefined {
+  return z.uuid().safeParse(/ ([^ .]+)\./.exec(authorization)?.[1]).data;
+}
+
 export async function openSession(tx: Queries, accountId: string, installHash?: string): Promise<Session> {
-  const token = randomBytes(32).toString('base64url');
+  const token = `${accountId}.${randomBytes(32).toString('base64url')}`;
   await tx.insert(tokens).values({ hash: sha256(token), accountId });
   if (installHash) await joinAccount(tx, installHash, accountId);
   return { token, userId: accountId };

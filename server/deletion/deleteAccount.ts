@@ -2,7 +2,8 @@ import { eq } from 'drizzle-orm';
 import type { CodeSignInRequest } from '@/schemas/api/accounts';
 import { asAddressOwner } from '../accounts/codeSignIn';
 import { type Link, removeLinks, revokeAtProviders } from '../accounts/links';
-import { asBearer, type Bearer } from '../accounts/tokens';
+import { asBearer, findBearer } from '../accounts/tokens';
+import { ApiError } from '../apiError';
 import type { Context } from '../context';
 import type { Queries } from '../db/database';
 import { accounts } from '../db/tables';
@@ -14,8 +15,16 @@ async function erase(tx: Queries, accountId: string): Promise<Link[]> {
   return links;
 }
 
-export async function deleteOwnAccount(context: Context, bearer: Bearer): Promise<void> {
-  await revokeAtProviders(context, await asBearer(context.db, bearer, (tx, { id }) => erase(tx, id)));
+/** A caller who missed the answer can ask again, and is told a deleted account from a token that was merely revoked. */
+export async function deleteOwnAccount(context: Context, tokenHash: string, namedId?: string): Promise<void> {
+  const { db } = context;
+  try {
+    const bearer = await findBearer(db, tokenHash);
+    await revokeAtProviders(context, await asBearer(db, bearer, (tx, { id }) => erase(tx, id)));
+  } catch (error) {
+    const isGone = error instanceof ApiError && namedId && !(await db.$count(accounts, eq(accounts.id, namedId)));
+    throw isGone ? new ApiError('account_deleted') : error;
+  }
 }
 
 export async function deleteAccountByCode(context: Context, request: CodeSignInRequest): Promise<void> {

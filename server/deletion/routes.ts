@@ -3,11 +3,12 @@ import { z } from 'zod';
 import { API_LIMITS } from '@/constants/api';
 import { accountEmail, codeSignInRequest } from '@/schemas/api/accounts';
 import { offerCode } from '../accounts/codeSignIn';
+import { accountNamedIn } from '../accounts/tokens';
 import { parse } from '../apiError';
 import type { Context } from '../context';
-import { languageOf, limitNetwork } from '../http/caller';
+import { languageOf, limitNetwork, tokenHashOf } from '../http/caller';
 import { onFailure } from '../http/failures';
-import { answerBearer } from '../http/handlers';
+import { answer } from '../http/handlers';
 import { LANGUAGES } from '../texts';
 import { deleteAccountByCode, deleteOwnAccount } from './deleteAccount';
 import { type DeletionPage, renderDeletionPage } from './page';
@@ -45,7 +46,7 @@ export function deletionRoutes(context: Context): Router {
   return Router()
     .delete(
       '/account',
-      answerBearer(context, (bearer) => deleteOwnAccount(context, bearer))
+      answer((request) => deleteOwnAccount(context, tokenHashOf(request), accountNamedIn(request.get('Authorization'))))
     )
     .get(PAGE, (request, response) => show(request, response, { step: 'email' }))
     .post(PAGE, urlencoded({ limit: API_LIMITS.jsonBytes }), limitNetwork(context), submit, showProblem);

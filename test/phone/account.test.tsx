@@ -113,10 +113,11 @@ test.each(['arrives', 'is lost'])('a deletion whose answer %s asks once whether 
   GoogleOneTapSignIn.presentExplicitSignIn.mockResolvedValue({ type: 'success', data: { idToken: 'id-token' } });
   let isDeleted = false;
   network.mockImplementation(async (request) => {
+    const isDeletion = request.method === 'delete' && request.url === '/account';
     if (isDeleted && request.headers.Authorization)
-      return { status: 401, data: Buffer.from('{"error":"unauthorized"}') };
+      return { status: 401, data: Buffer.from(`{"error":"${isDeletion ? 'account_deleted' : 'unauthorized'}"}`) };
     if (request.url === '/entitlements') return { status: 200, data: Buffer.from('{"entitlements":[]}') };
-    if (request.method !== 'delete' || request.url !== '/account') return answer(request);
+    if (!isDeletion) return answer(request);
     isDeleted = true;
     return fate === 'arrives' ? { status: 204 } : Promise.reject(new Error('Network Error'));
   });

@@ -93,6 +93,16 @@ export function accountContract(world) {
     await refused(phone.redeemPromoCode(code), 'promo_used');
   });
 
+  it('tells a repeated deletion from one with a revoked token', async () => {
+    const phone = await world.confirmed();
+    const tablet = await world.signedIn(phone.login);
+    await phone.changePassword({ currentPassword: PASSWORD, newPassword: 'another password' });
+    await refused(tablet.deleteAccount(), 'unauthorized');
+    await phone.deleteAccount();
+    await world.device().signUp(phone.login);
+    await refused(phone.deleteAccount(), 'account_deleted');
+  });
+
   for (const token of [null, 'made-up']) {
     it(`refuses everything about an account with the token ${token}`, async () => {
       const phone = world.device();
