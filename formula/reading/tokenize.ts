@@ -1,4 +1,5 @@
 import { isWord, ofKind } from './kinds';
+import { withLoneWordsKnown } from './loneWords';
 import { plainText } from './spelling';
 import { RULES } from './tokenRules';
 import type { Meaning, Token } from './types';
@@ -48,5 +49,5 @@ export function tokenize(source: string): Token[] {
     if (meaning) tokens.push(inContext({ ...meaning, start, end, text: source.slice(start, end) }, tokens));
     offset += length;
   }
-  return tokens;
+  return withLoneWordsKnown(tokens);
 }

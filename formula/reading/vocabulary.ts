@@ -1,5 +1,5 @@
 import type { Unit, Zone } from '@/constants/trade';
-import type { Share, WordKind } from './types';
+import type { PlainKind, Share, WordKind } from './types';
 
 // Lists are comma-separated and blind to case and accents. A closing * stands for any ending.
 
@@ -53,6 +53,7 @@ export const ZONE_WORDS: Record<Zone, string> = {
 };
 
 const NEGATIONS = `no, not, never, none, nor, without, instead, except, leave out, left out, out of,
+  removed, forgot, dropped, replaced, swapped,
   don't, dont, didn't, didnt, doesn't, doesnt,
   can't, cant, cannot, won't, wont, shouldn't, isn't, wasn't, avoid*, skip*, omit*, stop, stopped, allerg*, alerg*,
   sin, ni, nunca, jamás, nada, evit*, en vez, en lugar, excepto, não, nem, sem, em vez, exceto, pas, sans, jamais, sauf,
@@ -65,7 +66,22 @@ const HEDGES = `maybe, perhaps, probabl*, possibl*, prob, might, may, could, sho
   provavelmente, acho, cerca, peut-être, peut être, essayer, environ, vielleicht, vllt, evtl, eventuell, wahrscheinlich,
   etwa, ungefähr, ca, circa, forse, magari, probabilmente, provare, może, chyba, ewentualnie, około, может, возможно,
   наверно*, вроде, кажется, попробовать, около, примерно, може, можливо, мабуть, спробувати, близько, приблизно, belki,
+  nearly, almost, mostly, mainly, casi, quase, presque, quasi, prawie, почти, майже,
   galiba, sanırım, yaklaşık, 多分, 次回, 前回, 約, 아마, 아마도, 다음, 지난번, 약`;
+
+/** What the colorist did with the color. */
+const VERBS = `add, use, used, using, applied, applying, mixing, redid, repeated, apliqué, aplicar, usar, usamos, utilicé,
+  puse, mezclé, mezclar, usei, apliquei, passei, coloquei, misturei, misturar, fiz, j'ai, mis, utilisé, utiliser,
+  appliqué, appliquer, mélanger, verwendet, benutzt, genommen, aufgetragen, auftragen, gemischt, mischen, ho usato, usato,
+  usare, ho applicato, applicato, applicare, ho messo, messo, użył*, użyto, nałoż*, zmiesza*, нанес*, взял*, использова*,
+  смеша*, використа*, зміша*, kullandım, uyguladım, 使用, 塗布, 사용, 도포`;
+
+/** These two join shades only: the time of `added 10 min` is not the bowl's. */
+const ADDITIONS = `added, adding, additional, añadí, añadir, agregué, agregar, además, adicionei, adicionar, acrescentei,
+  ajouté, ajouter, dazu, zusätzlich, ho aggiunto, aggiunto, aggiungere, inoltre, dodał*, dodać, dodatkowo, добави*, ещё,
+  додал*, додав, додати, ще, ekledim, ayrıca`;
+const SEQUELS = `finally, lastly, later, afterwards, followed by, finalmente, enfin, anschließend, zum schluss, dopo, infine,
+  następnie, далее, далі, ardından, 最後`;
 
 export const WORDS: Record<WordKind, string> = {
   plus: `+, &, plus, and, with, w/, w, mixed with, y, con, más, e, com, mais, et, avec, und, mit, più, i, z, oraz, и, с,
@@ -77,7 +93,7 @@ export const WORDS: Record<WordKind, string> = {
   filler: `of, for, at, on, in, the, @, de, del, do, da, por, durante, en, na, nas, du, d', à, pendant, sur, für, auf, di,
     per, su, przez, по, için, を, で, は, に, の, 1剤, 1液, 1제, 염모제, 동안, 을, 를, 로`,
   field: `time, processing time, process, processed, processing, leave, leave on, ratio, mix, mixed, mixing ratio,
-    formula, brand, shade, amount, add, use, used, applied,
+    formula, brand, shade, amount, ${VERBS},
     tiempo, exposición, proporción, mezcla, dejar, tempo, pausa, proporção, deixar, temps, pause, pose, mélange,
     zeit, einwirkzeit, ewz, einwirken, verhältnis, im verhältnis, mischung, mischungsverhältnis, posa, rapporto,
     czas, proporcj*, время, выдержк*, пропорци*, соотношени*, час, витримк*, пропорці*, süre, bekleme, oran*,
@@ -88,13 +104,14 @@ export const WORDS: Record<WordKind, string> = {
         .join()
         .split(/\s*,\s*/)
     ),
-    'hairline',
-    'nape',
+    `hairline, nape, temples, t-section, parting, underneath, nuca, sienes, nuque, tempes, nacken, schläfen, oberkopf,
+    tempie, skronie, затылок, виски, макушка, потилиця, скроні`,
   ].join(', '),
   service: `toner, toning, gloss, glaze, highlights, lowlights, foils, balayage, root smudge, root shadow, root melt,
     retouch, touch up, touch-up, retoque, retouche, ritocco, тон, tinte, tinta, tintura, teinture, farba, краска, фарба, boya,
     matiz, matizar, mechas, tonalizante, patine, mèches, glossing, strähnen, tönung, tonalizzante, tonowanie, тонирование,
-    тонировка, мелирование, осветление, тонування, освітлення, cila, トナー, 토너`,
+    тонировка, мелирование, осветление, тонування, освітлення, cila, トナー, 토너,
+    toned, glossed, glazed, highlight, lowlight, babylights, root tap, smudge, money piece, face frame, pre-pig*, prepig*`,
   developer: `developer, dev, cream developer, peroxid*, ox, oxi, oxy, oxid*, oxyd*, oxig*, oxyg*, h2o2, activator,
     activador, activateur, aktivator, ativador, attivatore, aktywator*, processing solution, lotion, emulsion,
     emulsão, emulsione, emulsj*, revelador*, révélateur, rivelatore, agua oxigenada, entwickler, wasserstoff, ossigeno,
@@ -123,6 +140,21 @@ export const WORDS: Record<WordKind, string> = {
     трохи, damla, tüp, kaşık, biraz, 各, 少々, 少量, 滴, プッシュ, 또는, 약간, 조금, 각, 방울`,
 };
 
+/** Words that may be part of a brand, as in `Base Breaker` or `High Lift`, by what they mean alone before a shade. */
+export const LONE_WORDS: [PlainKind, string][] = [
+  [
+    'field',
+    `color, colour, tint, dye, base, now, first, cor, primero, primeiro, ahora, agora, couleur, d'abord, farbe, zuerst, jetzt,
+    diesmal, colore, kolor, baza, najpierw, teraz, цвет, база, краситель, сначала, теперь, колір, барвник, спочатку, тепер,
+    renk, şimdi, カラー, ベース, 컬러, 베이스, 먼저`,
+  ],
+  ['service', 'crown, front, back, top, sides, halo, rest, resto, reste, reszta, basin, sink'],
+  ['plus', ADDITIONS],
+  ['then', SEQUELS],
+  ['aside', 'tone, filler'],
+  ['unclear', 'half, max, natural, lift'],
+];
+
 /** Brands cannot be listed, but the words that make a sentence can. None of them is part of a name. */
 export const SENTENCE_WORDS = `she, he, we, they, her, his, client, is, are, were, has, had, have, did, will, would, to,
   from, this, that, these, but, also, only, just, again, same, still, usual*, today, before, after, over, previous*,
@@ -130,4 +162,6 @@ export const SENTENCE_WORDS = `she, he, we, they, her, his, client, is, are, wer
   ok, okay, ella, quiere, quería, tiene, tenía, hoy, antes, también, ela, quer, tem, hoje, também, elle, veut, voulait,
   avant, aussi, aujourd'hui, sie, möchte, wollte, hat, hatte, heute, vorher, wieder, nur, auch, lei, vuole, voleva, oggi,
   anche, ona, chce, dziś, dzisiaj, tylko, wcześniej, она, хочет, хотела, был, была, было, сегодня, раньше, только, вона,
-  хоче, був, була, було, сьогодні, раніше, тільки, bugün, önce, sadece, yine, 今回, 今日, 希望, 오늘, 이번`;
+  хоче, був, була, було, сьогодні, раніше, тільки, bugün, önce, sadece, yine, 今回, 今日, 希望, 오늘, 이번,
+  normally, target, goal, lifted, level, lvl, nivel, niveau, livello, poziom, уровень, угт, рівень, seviye,
+  ${ADDITIONS}, ${SEQUELS}`;
