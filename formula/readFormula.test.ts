@@ -72,6 +72,10 @@ test.each([
   );
 });
 
+test('a line that reads either way round is said to be ambiguous', () => {
+  expect(readInDetail('7 gr 10 + 6%')[0].unread).toMatchObject([{ text: '7 gr 10', reason: 'ambiguous' }]);
+});
+
 test('what is past a limit comes back unread', () => {
   const long = '6N '.repeat(LIMITS.longText);
   expect(readFormula(long)).toEqual({ bowls: [], unread: [long] });

@@ -19,3 +19,4 @@ export const isQuantity = (token: Token | undefined): token is Token & Quantity 
   token?.kind === 'amount' || token?.kind === 'parts';
 export const isColor = (fact: Fact): fact is LineFact => fact.kind === 'line' && !fact.line.additive;
 export const isUnmeasured = ({ line }: LineFact): boolean => line.amount === undefined && line.parts === undefined;
+export const endsInName = ({ end, name }: LineFact): boolean => end === name.at(-1)?.end;

@@ -2,7 +2,7 @@ import { volToPct } from '@/constants/oxidant';
 import { digitsOf } from '@/helpers/fold';
 import { bowlsOf, type Boundary, type Stretch } from './boundaries';
 import { factsOf, unread } from './clause';
-import { isColor, isOfFormula, isQuantity, isUnmeasured, ofKind } from './kinds';
+import { endsInName, isColor, isOfFormula, isQuantity, isUnmeasured, ofKind } from './kinds';
 import { clausesOf, isShadeLike, type Clause } from './sections';
 import type { Fact, Token } from './types';
 
@@ -125,7 +125,7 @@ export function mixturesOf(source: string, tokens: Token[], endsInLabel: boolean
       stretch.facts.push(fact);
       if (fact.kind === 'strength') stretch.hasStrength = true;
       if (isColor(fact) && fact.line.amount) stretch.isWeighed = true;
-      if (fact.kind === 'line' && !isUnmeasured(fact)) habits.amountFirst = fact.end === fact.name.at(-1)?.end;
+      if (fact.kind === 'line' && !isUnmeasured(fact)) habits.amountFirst = endsInName(fact);
       if (state === 'empty' && holdsColor(fact)) state = 'open';
       if (state === 'open' && closesBowl(fact)) state = 'closed';
     }

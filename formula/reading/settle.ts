@@ -1,12 +1,12 @@
 import type { z } from 'zod';
 import { LIMITS } from '@/constants/limits';
-import { digitsOf } from '@/helpers/fold';
+import { digitsOf, fold } from '@/helpers/fold';
 import { bowlSchema, formulaLineSchema } from '@/schemas/records';
 import { amount, oxidantPct, ratio } from '@/schemas/values';
 import { factorOf } from '../mixture';
 import { withAmountsPlaced } from './amounts';
 import { unread } from './clause';
-import { isColor, isUnmeasured, ofKind } from './kinds';
+import { endsInName, isColor, isUnmeasured, ofKind } from './kinds';
 import { letterOf } from './lines';
 import { ratiosOf, type Stated } from './ratios';
 import { quote, spanOf, textAt } from './spelling';
@@ -40,12 +40,27 @@ function unsignedStrength(colors: LineFact[]): LineFact | undefined {
   return last.name.at(-1)?.kind === 'code' && strengths.test(shadeOf(last)) ? last : undefined;
 }
 
+/**
+ * `7 gr 10` may be 7 g of shade 10, or 10 g of shade 7 or 7GR, unless another color shows that amounts come first.
+ * With a plain `g` it takes an unread color to raise the doubt, as in `6n 30 + 6g 10`.
+ */
+function eitherWayRound(source: string, facts: Fact[]): LineFact[] {
+  const hasUnreadColor = facts.some((fact) => fact.kind === 'unread' && fact.mayHoldColor);
+  const amountFirst = facts.filter(isColor).filter((color) => color.line.amount && endsInName(color));
+  const isDoubtful = (color: LineFact): boolean => {
+    const [, unit] = /(?<![\d.,/])(?:[1-9]|1[0-2]) ?(gr?)\.? ?\d\d?$/.exec(fold(textAt(source, color))) ?? [];
+    return unit === 'gr' || (unit === 'g' && hasUnreadColor);
+  };
+  return amountFirst.every(isDoubtful) ? amountFirst : [];
+}
+
 /** Turns into unread text the lines that only the rest of the bowl shows to be doubtful. */
-function checkLines(facts: Fact[], questions: Question[]): Fact[] {
+function checkLines(source: string, facts: Fact[], questions: Question[]): Fact[] {
   const statesDeveloper = facts.some(ofKind('strength', 'developerAmount', 'noDeveloper', 'developer'));
   const isMixed = statesDeveloper || facts.filter(ofKind('line', 'ratio')).length > 1;
   const isWeighed = facts.some((fact) => isColor(fact) && !isUnmeasured(fact));
   const unsigned = statesDeveloper ? undefined : unsignedStrength(facts.filter(isColor));
+  const reversible = new Set(eitherWayRound(source, facts));
   let count = 0;
 
   function faultOf(fact: LineFact): UnreadReason | undefined {
@@ -55,7 +70,7 @@ function checkLines(facts: Fact[], questions: Question[]): Fact[] {
       questions.push(ask(volumes));
       return 'ambiguous';
     }
-    if (fact === unsigned) return 'ambiguous';
+    if (fact === unsigned || reversible.has(fact)) return 'ambiguous';
     const isBareNumber = /^[\d.,]+$/.test(fact.name.at(-1)?.text ?? '') && !fact.line.additive;
     const isStray = letterOf(fact.name) === 'w' ? isWeighed || !isMixed : isBareNumber && isWeighed;
     if (isUnmeasured(fact) && isStray) return 'notUnderstood';
@@ -91,7 +106,7 @@ export function settle(source: string, mixture: Fact[]): Omit<BowlReading, 'text
   const deniesDeveloper = stated.some(ofKind('noDeveloper')) && stated.some(ofKind('strength', 'developerAmount'));
   const addsDeveloperTwice = stated.filter(ofKind('developerAmount')).length > 1;
   const isDenied = ofKind('noDeveloper', 'strength', 'developerAmount');
-  const facts = checkLines(stated, questions).map((fact) =>
+  const facts = checkLines(source, stated, questions).map((fact) =>
     (addsDeveloperTwice && fact.kind === 'developerAmount') || (deniesDeveloper && isDenied(fact))
       ? unread([fact], 'conflicting')
       : fact
