@@ -1,6 +1,8 @@
 import { mixtureTotals } from './mixture';
 import { toStoredBowl } from './readBowls';
 import { readInDetail } from './readFormula';
+import { repeatOf } from './repeat';
+import { rescaleTo } from './rescale';
 
 const convert = (text, colorAmount?) =>
   toStoredBowl(readInDetail(text)[0], { newId: () => 'id', defaultUnit: 'ml', colorAmount });
@@ -45,6 +47,15 @@ test.each([
   ['she loved it', 'she loved it'],
 ])('what a stored bowl cannot hold of %s is in its note', (text, note) => {
   expect(convert(text).bowl.note).toBe(note);
+});
+
+test('developer in another unit is noted with the color that it was for, and never worked out', () => {
+  const { bowl } = convert('50g 6.0 + 75ml 20 vol');
+  const [repeated] = repeatOf({ procedures: [], bowls: [bowl] }, () => 'new').bowls;
+  expect(repeated.note).toBe('50g 6.0 + 75ml 20 vol');
+  const { lines } = rescaleTo(repeated.lines, 100);
+  expect(lines).toEqual([{ id: 'new', brand: '', shade: '6.0', amount: 100, unit: 'g', developerPct: 6 }]);
+  expect(mixtureTotals(lines)).toEqual([{ unit: 'g', color: 100, developer: undefined, onScale: undefined }]);
 });
 
 test('a text too long for a note is refused, not cut', () => {

@@ -39,7 +39,8 @@ function weigh(lines: ReadLine[], { colorAmount, defaultUnit }: BowlOptions): Re
 
 /**
  * The bowl to store for a reading, or what is still needed. Unread pieces go into its note. So does the whole text
- * when something that was read has no place in a stored bowl, such as an additive with no amount.
+ * when something that was read has no place in a stored bowl, such as an additive with no amount, or an amount
+ * of developer that gives no ratio and so cannot follow when the bowl is rescaled.
  */
 export function toStoredBowl({ text, bowl, unread }: BowlReading, options: BowlOptions): Converted {
   const weighed = weigh(bowl.lines, options);
@@ -56,7 +57,10 @@ export function toStoredBowl({ text, bowl, unread }: BowlReading, options: BowlO
   });
 
   const pieces = unread.map((piece) => piece.text);
-  const isWhole = lines.length === weighed.length && (lines.some((line) => !line.additive) || !(developerPct ?? ratio));
+  const holdsDeveloper =
+    (lines.some((line) => !line.additive) || !(developerPct ?? ratio)) &&
+    unread.every(({ reason }) => reason !== 'noRatio');
+  const isWhole = lines.length === weighed.length && holdsDeveloper;
   const note = (isWhole ? pieces : [text, ...pieces.filter((piece) => !text.includes(piece))]).join(' · ');
   if (note.length > LIMITS.longText) return { needs: 'shorterText' };
   return {
