@@ -148,7 +148,7 @@ export const LONE_WORDS: [PlainKind, string][] = [
     diesmal, colore, kolor, baza, najpierw, teraz, цвет, база, краситель, сначала, теперь, колір, барвник, спочатку, тепер,
     renk, şimdi, カラー, ベース, 컬러, 베이스, 먼저`,
   ],
-  ['service', 'crown, front, back, top, sides, halo, rest, resto, reste, reszta, basin, sink'],
+  ['service', 'rt, crown, front, back, top, sides, halo, rest, resto, reste, reszta, basin, sink'],
   ['plus', ADDITIONS],
   ['then', SEQUELS],
   ['aside', 'tone, filler'],
