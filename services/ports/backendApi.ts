@@ -17,7 +17,7 @@ import type { PackedRecord, PullReply, PullRequest, PushReply } from '@/schemas/
 /** `unreachable`: no connection, a timeout, or an answer that is not the server's, such as a Wi-Fi login page. */
 export type BackendErrorCode = ApiErrorCode | 'unreachable';
 
-/** How every `BackendApi` call fails. Only `unauthorized` means that the token is no longer good. */
+/** How every `BackendApi` call fails. Only `unauthorized` and `account_deleted` mean that the token is no good. */
 export class BackendError extends Error {
   override readonly name = 'BackendError';
 
