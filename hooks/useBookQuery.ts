@@ -56,19 +56,19 @@ export type BookPages<Item> = UnusedSkipTokenInfiniteOptions<Item[], Error, Item
 
 const flatten = <Item>({ pages }: InfiniteData<Item[]>): Item[] => pages.flat();
 
-/** The first page is as short as a screenful, and later ones are longer to keep ahead of a fast scroll. */
+/** The first page is short, and later ones are longer to keep ahead of a fast scroll. */
 export function bookPages<Item>(
   queryKey: BookKey,
-  screenful: number,
+  firstPage: number,
   read: (page: Page) => Promise<Item[]>
 ): BookPages<Item> {
   return {
     ...LOCAL,
     queryKey,
     queryFn: ({ pageParam }) => read(pageParam),
-    initialPageParam: { offset: 0, limit: screenful },
+    initialPageParam: { offset: 0, limit: firstPage },
     getNextPageParam: (items, _, { offset, limit }) =>
-      items.length < limit ? undefined : { offset: offset + limit, limit: screenful * 4 },
+      items.length < limit ? undefined : { offset: offset + limit, limit: firstPage * 4 },
     placeholderData: keepPreviousData,
     select: flatten,
   };

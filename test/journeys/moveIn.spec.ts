@@ -70,6 +70,7 @@ test('a backup fills a new phone, and brings back what was deleted since', async
 
 test('a delete is undone at once or later, or erased', async ({ app }) => {
   await app.loadSampleBook();
+  await app.scrollTo(/Zoë/);
   await app.press(/Zoë/);
   await app.tab('History');
   await app.press('Edit visit');

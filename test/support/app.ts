@@ -19,6 +19,14 @@ export function appOn(page: Page) {
     async fill(values, scope?) {
       for (const [name, value] of Object.entries(values)) await app.field(name, scope).fill(value);
     },
+    /** Scrolls a list to its end, where the named row is. */
+    async scrollTo(name) {
+      await page.mouse.move(200, 400);
+      await expect(async () => {
+        await page.mouse.wheel(0, 20_000);
+        await expect(find('button', name).first()).toBeInViewport({ timeout: 300 });
+      }).toPass();
+    },
     async menu(button, item, scope?) {
       await app.press(button, scope);
       await find('menuitem', item).click();
