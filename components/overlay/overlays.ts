@@ -28,10 +28,15 @@ interface ToastAction {
   onPress(): unknown;
 }
 
+export interface ToastRequest {
+  text: string;
+  action?: ToastAction;
+}
+
 interface Overlays {
   dialog?: Question & { answer(answer: Answer): void };
   sheet?: SheetRequest & { id: number };
-  toast?: { text: string; id: number; action?: ToastAction };
+  toast?: ToastRequest & { id: number };
 }
 
 /** What lies over the screens. `OverlayHost` draws it. */

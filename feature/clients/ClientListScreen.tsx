@@ -10,6 +10,7 @@ import { offerChoices } from '@/components/overlay/choices';
 import { PagedList } from '@/components/PagedList';
 import { SearchField } from '@/components/SearchField';
 import { Message, MessageCard } from '@/components/states/Message';
+import { OnceOpen } from '@/components/states/OnceOpen';
 import { CLIENT_SORTS } from '@/constants/book';
 import type { ListedClient } from '@/db/clientSearch';
 import { useWords } from '@/hooks/useWords';
@@ -17,7 +18,7 @@ import { useMembership } from '@/store/membership';
 import { usePreferences } from '@/store/preferences';
 import { ClientRow } from './components/ClientRow';
 import { ListBanners } from './components/ListBanners';
-import { useClientSearch, type ClientSearch } from './useClientSearch';
+import { useClientSearch, useSearchText, type SearchText } from './useClientSearch';
 import { useContacts } from './useContacts';
 
 const Header = memo(function Header({ onSearch }: { onSearch(text: string): void }): ReactNode {
@@ -73,9 +74,10 @@ const AddButtons = memo(function AddButtons({ afloat }: { afloat?: boolean }): R
   return afloat ? <FloatingBar aboveTabs>{[...buttons].reverse()}</FloatingBar> : buttons;
 });
 
-function Results({ search, query }: Omit<ClientSearch, 'onType'>): ReactNode {
+function Results({ search, upcoming }: SearchText): ReactNode {
   const t = useWords();
   const sort = usePreferences((state) => state.clientSort);
+  const query = useClientSearch({ search, upcoming }, sort);
   const isSignedIn = useMembership((state) => !!state.account);
   const list = useRef<FlashListRef<ListedClient>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search, sort]);
@@ -114,10 +116,12 @@ function Results({ search, query }: Omit<ClientSearch, 'onType'>): ReactNode {
 }
 
 export function ClientListScreen(): ReactNode {
-  const { onType, ...results } = useClientSearch(usePreferences((state) => state.clientSort));
+  const [text, onType] = useSearchText();
   return (
     <Screen header={<Header onSearch={onType} />}>
-      <Results {...results} />
+      <OnceOpen>
+        <Results {...text} />
+      </OnceOpen>
     </Screen>
   );
 }

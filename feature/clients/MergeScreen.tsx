@@ -16,7 +16,7 @@ import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
 import type { Client } from '@/schemas/records';
 import { ClientRow } from './components/ClientRow';
-import { useClientSearch } from './useClientSearch';
+import { useClientSearch, useSearchText } from './useClientSearch';
 
 const LABELS = {
   name: 'form.name',
@@ -33,7 +33,8 @@ function OtherCards({ id, name }: Client): ReactNode {
   const t = useWords();
   const format = useFormat();
   const { merge } = useServices().merge;
-  const { query, onType } = useClientSearch('name');
+  const [text, onType] = useSearchText();
+  const query = useClientSearch(text, 'name');
 
   async function mergeWith(other: ListedClient): Promise<void> {
     const title = t('merge.question', { name, other: other.name });

@@ -10,7 +10,8 @@ import { LANGUAGES, type LocaleTag } from '@/locales';
 import type { Services } from '@/services';
 import { usePreferences } from '@/store/preferences';
 
-const ROWS_ON_A_SCREEN = 10;
+/** Two screenfuls, so that no more is read until the list is scrolled. */
+const FIRST_PAGE = 20;
 const TOPICS = ['clients', 'visits', 'strandTests', 'allergyTests', 'cautions'] as const;
 
 export function clientPages(
@@ -20,28 +21,36 @@ export function clientPages(
   search = ''
 ): BookPages<ListedClient> {
   const { alphabet } = LANGUAGES[locale];
-  return bookPages([TOPICS, search, sort, alphabet], ROWS_ON_A_SCREEN, (page) =>
+  return bookPages([TOPICS, search, sort, alphabet], FIRST_PAGE, (page) =>
     clientList.page({ search, sort, alphabet, ...page })
   );
 }
 
-export interface ClientSearch {
+export interface SearchText {
+  /** Follows the typing after a pause. */
   search: string;
-  query: UseInfiniteQueryResult<ListedClient[]>;
-  onType(text: string): void;
+  /** Follows it halfway through that pause. */
+  upcoming: string;
 }
 
-/** The list follows the typing after a pause. The book is read halfway through it, so the rows are ready at its end. */
-export function useClientSearch(sort: ClientSort): ClientSearch {
-  const services = useServices();
-  const locale = usePreferences((state) => state.locale);
+export function useSearchText(): [text: SearchText, onType: (text: string) => void] {
   const [search, setSearch] = useDebounced('');
   const [upcoming, setUpcoming] = useDebounced('', SEARCH_DEBOUNCE_MS / 2);
-  const query = useInfiniteQuery(clientPages(services, locale, sort, search));
-  usePrefetchInfiniteQuery(clientPages(services, locale, sort, upcoming));
   const onType = useCallback(
     (text: string) => [setSearch, setUpcoming].forEach((set) => set(text.trim())),
     [setSearch, setUpcoming]
   );
-  return { search, query, onType };
+  return [{ search, upcoming }, onType];
+}
+
+/** The book is read for the upcoming search, so the rows are ready when the pause ends. */
+export function useClientSearch(
+  { search, upcoming }: SearchText,
+  sort: ClientSort
+): UseInfiniteQueryResult<ListedClient[]> {
+  const services = useServices();
+  const locale = usePreferences((state) => state.locale);
+  const query = useInfiniteQuery(clientPages(services, locale, sort, search));
+  usePrefetchInfiniteQuery(clientPages(services, locale, sort, upcoming));
+  return query;
 }

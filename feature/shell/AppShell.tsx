@@ -11,18 +11,23 @@ import { useOverlays } from '@/components/overlay/overlays';
 import { Theme } from '@/components/Theme';
 import { clientPages } from '@/feature/clients/useClientSearch';
 import { LockGate } from '@/feature/lock/LockGate';
-import { ServicesContext } from '@/hooks/useServices';
+import { ServicesContext, useServices } from '@/hooks/useServices';
 import type { Services } from '@/services';
 import { usePreferences } from '@/store/preferences';
 import { AppCrashScreen, BookFaultScreen } from './FaultScreens';
 import { LanguageProvider } from './LanguageProvider';
+import type { Launch } from './launch';
 import { useFollowBook } from './useFollowBook';
 
 // By default an answer waits for a timer before it is drawn, which costs a frame.
 notifyManager.setScheduler(queueMicrotask);
 
-function OpenBook({ services, children }: PropsWithChildren<{ services: Services }>): ReactNode {
-  useFollowBook(services);
+function FollowBook(): ReactNode {
+  useFollowBook(useServices());
+  return null;
+}
+
+function Frame({ services, children }: PropsWithChildren<{ services: Services | null }>): ReactNode {
   return (
     <ServicesContext value={services}>
       <LockGate>
@@ -32,19 +37,21 @@ function OpenBook({ services, children }: PropsWithChildren<{ services: Services
           </Portal.Host>
         </ErrorBoundary>
       </LockGate>
+      {services && <FollowBook />}
     </ServicesContext>
   );
 }
 
 /** Opens the book behind the splash screen, then gives its children all that screens rely on. */
-export function AppShell({ launch, children }: PropsWithChildren<{ launch(): Promise<Services> }>): ReactNode {
+export function AppShell({ launch, children }: PropsWithChildren<{ launch: Launch }>): ReactNode {
   const [queries] = useState(() => new QueryClient({ defaultOptions: { mutations: { networkMode: 'always' } } }));
-  const [outcome, setOutcome] = useState<{ services: Services } | { error: Error }>();
+  const [outcome, setOutcome] = useState<{ services?: Services; error?: Error }>();
+  const [canDraw, setCanDraw] = useState(false);
 
   const open = useCallback(() => {
-    launch().then(
+    launch.services().then(
       async (services) => {
-        // The first screen is then drawn once, with its rows.
+        // The list is then drawn once, with its rows.
         const { locale, clientSort } = usePreferences.getState();
         await queries.prefetchInfiniteQuery(clientPages(services, locale, clientSort));
         setOutcome({ services });
@@ -53,10 +60,11 @@ export function AppShell({ launch, children }: PropsWithChildren<{ launch(): Pro
     );
   }, [launch, queries]);
   useEffect(open, [open]);
+  useEffect(() => void launch.look.then(() => setCanDraw(true)), [launch]);
   useEffect(() => () => queries.clear(), [queries]);
   useEffect(() => {
-    if (outcome) hideSplashScreen();
-  }, [outcome]);
+    if (canDraw && outcome) hideSplashScreen();
+  }, [canDraw, outcome]);
 
   function retry(): void {
     setOutcome(undefined);
@@ -69,13 +77,13 @@ export function AppShell({ launch, children }: PropsWithChildren<{ launch(): Pro
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <Theme>
-            {outcome && (
+            {canDraw && (
               <LanguageProvider>
-                {'error' in outcome ? (
+                {outcome?.error ? (
                   <BookFaultScreen error={outcome.error} retry={retry} />
                 ) : (
                   <QueryClientProvider client={queries}>
-                    <OpenBook services={outcome.services}>{children}</OpenBook>
+                    <Frame services={outcome?.services ?? null}>{children}</Frame>
                   </QueryClientProvider>
                 )}
               </LanguageProvider>

@@ -1,6 +1,7 @@
 import { DefaultTheme, Stack, ThemeProvider, type Theme } from 'expo-router';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { OnceOpen } from '@/components/states/OnceOpen';
 import { PALETTES, type Scheme } from '@/constants/palette';
 import { useScheme } from '@/hooks/usePalette';
 import { CrashScreen } from './FaultScreens';
@@ -21,16 +22,24 @@ function themeOf(scheme: Scheme): Theme {
 
 const THEMES = { light: themeOf('light'), dark: themeOf('dark') };
 
-function guarded({ children }: PropsWithChildren): ReactElement {
-  return <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>;
+function guarded({ route, children }: PropsWithChildren<{ route: { name: string } }>): ReactElement {
+  const screen = <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>;
+  return route.name === '(tabs)' ? screen : <OnceOpen>{screen}</OnceOpen>;
+}
+
+function Followers(): ReactNode {
+  useFollowMembership();
+  useFollowServer();
+  return null;
 }
 
 export function AppStack(): ReactNode {
-  useFollowMembership();
-  useFollowServer();
   return (
     <ThemeProvider value={THEMES[useScheme()]}>
       <Stack screenOptions={OPTIONS} screenLayout={guarded} />
+      <OnceOpen>
+        <Followers />
+      </OnceOpen>
     </ThemeProvider>
   );
 }

@@ -1,8 +1,9 @@
 import { Tabs, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/Icon';
 import { onlyWhenFocused } from '@/components/layout/onlyWhenFocused';
+import { OnceOpen } from '@/components/states/OnceOpen';
 import { FONTS } from '@/constants/palette';
 import { usePalette } from '@/hooks/usePalette';
 import { useWords } from '@/hooks/useWords';
@@ -16,13 +17,18 @@ function tab(title: string, icon: IconName, restingIcon: IconName): BottomTabNav
   };
 }
 
+/** The client list waits for the book further down, under its header. */
+function scene({ route, children }: PropsWithChildren<{ route: { name: string } }>): ReactElement {
+  return onlyWhenFocused({ children: route.name === 'index' ? children : <OnceOpen>{children}</OnceOpen> });
+}
+
 export function MainTabs(): ReactNode {
   const t = useWords();
   const { muted } = usePalette();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
-      screenLayout={onlyWhenFocused}
+      screenLayout={scene}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: muted,

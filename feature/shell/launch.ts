@@ -11,45 +11,45 @@ import { mirrorMembership } from '@/store/membership';
 import { loadPreferences, mirrorProfile, usePreferences } from '@/store/preferences';
 import { useToday } from '@/store/today';
 
-async function withProfile(opening: Promise<Services>, preferencesLoaded: Promise<void>): Promise<Services> {
-  const services = await opening;
-  const [profile] = await Promise.all([services.profile.get(), preferencesLoaded]);
-  mirrorProfile(profile);
+export interface Launch {
+  /** Settles once the fonts, the theme and the language are there, even if only to say that the book failed. */
+  look: Promise<unknown>;
+  services(): Promise<Services>;
+}
+
+const FONT_FILES = { [FONTS.regular]: interRegular, [FONTS.semibold]: interSemiBold, [FONTS.bold]: interBold };
+
+async function applyPreferences(device: Adapters): Promise<void> {
+  await loadPreferences(devicePreferences(device));
+  // A phone takes a moment to switch, which should pass behind the splash screen.
+  const { theme } = usePreferences.getState();
+  if (theme !== 'system') device.applyTheme(theme, theme);
+}
+
+async function withProfile(opening: Promise<Services>, preferences: Promise<void>): Promise<Services> {
+  const [services] = await Promise.all([opening, preferences]);
+  mirrorProfile(await services.profile.get());
   mirrorMembership(services);
   useToday.setState(services.book.today(), true);
   return services;
 }
 
-/** All that must happen before the first screen. If the book fails, the fonts and language are still there to say so. */
-async function launch(device: Adapters): Promise<Services> {
-  const opening = openServices(device);
-  const preferencesLoaded = loadPreferences(devicePreferences(device)).then(() => {
-    // A phone takes a moment to switch, which should pass behind the splash screen.
-    const { theme } = usePreferences.getState();
-    if (theme !== 'system') device.applyTheme(theme, theme);
-  });
-  const services = withProfile(opening, preferencesLoaded);
-  const fonts = {
-    ...Ionicons.font,
-    [FONTS.regular]: interRegular,
-    [FONTS.semibold]: interSemiBold,
-    [FONTS.bold]: interBold,
-  };
-  await Promise.allSettled([services, preferencesLoaded, loadAsync(fonts)]);
-  return services;
-}
-
 /**
- * Launches at once, and again only after a failure. Android mounts the app anew when its font size changes, and a
+ * Opens the book at once, and again only after a failure. Android mounts the app anew when its font size changes, and a
  * second handle on the database would be closed along with the first.
  */
-export function launcher(adapters: Adapters): () => Promise<Services> {
-  let launched: Promise<Services> | undefined = launch(adapters);
+export function launchOn(device: Adapters): Launch {
+  const opening = openServices(device);
+  const preferences = applyPreferences(device);
+  let opened: Promise<Services> | undefined = withProfile(opening, preferences);
   // A failure waits for the first caller.
-  launched.catch(() => undefined);
-  return () => {
-    launched ??= launch(adapters);
-    launched.catch(() => (launched = undefined));
-    return launched;
+  opened.catch(() => undefined);
+  return {
+    look: Promise.allSettled([preferences, loadAsync({ ...Ionicons.font, ...FONT_FILES })]),
+    services() {
+      opened ??= withProfile(openServices(device), applyPreferences(device));
+      opened.catch(() => (opened = undefined));
+      return opened;
+    },
   };
 }
