@@ -5,7 +5,7 @@ import { records } from '@/db/tables';
 import { splitProgress } from '@/helpers/splitProgress';
 import { openCsvExport } from './export/csvExport';
 import { openJsonExport } from './export/jsonExport';
-import { pageAfter } from './export/pages';
+import { forEachPage } from './export/pages';
 import { BACKUP_ENTRIES, BackupTooLargeError, fitsInBackup, openBackupZip, photosToBackUp } from './export/photoBackup';
 import type { Membership } from './membership';
 import { photoPath, type PhotoStore } from './photos/photoStore';
@@ -57,11 +57,11 @@ export function createExportService(
       let done = 0;
       for (const table of new Set([...BOOK_TABLES, ...others])) {
         writer.startTable?.(table);
-        for (let page = await pageAfter(db, table, null); page; page = await pageAfter(db, table, page.lastId)) {
-          writer.addPage(table, page.text);
-          done += page.size;
+        await forEachPage(db, table, ({ text, size }) => {
+          writer.addPage(table, text);
+          done += size;
           ofRecords(done / total);
-        }
+        });
       }
       return found;
     });

@@ -9,6 +9,14 @@ import type { ExportedTable, OpenExportWriter } from './exportWriter';
 /** Without this mark Excel reads a file in the computer's old code page, and garbles every other script. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
+function cellOf(column: string, sources: object[]): Cell {
+  for (const source of sources) {
+    const cell = (source as Record<string, Cell>)[column];
+    if (cell !== undefined) return cell;
+  }
+  return undefined;
+}
+
 /** A zip with one CSV file for each entity. */
 export const openCsvExport: OpenExportWriter = ({ profile, entitlements }, write) => {
   const decimalMark = decimalMarkOf(profile.locale);
@@ -37,16 +45,15 @@ export const openCsvExport: OpenExportWriter = ({ profile, entitlements }, write
     })
   );
 
-  function addRow(sheet: Sheet, ...sources: object[]): void {
-    const cells: Record<string, Cell> = Object.assign({}, ...sources.reverse());
-    files.get(sheet)?.rows.push(SHEETS[sheet].map((column) => cells[column]));
+  function addRow(sheet: Sheet, sources: object[]): void {
+    files.get(sheet)?.rows.push(SHEETS[sheet].map((column) => cellOf(column, sources)));
   }
 
   function addRecord<T extends ExportedTable>(table: T, record: Stored<T>): void {
     const { id, name, clientId = '' }: { id: string; name?: string; clientId?: string } = record;
     if (table === 'clients' && name) clientNames.set(id, name);
     const client = { clientName: clientNames.get(clientId) };
-    ROWS_OF[table](record, (sheet, ...sources) => addRow(sheet, ...sources, client));
+    ROWS_OF[table](record, (sheet, ...sources) => addRow(sheet, [...sources, client]));
   }
 
   function flush(isLast: boolean): void {
@@ -55,8 +62,8 @@ export const openCsvExport: OpenExportWriter = ({ profile, entitlements }, write
     }
   }
 
-  addRow('profile', profile);
-  for (const entitlement of entitlements) addRow('entitlements', entitlement);
+  addRow('profile', [profile]);
+  for (const entitlement of entitlements) addRow('entitlements', [entitlement]);
   return {
     addPage(table, page) {
       const known = BOOK_TABLES.find((name) => name === table);

@@ -20,7 +20,7 @@ const recordText = sql`'{' || coalesce(nullif(substr(${data}, 2, length(${data})
   || coalesce(',"deletedAt":"' || ${deletedAt} || '"', '') || '}'`;
 
 /** Live records, and recovered clients, without whom some of those would have no name. A page comes as one text. */
-export async function pageAfter(db: Db, table: string, lastId: string | null): Promise<ExportPage | undefined> {
+async function pageAfter(db: Db, table: string, lastId: string | null): Promise<ExportPage | undefined> {
   const rows = db
     .select({ id, text: recordText.as('text') })
     .from(records)
@@ -34,4 +34,17 @@ export async function pageAfter(db: Db, table: string, lastId: string | null): P
     .from(rows)
     .get();
   return page?.size ? page : undefined;
+}
+
+/** SQLite reads the next page on its own thread while `take` works on this one. */
+export async function forEachPage(db: Db, table: string, take: (page: ExportPage) => void): Promise<void> {
+  let page = await pageAfter(db, table, null);
+  while (page) {
+    const next = pageAfter(db, table, page.lastId);
+    try {
+      take(page);
+    } finally {
+      page = await next;
+    }
+  }
 }
