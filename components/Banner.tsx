@@ -32,7 +32,7 @@ export function Banner({ icon, tint, title, hint, onPress, onDismiss }: Props): 
           </Text>
         </View>
       </Touchable>
-      {onDismiss && <IconButton icon="close" tone={tint} label={t('pro.dismiss')} onPress={onDismiss} />}
+      {onDismiss && <IconButton icon="close" tone={tint} label={t('common.dismissReminder')} onPress={onDismiss} />}
     </View>
   );
 }

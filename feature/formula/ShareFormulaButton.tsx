@@ -16,7 +16,7 @@ export function ShareFormulaButton({ date, bowls }: { date: string; bowls: Bowl[
       units: { g: t('units.g'), ml: t('units.ml'), oz: t('units.oz') },
       minutes: t('units.minutes', { value: '' }).trim(),
       volumes: t('units.vol', { value: '' }).trim(),
-      additive: t('formula.asAdditive', { brand: '' }).trim().slice(1, -1),
+      additive: t('formula.additive'),
       percentFirst: t('units.pct', { value: 6 }).startsWith('%'),
       decimalMark: decimalMarkOf(locale),
       oxidantScale,
