@@ -42,14 +42,14 @@ function unsignedStrength(colors: LineFact[]): LineFact | undefined {
 
 /**
  * `7 gr 10` may be 7 g of shade 10, or 10 g of shade 7 or 7GR, unless another color shows that amounts come first.
- * With a plain `g` it takes an unread color to raise the doubt, as in `6n 30 + 6g 10`.
+ * With a plain `g` it takes a shade with a bare number to raise the doubt, as in `6n 30 + 6g 10`.
  */
 function eitherWayRound(source: string, facts: Fact[]): LineFact[] {
-  const hasUnreadColor = facts.some((fact) => fact.kind === 'unread' && fact.mayHoldColor);
+  const hasBareAmount = facts.some((fact) => fact.kind === 'unread' && /\d\S* \d+$/.test(textAt(source, fact)));
   const amountFirst = facts.filter(isColor).filter((color) => color.line.amount && endsInName(color));
   const isDoubtful = (color: LineFact): boolean => {
     const [, unit] = /(?<![\d.,/])(?:[1-9]|1[0-2]) ?(gr?)\.? ?\d\d?$/.exec(fold(textAt(source, color))) ?? [];
-    return unit === 'gr' || (unit === 'g' && hasUnreadColor);
+    return unit === 'gr' || (unit === 'g' && hasBareAmount);
   };
   return amountFirst.every(isDoubtful) ? amountFirst : [];
 }

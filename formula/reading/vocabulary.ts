@@ -70,10 +70,10 @@ const HEDGES = `maybe, perhaps, probabl*, possibl*, prob, might, may, could, sho
   galiba, sanırım, yaklaşık, 多分, 次回, 前回, 約, 아마, 아마도, 다음, 지난번, 약`;
 
 /** What the colorist did with the color. */
-const VERBS = `add, use, used, using, applied, applying, mixing, redid, repeated, apliqué, aplicar, usar, usamos, utilicé,
+const VERBS = `add, use, used, using, applied, mixing, redid, repeated, apliqué, aplicar, usar, usamos, utilicé,
   puse, mezclé, mezclar, usei, apliquei, passei, coloquei, misturei, misturar, fiz, j'ai, mis, utilisé, utiliser,
   appliqué, appliquer, mélanger, verwendet, benutzt, genommen, aufgetragen, auftragen, gemischt, mischen, ho usato, usato,
-  usare, ho applicato, applicato, applicare, ho messo, messo, użył*, użyto, nałoż*, zmiesza*, нанес*, взял*, использова*,
+  usare, ho applicato, applicato, applicare, ho messo, messo, użył*, użyto, nałoż*, zmiesza*, нанесла, нанести, взял*, использова*,
   смеша*, використа*, зміша*, kullandım, uyguladım, 使用, 塗布, 사용, 도포`;
 
 /** These two join shades only: the time of `added 10 min` is not the bowl's. */
@@ -144,7 +144,7 @@ export const WORDS: Record<WordKind, string> = {
 export const LONE_WORDS: [PlainKind, string][] = [
   [
     'field',
-    `color, colour, tint, dye, base, now, first, cor, primero, primeiro, ahora, agora, couleur, d'abord, farbe, zuerst, jetzt,
+    `color, colour, tint, dye, base, applying, now, first, cor, primero, primeiro, ahora, agora, couleur, d'abord, farbe, zuerst, jetzt,
     diesmal, colore, kolor, baza, najpierw, teraz, цвет, база, краситель, сначала, теперь, колір, барвник, спочатку, тепер,
     renk, şimdi, カラー, ベース, 컬러, 베이스, 먼저`,
   ],
