@@ -71,23 +71,21 @@ export function AppShell({ launch, children }: PropsWithChildren<{ launch: Launc
     open();
   }
 
-  // What needs neither the book nor the language is set up while those are on their way.
+  if (!canDraw) return null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <Theme>
-            {canDraw && (
-              <LanguageProvider>
-                {outcome?.error ? (
-                  <BookFaultScreen error={outcome.error} retry={retry} />
-                ) : (
-                  <QueryClientProvider client={queries}>
-                    <Frame services={outcome?.services ?? null}>{children}</Frame>
-                  </QueryClientProvider>
-                )}
-              </LanguageProvider>
-            )}
+            <LanguageProvider>
+              {outcome?.error ? (
+                <BookFaultScreen error={outcome.error} retry={retry} />
+              ) : (
+                <QueryClientProvider client={queries}>
+                  <Frame services={outcome?.services ?? null}>{children}</Frame>
+                </QueryClientProvider>
+              )}
+            </LanguageProvider>
           </Theme>
         </KeyboardProvider>
       </SafeAreaProvider>
