@@ -38,7 +38,8 @@ export const openCsvExport: OpenExportWriter = ({ profile, entitlements }, write
 
   const files = new Map(
     Object.entries(SHEETS).map(([sheet, columns]) => {
-      const entry = new ZipDeflate(`${sheet}.csv`, { level: 1 });
+      // Compressing would take a third of the export's time.
+      const entry = new ZipDeflate(`${sheet}.csv`, { level: 0 });
       zip.add(entry);
       entry.push(encoder.encode(BYTE_ORDER_MARK));
       return [sheet, { entry, rows: [columns] as Cell[][] }];
