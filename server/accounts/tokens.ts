@@ -23,9 +23,9 @@ export async function findBearer(db: Queries, tokenHash: string): Promise<Bearer
   return { ...found, tokenHash };
 }
 
-/** The account that the token in a header was issued for. It proves nothing, but can be read once all rows are gone. */
-export function accountNamedIn(authorization = ''): string | undefined {
-  return z.uuid().safeParse(/ ([^ .]+)\./.exec(authorization)?.[1]).data;
+/** The account that a token was issued for. It proves nothing, but can be read once all rows are gone. */
+export function accountNamedIn(token: string): string | undefined {
+  return z.uuid().safeParse(/^([^.]+)\./.exec(token)?.[1]).data;
 }
 
 export async function openSession(tx: Queries, accountId: string, installHash?: string): Promise<Session> {

@@ -2,11 +2,12 @@ import { eq } from 'drizzle-orm';
 import type { CodeSignInRequest } from '@/schemas/api/accounts';
 import { asAddressOwner } from '../accounts/codeSignIn';
 import { type Link, removeLinks, revokeAtProviders } from '../accounts/links';
-import { asBearer, findBearer } from '../accounts/tokens';
+import { accountNamedIn, asBearer, findBearer } from '../accounts/tokens';
 import { ApiError } from '../apiError';
 import type { Context } from '../context';
 import type { Queries } from '../db/database';
 import { accounts } from '../db/tables';
+import { sha256 } from '../sha256';
 
 /** The account's other rows follow by their foreign keys. */
 async function erase(tx: Queries, accountId: string): Promise<Link[]> {
@@ -16,12 +17,13 @@ async function erase(tx: Queries, accountId: string): Promise<Link[]> {
 }
 
 /** A caller who missed the answer can ask again, and is told a deleted account from a token that was merely revoked. */
-export async function deleteOwnAccount(context: Context, tokenHash: string, namedId?: string): Promise<void> {
+export async function deleteOwnAccount(context: Context, token: string): Promise<void> {
   const { db } = context;
   try {
-    const bearer = await findBearer(db, tokenHash);
+    const bearer = await findBearer(db, sha256(token));
     await revokeAtProviders(context, await asBearer(db, bearer, (tx, { id }) => erase(tx, id)));
   } catch (error) {
+    const namedId = accountNamedIn(token);
     const isGone = error instanceof ApiError && namedId && !(await db.$count(accounts, eq(accounts.id, namedId)));
     throw isGone ? new ApiError('account_deleted') : error;
   }

@@ -3,10 +3,9 @@ import { z } from 'zod';
 import { API_LIMITS } from '@/constants/api';
 import { accountEmail, codeSignInRequest } from '@/schemas/api/accounts';
 import { offerCode } from '../accounts/codeSignIn';
-import { accountNamedIn } from '../accounts/tokens';
 import { parse } from '../apiError';
 import type { Context } from '../context';
-import { languageOf, limitNetwork, tokenHashOf } from '../http/caller';
+import { languageOf, limitNetwork, tokenOf } from '../http/caller';
 import { onFailure } from '../http/failures';
 import { answer } from '../http/handlers';
 import { LANGUAGES } from '../texts';
@@ -46,7 +45,7 @@ export function deletionRoutes(context: Context): Router {
   return Router()
     .delete(
       '/account',
-      answer((request) => deleteOwnAccount(context, tokenHashOf(request), accountNamedIn(request.get('Authorization'))))
+      answer((request) => deleteOwnAccount(context, tokenOf(request)))
     )
     .get(PAGE, (request, response) => show(request, response, { step: 'email' }))
     .post(PAGE, urlencoded({ limit: API_LIMITS.jsonBytes }), limitNetwork(context), submit, showProblem);

@@ -8,10 +8,14 @@ import type { Context } from '../context';
 import { sha256 } from '../sha256';
 import { DEFAULT_LANGUAGE, LANGUAGES } from '../texts';
 
-export function tokenHashOf(request: Request): string {
+export function tokenOf(request: Request): string {
   const [, token] = /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '') ?? [];
   if (!token) throw new ApiError('unauthorized');
-  return sha256(token);
+  return token;
+}
+
+export function tokenHashOf(request: Request): string {
+  return sha256(tokenOf(request));
 }
 
 export async function bearerOf({ db }: Context, request: Request): Promise<Bearer> {
