@@ -97,7 +97,11 @@ module.exports = {
     ...(apiUrl ? [] : [require.resolve('./platform/withoutAppleSignIn')]),
     [
       'expo-build-properties',
-      { android: { extraMavenRepos: [notifeeLibraries] }, ios: { extraPods: googleIosId ? [] : googlePods } },
+      {
+        android: { extraMavenRepos: [notifeeLibraries] },
+        // An app built with Xcode 27 does not launch without scenes.
+        ios: { enableSceneSupport: true, extraPods: googleIosId ? [] : googlePods },
+      },
     ],
     ...(googleIosId
       ? [['react-native-nitro-google-signin', { iosUrlScheme: googleIosId.split('.').reverse().join('.') }]]

@@ -59,6 +59,7 @@ function checkNativeProjects() {
     ['NSCamera', 'NSContacts', 'NSFaceID', 'NSPhotoLibrary']
   );
   assert.match(read('ios/Tintkeep/Info.plist'), /RCTAsyncStorageExcludeFromBackup<\/key>\s*<false/);
+  assert.match(read('ios/Tintkeep/Info.plist'), /UIApplicationSceneManifest/);
 }
 
 function checkAppleSignInFollowsServer() {
