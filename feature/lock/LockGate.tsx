@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { AppState, Keyboard, View } from 'react-native';
+import { AppState, Keyboard, Platform, View, type ViewStyle } from 'react-native';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/layout/Screen';
 import { Message } from '@/components/states/Message';
@@ -10,6 +10,9 @@ import { useHiddenPreview } from './useHiddenPreview';
 
 /** Long enough to pick a photo or answer a message without being asked again. */
 const GRACE_MS = 60_000;
+
+/** Under `display: none` iOS destroys the native views, and their gestures and scroll positions with them. */
+const HIDDEN: ViewStyle = Platform.OS === 'ios' ? { opacity: 0, pointerEvents: 'none' } : { display: 'none' };
 
 /** Covers the app while it is locked or out of sight. The screens stay mounted, so nothing typed is lost. */
 export function LockGate({ children }: PropsWithChildren): ReactNode {
@@ -57,7 +60,7 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
   const isCovered = !!isLocked || isAway;
   return (
     <View className="flex-1">
-      <View className="flex-1" style={isLocked && { display: 'none' }} collapsable={false} aria-hidden={isCovered}>
+      <View className="flex-1" style={isLocked && HIDDEN} collapsable={false} aria-hidden={isCovered}>
         {children}
       </View>
       {isCovered && (

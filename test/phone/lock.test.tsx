@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
-import { AppState, Platform } from 'react-native';
+import { AppState, Platform, StyleSheet } from 'react-native';
 import { usePreferences } from '@/store/preferences';
 import { launch, press, see } from './phone';
 
@@ -40,6 +40,8 @@ test('a new window is hidden too, and stays locked until the owner is there', as
   );
   expect(hide).toHaveBeenCalledTimes(2);
   expect(screen.queryByText('More')).toBeNull();
+  const [covered] = screen.root.findAll(({ type, props }) => type === 'View' && props['aria-hidden']);
+  expect(StyleSheet.flatten(covered.props.style).display).toBe(Platform.OS === 'ios' ? undefined : 'none');
   await press('Unlock');
   expect(await see('From contacts')).toBeOnTheScreen();
 });
