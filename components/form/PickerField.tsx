@@ -31,7 +31,7 @@ function SystemPicker({ label, value, choices, onChange }: PickerProps): ReactNo
       itemStyle={colors}
       style={IS_WHEEL ? undefined : [StyleSheet.absoluteFill, colors, { opacity: 0, height: '100%', width: '100%' }]}>
       {choices.map((choice) => (
-        <Picker.Item key={choice.value} value={choice.value} label={choice.label} color={ink} style={colors} />
+        <Picker.Item key={choice.value} value={choice.value} label={choice.label} style={colors} />
       ))}
     </Picker>
   );
