@@ -4,6 +4,11 @@ import { test as base, expect, type Page } from '@playwright/test';
 /** The app as a colorist uses it: by the roles and labels on screen. */
 export function appOn(page: Page) {
   const find = (role, name, scope = page) => scope.getByRole(role, { name, exact: true });
+  /** Only the test's own limit bounds the wait, so a press that fails is reported as the cause. */
+  async function pressFor(event, button) {
+    const [result] = await Promise.all([page.waitForEvent(event, { timeout: 0 }), app.press(button)]);
+    return result;
+  }
   const app = {
     page,
     find,
@@ -47,11 +52,11 @@ export function appOn(page: Page) {
       await app.choose(new RegExp(`^${value}`));
     },
     async download(button) {
-      const [download] = await Promise.all([page.waitForEvent('download'), app.press(button)]);
+      const download = await pressFor('download', button);
       return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
     },
     async upload(button, file) {
-      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.press(button)]);
+      const chooser = await pressFor('filechooser', button);
       await chooser.setFiles(
         file.bytes ? { name: file.name, mimeType: 'text/plain', buffer: Buffer.from(file.bytes) } : file
       );
@@ -87,7 +92,7 @@ export function appOn(page: Page) {
     },
     async moveClock(step) {
       await app.press('Dev panel');
-      await Promise.all([page.waitForEvent('load'), app.press(step)]);
+      await pressFor('load', step);
     },
   };
   return app;
