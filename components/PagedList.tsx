@@ -32,7 +32,7 @@ const Cell = ({ style, ...props }: ViewProps): ReactNode => <View {...props} sty
 /** A list of cards that reads more as it is scrolled, and ends clear of the floating buttons. */
 export function PagedList<Item extends { id: string }>({ query, Row, empty, header, ref }: Props<Item>): ReactNode {
   const paddingBottom = useBottomClearance();
-  // Behind the lock a list has no height, and so is always at its end.
+  // Behind the lock a list may have no height, and is then always at its end.
   const height = useRef(1);
   // Until it is scrolled, a list draws only the rows in sight, and a search or a save has only those to redraw.
   const [isScrolled, setIsScrolled] = useState(false);

@@ -20,11 +20,7 @@ async function deleteAccount(app) {
   await app.press('Delete');
 }
 
-test('acceptance 12: after deletion, signing in fails and the remote rows are gone', async ({
-  app,
-  page,
-  database,
-}) => {
+test('acceptance 12: after deletion, signing in fails and the remote rows are gone', async ({ app, database }) => {
   await app.press('Create account');
   await app.fill({ Email: ' Sam@Example.com', Password: SAM.password });
   await app.press('Create account');
@@ -36,8 +32,7 @@ test('acceptance 12: after deletion, signing in fails and the remote rows are go
   await app.see(/^Pro is on until/);
   await app.press('Back');
   await app.press(/^Profile/);
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.press('Choose photo')]);
-  await chooser.setFiles('assets/icon.png');
+  await app.upload('Choose photo', 'assets/icon.png');
 
   const [{ id }] = await database.query('select id from accounts where email = $1', [SAM.email]);
   const tablesWithSam = async () =>

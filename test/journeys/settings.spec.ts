@@ -95,20 +95,16 @@ test('the unit, oxidant scale and currency apply to new visits, and rewrite no o
   for (const text of ['1.5 oz', '€80', '$120']) await app.see(text);
 });
 
-test('the profile keeps its details, and its photo is picked, changed and removed', async ({ app, page }) => {
+test('the profile keeps its details, and its photo is picked, changed and removed', async ({ app }) => {
   const photo = app.find('img', 'Profile photo').last();
-  async function pick(button, file) {
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.press(button)]);
-    await chooser.setFiles(file);
-  }
   await app.tab('More');
   await app.press(/Profile/);
   await app.fill({ Name: 'Sam Rivera', Email: 'sam@example.com', City: 'Porto' });
-  await pick('Choose photo', 'assets/icon.png');
+  await app.upload('Choose photo', 'assets/icon.png');
   await expect(photo).toHaveJSProperty('naturalWidth', 512);
-  await pick('Change photo', { name: 'broken.png', mimeType: 'image/png', buffer: Buffer.from('no picture') });
+  await app.upload('Change photo', { name: 'broken.png', mimeType: 'image/png', buffer: Buffer.from('no picture') });
   await app.see(/^That picture couldn’t be used/);
-  await pick('Change photo', 'assets/favicon.png');
+  await app.upload('Change photo', 'assets/favicon.png');
   await expect(photo).toHaveJSProperty('naturalWidth', 96);
   await app.press('Country');
   await app.search('portu');

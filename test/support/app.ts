@@ -4,10 +4,12 @@ import { test as base, expect, type Page } from '@playwright/test';
 /** The app as a colorist uses it: by the roles and labels on screen. */
 export function appOn(page: Page) {
   const find = (role, name, scope = page) => scope.getByRole(role, { name, exact: true });
-  /** Only the test's own limit bounds the wait, so a press that fails is reported as the cause. */
+  /** If the press fails, so does the wait, and the press is reported as the cause. */
   async function pressFor(event, button) {
-    const [result] = await Promise.all([page.waitForEvent(event, { timeout: 0 }), app.press(button)]);
-    return result;
+    const arrival = page.waitForEvent(event);
+    arrival.catch(() => undefined);
+    await app.press(button);
+    return arrival;
   }
   const app = {
     page,
